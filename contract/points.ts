@@ -1,0 +1,15 @@
+/** Money is integer paise and rates are integer basis points, so no sum meets floating point. */
+
+export const POINTS_PER_RUPEE = 10;
+
+export function cashbackPoints(amountPaise: number, rateBasisPoints: number): number {
+  return Math.floor((amountPaise * rateBasisPoints) / 100_000);
+}
+
+export function giftCardPoints(denominationRupees: number): number {
+  return denominationRupees * POINTS_PER_RUPEE;
+}
+
+export function pointsInRupees(points: number): number {
+  return points / POINTS_PER_RUPEE;
+}

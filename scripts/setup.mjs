@@ -1,0 +1,99 @@
+// Installs and builds whatever is missing or stale. It imports no package until they are installed.
+import { spawnSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import { dirname, join, relative } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = dirname(dirname(fileURLToPath(import.meta.url)));
+export const COMMAND = join(ROOT, 'dist/perks.mjs');
+
+/** Runs a shell command in the checkout, and exits as it does if it fails. */
+export function run(command, { env, stdio = 'inherit' } = {}) {
+  const options = { cwd: ROOT, shell: true, stdio, env: { ...process.env, ...env } };
+  const { status } = spawnSync(command, options);
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+function digest(paths) {
+  const hash = createHash('sha256');
+  const add = path => {
+    if (fs.statSync(path).isFile()) hash.update(relative(ROOT, path)).update(fs.readFileSync(path));
+    else for (const name of fs.readdirSync(path).sort()) add(join(path, name));
+  };
+  for (const path of paths) add(join(ROOT, path));
+  return hash.digest('hex');
+}
+
+/** Does the work unless the stamp shows that it was done for these very inputs. */
+function once(stamp, inputs, work) {
+  const path = join(ROOT, stamp);
+  const current = digest(inputs);
+  if (fs.existsSync(path) && fs.readFileSync(path, 'utf8') === current) return;
+  work();
+  fs.writeFileSync(path, current);
+}
+
+// Progress goes to stderr, so that stdout holds only what the command itself prints.
+const TO_STDERR = ['ignore', 2, 2];
+
+/** `byNpm` says that npm has just installed, so packages that are present are current. */
+export function install({ byNpm = false } = {}) {
+  once('node_modules/.perks-stamp', ['package-lock.json'], () => {
+    if (byNpm && fs.existsSync(join(ROOT, 'node_modules/vite'))) return;
+    console.error('Installing packages…');
+    // The flags undo settings that an outer `npm install --global` or `npm pack` passes down.
+    run(
+      'npm ci --include=dev --ignore-scripts --no-global --location=project --no-dry-run --prefix . --loglevel=error',
+      {
+        stdio: TO_STDERR,
+      },
+    );
+  });
+}
+
+/** Bundles one program. It takes a few milliseconds, so it is done every time. */
+export async function bundle(entry, outfile) {
+  const { build } = await import('esbuild');
+  const { outputFiles } = await build({
+    absWorkingDir: ROOT,
+    entryPoints: [entry],
+    outdir: dirname(outfile),
+    entryNames: relative(dirname(outfile), outfile).replace(/\.mjs$/, ''),
+    outExtension: { '.js': '.mjs' },
+    bundle: true,
+    splitting: true,
+    chunkNames: 'perks-[hash]',
+    packages: 'external',
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    write: false,
+  });
+  fs.mkdirSync(dirname(outfile), { recursive: true });
+  for (const { path, contents } of outputFiles) {
+    // Renamed into place, since another command may be loading it.
+    const draft = `${path}.${process.pid}`;
+    fs.writeFileSync(draft, contents, { mode: 0o755 });
+    fs.renameSync(draft, path);
+  }
+}
+
+export const buildCommand = () => bundle('server/command/main.ts', COMMAND);
+
+export function buildWeb() {
+  once(
+    'dist/web/.stamp',
+    ['App.tsx', 'app.json', 'src', 'contract', 'web', 'package-lock.json'],
+    () => {
+      console.error('Building the browser app…');
+      run(
+        'node node_modules/vite/bin/vite.js build --config web/vite.config.mts --logLevel error',
+        {
+          env: { NODE_ENV: 'production' },
+          stdio: TO_STDERR,
+        },
+      );
+    },
+  );
+}

@@ -1,0 +1,41 @@
+#!/usr/bin/env node
+import { Argument, Option, program } from 'commander';
+import { dateOrder, importKind } from '../../contract/schemas';
+import { version } from '../../package.json';
+import { CommandError } from '../errors';
+import { sendFile } from './sendFile';
+
+program.name('perks').description('The Employee Perks backend').version(version);
+
+program
+  .command('demo')
+  .description('run the backend and the browser app on this machine, with sample data')
+  .action(async () => (await import('./demo')).demo());
+
+program
+  .command('serve')
+  .description(
+    'run the real server (needs SMTP_URL, MAIL_FROM, PERKS_SECRET, PERKS_OPERATOR_TOKEN)',
+  )
+  .action(async () => (await import('./serve')).serve());
+
+program
+  .command('import')
+  .description('send a CSV file to the server at PERKS_URL (needs PERKS_OPERATOR_TOKEN)')
+  .addArgument(new Argument('<kind>', 'what the file holds').choices(importKind.options))
+  .argument('<file>', 'a CSV file with a header row')
+  .option('--dry-run', 'print the outcome and change nothing')
+  .addOption(
+    new Option('--dates <order>', 'how to read dates such as 03/04/2027').choices(
+      dateOrder.options,
+    ),
+  )
+  .action(sendFile);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof CommandError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

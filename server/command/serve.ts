@@ -1,0 +1,21 @@
+import { smtpMailer } from '../auth/mailer';
+import { startServer } from '../server';
+import { readEnvironment, serveVariables } from './environment';
+import { stopOnSignal } from './stop';
+
+export async function serve(): Promise<void> {
+  const env = readEnvironment(serveVariables);
+  const server = await startServer({
+    host: env.HOST,
+    port: env.PORT,
+    trustProxy: env.TRUST_PROXY,
+    storage: env.DATABASE_URL ? { databaseUrl: env.DATABASE_URL } : { dataDir: env.PERKS_DATA_DIR },
+    secret: env.PERKS_SECRET,
+    operatorToken: env.PERKS_OPERATOR_TOKEN,
+    sendCode: smtpMailer(env.SMTP_URL, env.MAIL_FROM),
+    allowLoopbackLinks: false,
+  });
+  stopOnSignal(server.close);
+  const storage = env.DATABASE_URL ? 'PostgreSQL' : env.PERKS_DATA_DIR;
+  console.log(`Employee Perks is listening on ${server.url} with its data in ${storage}`);
+}

@@ -1,0 +1,66 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Db } from './types';
+
+const BATCH_SIZE = 2000;
+
+/** The row of a statement that always returns one. */
+export function only<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error('The statement returned no row');
+  return row;
+}
+
+/** Slices a long job, and lets waiting requests run between the slices. */
+export async function* inBatches<Item>(items: readonly Item[]): AsyncGenerator<Item[]> {
+  for (let from = 0; from < items.length; from += BATCH_SIZE) {
+    yield items.slice(from, from + BATCH_SIZE);
+    await nextTurn();
+  }
+}
+
+/** `column in (…)` with one parameter, however many values there are. */
+export function isAnyOf(column: Column, values: readonly unknown[]): SQL {
+  return sql`${column} = any(${sql.param(values)})`;
+}
+
+/** Runs `find` over the keys, a batch at a time, and indexes the rows found. */
+export async function lookUp<Key, Row>(
+  keys: Iterable<Key>,
+  find: (batch: Key[]) => Promise<Row[]>,
+  keyOf: (row: Row) => string,
+): Promise<Map<string, Row>> {
+  const found = new Map<string, Row>();
+  for await (const batch of inBatches([...new Set(keys)])) {
+    for (const row of await find(batch)) found.set(keyOf(row), row);
+  }
+  return found;
+}
+
+/**
+ * Inserts rows that all have the same fields, and overwrites those that match on `identity`.
+ * A batch travels as one JSON parameter, which is many times quicker than a VALUES list.
+ */
+export async function upsertMany<Table extends PgTable>(
+  tx: Db,
+  table: Table,
+  rows: readonly Table['$inferInsert'][],
+  identity: { columns: Column[]; where?: SQL },
+): Promise<void> {
+  const [first] = rows;
+  if (!first) return;
+  const fields = Object.entries(getTableColumns(table)).filter(([field]) => field in first);
+  const list = (parts: string[]) => sql.raw(parts.join(', '));
+  const written = fields.map(([, column]) => column);
+  const changed = written.filter(column => !identity.columns.includes(column));
+
+  for await (const batch of inBatches(rows)) {
+    await tx.execute(sql`
+      insert into ${table} (${list(written.map(({ name }) => name))})
+      select * from json_to_recordset(${JSON.stringify(batch)}::text::json)
+        as batch(${list(fields.map(([field, column]) => `"${field}" ${column.getSQLType()}`))})
+      on conflict (${list(identity.columns.map(({ name }) => name))})
+        ${identity.where && sql`where ${identity.where}`}
+      do update set ${list(changed.map(({ name }) => `${name} = excluded.${name}`))}`);
+  }
+}

@@ -1,0 +1,22 @@
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+
+/** What both drivers answer to `execute`. */
+interface RowsResult extends PgQueryResultHKT {
+  type: { rows: Record<string, unknown>[] };
+}
+
+/** A connection or a transaction, of either driver. */
+export type Db = PgDatabase<RowsResult>;
+
+type Transact = <Result>(work: (tx: Db) => Promise<Result>) => Promise<Result>;
+
+export interface Database {
+  /** Never use it inside a transaction: the embedded database would wait for ever. */
+  db: Db;
+  transaction: Transact;
+  /** A transaction with no time limit. One runs at a time, across all server processes. */
+  exclusively: Transact;
+  /** Upkeep that the database does not do by itself. */
+  maintain?: () => Promise<void>;
+  close: () => Promise<void>;
+}

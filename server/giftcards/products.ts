@@ -1,0 +1,67 @@
+import { eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { z } from 'zod';
+import { daysFromToday } from '../../contract/calendar';
+import { giftCardPoints } from '../../contract/points';
+import { MIN_CARD_DAYS } from '../../contract/rules';
+import type { GiftCardProduct, Page } from '../../contract/schemas';
+import { giftCardProducts as products } from '../db/schema';
+import type { Db } from '../db/types';
+import { ApiError } from '../errors';
+import { readCursor, ROWS_TO_FETCH, toPage } from '../http/paging';
+
+/** The next card to issue, if any. Its placeholder takes `stockParams()`. */
+export const nextCardInStock = (productId: SQLWrapper, denomination: SQLWrapper): SQL => sql`
+  select stock.id from gift_cards stock
+  where stock.product_id = ${productId} and stock.denomination = ${denomination}
+    and not stock.issued and stock.expires_on >= ${sql.placeholder('earliestExpiry')}
+  order by stock.expires_on, stock.id limit 1`;
+
+export const stockParams = () => ({ earliestExpiry: daysFromToday(MIN_CARD_DAYS) });
+
+const sortKey = z.string().refine(key => !key.includes('\0'));
+
+export type Products = ReturnType<typeof createProducts>;
+
+export function createProducts(db: Db) {
+  const withStock = (filter: SQL) =>
+    db
+      .select({
+        product: products,
+        stocked: sql<number[]>`array(
+          select value from unnest(denominations) value
+          where (${nextCardInStock(sql`gift_card_products.id`, sql`value`)}) is not null)`,
+      })
+      .from(products)
+      .where(filter);
+  const page = withStock(gt(products.brandKey, sql.placeholder('after')))
+    .orderBy(products.brandKey)
+    .limit(ROWS_TO_FETCH)
+    .prepare('gift_card_products');
+  const one = withStock(eq(products.id, sql.placeholder('id'))).prepare('gift_card_product');
+
+  type Row = Awaited<ReturnType<typeof one.execute>>[number];
+  const toProduct = ({ product, stocked }: Row): GiftCardProduct => ({
+    id: product.id,
+    brand: product.brand,
+    category: product.category,
+    denominations: product.denominations.map(value => ({
+      value,
+      points: giftCardPoints(value),
+      inStock: stocked.includes(value),
+    })),
+  });
+
+  return {
+    async list(cursor: string | undefined): Promise<Page<GiftCardProduct>> {
+      const after = readCursor(cursor, sortKey) ?? '';
+      const rows = await page.execute({ after, ...stockParams() });
+      return toPage(rows, row => row.product.brandKey, toProduct);
+    },
+
+    async find(id: string): Promise<GiftCardProduct> {
+      const [row] = await one.execute({ id, ...stockParams() });
+      if (!row) throw new ApiError('not_found', 'No such gift card.');
+      return toProduct(row);
+    },
+  };
+}

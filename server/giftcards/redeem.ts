@@ -1,0 +1,89 @@
+import { eq, sql } from 'drizzle-orm';
+import { giftCardPoints } from '../../contract/points';
+import type { GiftCardOrder, RedeemRequest } from '../../contract/schemas';
+import { violates } from '../db/errors';
+import { only } from '../db/helpers';
+import { wallets } from '../db/schema';
+import type { Db } from '../db/types';
+import { ApiError, invalidField } from '../errors';
+import type { Keys } from '../keys';
+import { selectOrders, toOrder, type Orders } from './orders';
+import { nextCardInStock, stockParams, type Products } from './products';
+
+/**
+ * The whole redemption as one statement, so it happens entirely or not at all. The wallet is locked
+ * before any card, and the ledger's trigger debits it. It returns no row when it cannot be done.
+ */
+export function redemptionStatement(db: Db, busyCards: 'skip' | 'wait') {
+  const walletId = sql`${sql.placeholder('walletId')}::uuid`;
+  const points = sql`${sql.placeholder('points')}::bigint`;
+  const key = sql`${sql.placeholder('key')}::text`;
+  const step = (name: string, statement: ReturnType<typeof sql>) =>
+    db.$with(name, {}).as(statement);
+
+  const payer = step(
+    'payer',
+    sql`select id from wallets where id = ${walletId} and balance_points >= ${points}
+      and not exists (
+        select from gift_card_orders where wallet_id = ${walletId} and idempotency_key = ${key})
+      for no key update`,
+  );
+  const card = step(
+    'gift_cards',
+    sql`update gift_cards set issued = true
+      where exists (select from payer) and id = (
+        ${nextCardInStock(sql.placeholder('productId'), sql.placeholder('denomination'))}
+        for update ${sql.raw(busyCards === 'skip' ? 'skip locked' : '')})
+      returning *`,
+  );
+  const entry = step(
+    'entry',
+    sql`insert into ledger_entries (wallet_id, type, status, points, product_id, confirmed_at)
+      select ${walletId}, 'redeem', 'confirmed', -${points}, product_id, now() from gift_cards
+      returning id`,
+  );
+  const order = step(
+    'gift_card_orders',
+    sql`insert into gift_card_orders (wallet_id, idempotency_key, card_id, entry_id)
+      select ${walletId}, ${key}, gift_cards.id, entry.id from gift_cards, entry
+      returning *`,
+  );
+  return selectOrders(db.with(payer, card, entry, order));
+}
+
+export function createRedeem(db: Db, keys: Keys, products: Products, orders: Orders) {
+  // Skipping the cards that others are taking lets a rush on one brand run in parallel. Only when
+  // none is free is it worth waiting to see whether they really go.
+  const attempts = (['skip', 'wait'] as const).map(busyCards =>
+    redemptionStatement(db, busyCards).prepare(`redeem_${busyCards}`),
+  );
+
+  return async (walletId: string, key: string, request: RedeemRequest): Promise<GiftCardOrder> => {
+    const { productId, denomination } = request;
+    const points = giftCardPoints(denomination);
+    const params = { walletId, key, productId, denomination, points, ...stockParams() };
+
+    for (const attempt of attempts) {
+      const [issued] = await attempt.execute(params).catch((error: unknown) => {
+        if (violates(error, 'gift_card_orders_key')) return [];
+        throw error;
+      });
+      if (issued) return toOrder(keys, issued);
+
+      const earlier = await orders.findByKey(walletId, key);
+      if (earlier?.productId === productId && earlier.denomination === denomination) return earlier;
+      if (earlier) {
+        throw new ApiError('idempotency_key_reused', 'This key was used for a different order.');
+      }
+    }
+
+    const product = await products.find(productId);
+    if (!product.denominations.some(({ value }) => value === denomination)) {
+      throw invalidField('denomination', 'This brand has no card of that value');
+    }
+    const wallet = only(await db.select().from(wallets).where(eq(wallets.id, walletId)));
+    throw wallet.balancePoints < points
+      ? new ApiError('not_enough_points', 'Not enough points.')
+      : new ApiError('out_of_stock', 'This card is out of stock.');
+  };
+}

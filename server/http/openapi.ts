@@ -1,0 +1,37 @@
+import swagger from '@fastify/swagger';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { errorBody } from '../../contract/schemas';
+import { version } from '../../package.json';
+import type { App } from '../context';
+
+const SECURITY = { open: [], employee: [{ accessToken: [] }], operator: [{ operatorToken: [] }] };
+
+/** Call it before any route is added. */
+export async function publishOpenApi(app: App): Promise<void> {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Employee Perks', version },
+      components: {
+        securitySchemes: {
+          accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' },
+          operatorToken: { type: 'http', scheme: 'bearer' },
+        },
+      },
+    },
+    transform: route => {
+      const { schema = {} } = route as Partial<typeof route>;
+      return jsonSchemaTransform({
+        ...route,
+        schema: {
+          ...schema,
+          security: SECURITY[route.route.config?.access ?? 'employee'],
+          response: { ...(schema.response as object), default: errorBody },
+        },
+      });
+    },
+  });
+  app.get('/openapi.json', { config: { access: 'open' }, schema: { hide: true } }, () =>
+    app.swagger(),
+  );
+}

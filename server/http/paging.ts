@@ -1,0 +1,29 @@
+import type { z } from 'zod';
+import { PAGE_SIZE } from '../../contract/rules';
+import type { Page } from '../../contract/schemas';
+import { invalidField } from '../errors';
+
+/** One row more than a page tells whether another page follows. */
+export const ROWS_TO_FETCH = PAGE_SIZE + 1;
+
+/** A cursor is the sort key of a page's last row, so a deep page costs what the first does. */
+export function toPage<Row, Item>(
+  rows: Row[],
+  sortKey: (row: Row) => unknown,
+  toItem: (row: Row) => Item,
+): Page<Item> {
+  const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  return {
+    items: rows.slice(0, PAGE_SIZE).map(toItem),
+    nextCursor: last ? Buffer.from(JSON.stringify(sortKey(last))).toString('base64url') : null,
+  };
+}
+
+export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>): Key | undefined {
+  if (!cursor) return undefined;
+  try {
+    return key.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw invalidField('cursor', 'Not a cursor of this list');
+  }
+}

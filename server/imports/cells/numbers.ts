@@ -1,0 +1,71 @@
+/** Amounts and rates as people write them, read as integer hundredths with no floating point. */
+import { MAX_DENOMINATION_RUPEES, MAX_ORDER_PAISE } from '../../limits';
+import { BadCell, quote } from '../refusal';
+import { text } from './text';
+
+const short = text(40);
+
+/** Each gives the whole part, then the fraction. Grouping is by threes, or in the Indian way. */
+const NUMBER_FORMS = [
+  /^([1-9]\d{0,2}(?:[, '’]\d{2,3})*[, '’]\d{3})(?:\.(\d+))?$/, // 1,00,000.00
+  /^([1-9]\d{0,2}(?:[. ]\d{2,3})*[. ]\d{3})(?:,(\d+))?$/, // 100.000,00
+  /^(\d+)(?:[.,](\d+))?$/, // 2000,50
+  /^()\.(\d+)$/, // .5
+];
+
+function hundredths(number: string, cell: string): number {
+  if (/^[1-9]\d{0,2}\.\d{3}$/.test(number)) {
+    throw new BadCell(
+      `${quote(cell)} is ambiguous: the point may mark thousands or decimals. Write it with two decimals, or with no point`,
+    );
+  }
+  const [, whole, fraction = ''] = NUMBER_FORMS.map(form => form.exec(number)).find(Boolean) ?? [];
+  if (whole === undefined) throw new BadCell(`${quote(cell)} is not a number`);
+  if (/[1-9]/.test(fraction.slice(2)))
+    throw new BadCell(`${quote(cell)} has more than two decimals`);
+  return Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0').slice(0, 2));
+}
+
+const RUPEE_MARK = /₹|₨|inr|rupees?|rs\.?/i;
+const FOREIGN_MARK = /(?:us|ca?|au?)?\$|[€£¥]|usd|eur|gbp|cad|aud|sgd|aed/i;
+
+export interface Money {
+  paise: number;
+  /** The mark of another currency, where the cell carries one. */
+  foreign: string | undefined;
+}
+
+export function money(cell: string): Money {
+  const foreign = FOREIGN_MARK.exec(short(cell))?.[0];
+  const signed = short(cell)
+    .replace(foreign ? FOREIGN_MARK : RUPEE_MARK, '')
+    .replace(/\/-$/, '')
+    .trim();
+  const [, minus, bracketed, trailing] = /^[-−–](.+)$|^\((.+)\)$|^(.+)-$/.exec(signed) ?? [];
+  const negative = minus ?? bracketed ?? trailing;
+  const paise = hundredths((negative ?? signed.replace(/^\+/, '')).trim(), cell);
+  if (paise > MAX_ORDER_PAISE) throw new BadCell(`${quote(cell)} is above the limit of ₹10 crore`);
+  return { paise: negative ? 0 - paise : paise, foreign };
+}
+
+/** The currency's name when it is not the rupee. */
+export function foreignCurrency(cell: string): string | undefined {
+  const name = short(cell);
+  return name.replace(RUPEE_MARK, '') === '' ? undefined : name;
+}
+
+export function wholeRupees(cell: string): number {
+  const { paise, foreign } = money(cell);
+  const rupees = paise / 100;
+  if (foreign || !Number.isInteger(rupees) || rupees < 1 || rupees > MAX_DENOMINATION_RUPEES) {
+    throw new BadCell(`${quote(cell)} is not a whole number of rupees from 1 to 10,00,000`);
+  }
+  return rupees;
+}
+
+/** A percentage, in basis points. Zero is no rate at all. */
+export function rate(cell: string): number | null {
+  const basisPoints = hundredths(short(cell).replace(/ ?%$/, ''), cell);
+  if (basisPoints > 10_000) throw new BadCell(`${quote(cell)} is not a rate from 0 to 100%`);
+  return basisPoints || null;
+}

@@ -1,0 +1,57 @@
+import { nameKey } from '../../../contract/names';
+import { isDomain } from '../../../contract/rules';
+import { BadCell, quote } from '../refusal';
+
+const INVISIBLE = /[\u200b\u2060\ufeff]/g;
+
+/** Text that may run over several lines. */
+export const paragraphs = (maxLength: number) => (cell: string) => {
+  if (cell.length > maxLength) {
+    throw new BadCell(`the text has ${cell.length} characters, and the limit is ${maxLength}`);
+  }
+  const visible = cell.replace(INVISIBLE, '').trim();
+  if (visible === '') throw new BadCell('the cell holds only invisible characters');
+  return visible.normalize('NFC');
+};
+
+export function text(maxLength: number) {
+  const read = paragraphs(maxLength);
+  return (cell: string) => read(cell).replace(/\s+/g, ' ');
+}
+
+/** A code, PIN or reference. It is never quoted in a message, since it may be a secret. */
+export function code(maxLength: number) {
+  const read = text(maxLength);
+  return (cell: string) => {
+    // ="004271" and '004271 are how people stop a spreadsheet from dropping the zeros.
+    const value = read(cell).replace(/^="(.+)"$|^'(\d+)$/, '$1$2');
+    if (/^\d([.,]\d+)?E\+\d+$/i.test(value)) {
+      throw new BadCell(
+        'a spreadsheet has damaged this value by turning it into a number such as 8.09092E+15. Use the original file, or format the column as text before opening it',
+      );
+    }
+    return value;
+  };
+}
+
+export function oneOf<Value>(meanings: Record<string, Value>) {
+  const known = new Map(Object.entries(meanings));
+  return (cell: string): Value => {
+    const value = known.get(nameKey(cell));
+    if (value === undefined) {
+      throw new BadCell(`${quote(cell)} is not one of ${[...known.keys()].join(', ')}`);
+    }
+    return value;
+  };
+}
+
+export function domains(cell: string): string[] {
+  const names = paragraphs(100_000)(cell)
+    .toLowerCase()
+    .split(/[\s,;]+/)
+    .filter(Boolean)
+    .map(name => name.replace(/^@/, ''));
+  const bad = names.length === 0 ? cell : names.find(name => !isDomain(name));
+  if (bad !== undefined) throw new BadCell(`${quote(bad)} is not a domain such as acme.example`);
+  return [...new Set(names)].sort();
+}

@@ -1,0 +1,109 @@
+/** An import declares its columns, and gets typed rows or a refusal that names line and column. */
+import type { DateOrder } from '../../contract/schemas';
+import { inBatches } from '../db/helpers';
+import { dateOrderShownBy, readDate } from './cells/dates';
+import { readCsv, type CsvRow } from './csv';
+import { BadCell, quote, refuse } from './refusal';
+
+export interface FileSettings {
+  dateOrder: DateOrder | undefined;
+  allowLoopbackLinks: boolean;
+}
+
+export type Reader<Value> = (cell: string, settings: FileSettings) => Value;
+
+interface Column<Value> {
+  mustExist: boolean;
+  reader: Reader<unknown>;
+  read: (cell: string | undefined, settings: FileSettings) => Value;
+}
+
+export type Columns = Record<string, Column<unknown>>;
+
+export type Row<Of extends Columns> = { line: number } & {
+  [Name in keyof Of]: ReturnType<Of[Name]['read']>;
+};
+
+export const required = <Value>(reader: Reader<Value>): Column<Value> => ({
+  mustExist: true,
+  reader,
+  read(cell, settings) {
+    if (!cell) throw new BadCell('the cell is empty');
+    return reader(cell, settings);
+  },
+});
+
+/** The header must name the column. An empty cell is null. */
+export const mayBeEmpty = <Value>(reader: Reader<Value>): Column<Value | null> => ({
+  mustExist: true,
+  reader,
+  read: (cell, settings) => (cell ? reader(cell, settings) : null),
+});
+
+/** An empty cell is null, and clears a stored value. An absent column is undefined, and keeps it. */
+export const optional = <Value>(reader: Reader<Value>): Column<Value | null | undefined> => ({
+  mustExist: false,
+  reader,
+  read: (cell, settings) => (cell === undefined ? cell : mayBeEmpty(reader).read(cell, settings)),
+});
+
+export function orStored<Value>(given: Value | null | undefined, stored: Value | null | undefined) {
+  return given === undefined ? (stored ?? null) : given;
+}
+
+/** One date such as 31/03/2027 settles day and month for the whole file. */
+function settleDateOrder(rows: CsvRow[], columns: [string, Column<unknown>][]) {
+  let first: { order: DateOrder; cell: string; line: number } | undefined;
+  for (const [index, [name, column]] of columns.entries()) {
+    if (column.reader !== readDate) continue;
+    for (const { line, cells } of rows) {
+      const cell = cells[index] ?? '';
+      const order = dateOrderShownBy(cell);
+      if (!order) continue;
+      first ??= { order, cell, line };
+      if (order !== first.order) {
+        throw refuse(
+          line,
+          name,
+          `${quote(cell)} has day and month in the opposite order to ${quote(first.cell)} on line ${first.line}`,
+        );
+      }
+    }
+  }
+  return first?.order;
+}
+
+const NOT_TEXT = /[^\P{Cc}\t\n]|\p{Cs}|\ufffd/u;
+
+export async function readRows<Of extends Columns>(
+  bytes: Buffer,
+  declared: Of,
+  given: FileSettings,
+): Promise<Row<Of>[]> {
+  const columns = Object.entries(declared);
+  const csvRows = readCsv(
+    bytes,
+    columns.map(([name, { mustExist }]) => ({ name, mustExist })),
+  );
+  const settings = { ...given, dateOrder: given.dateOrder ?? settleDateOrder(csvRows, columns) };
+
+  const rows: Row<Of>[] = [];
+  for await (const batch of inBatches(csvRows)) {
+    for (const { line, cells } of batch) {
+      const row: Record<string, unknown> = { line };
+      for (const [index, [name, column]] of columns.entries()) {
+        const cell = cells[index];
+        try {
+          if (cell && NOT_TEXT.test(cell)) {
+            throw new BadCell('the cell holds a control character or damaged text');
+          }
+          row[name] = column.read(cell, settings);
+        } catch (error) {
+          throw error instanceof BadCell ? refuse(line, name, error.message) : error;
+        }
+      }
+      rows.push(row as Row<Of>);
+    }
+  }
+  return rows;
+}

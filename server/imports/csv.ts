@@ -1,0 +1,135 @@
+/** From a file's bytes to the cells of the columns that an import knows. */
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
+import Papa from 'papaparse';
+import { ApiError } from '../errors';
+import { MAX_FILE_ROWS } from '../limits';
+import { refuse } from './refusal';
+
+const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'];
+const HEADER_WITHIN_LINES = 50;
+const HEADER_WITHIN_CHARS = 65_536;
+/** A spreadsheet may save every one of its empty rows. */
+const MAX_EMPTY_ROWS = 1_048_576;
+
+export interface WantedColumn {
+  name: string;
+  mustExist: boolean;
+}
+
+export interface CsvRow {
+  line: number;
+  /** In the order of the wanted columns, trimmed. Undefined where the file lacks the column. */
+  cells: (string | undefined)[];
+}
+
+function decode(bytes: Buffer): string {
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: bytes.length || undefined,
+  });
+  if (!encoding) {
+    throw new ApiError(
+      'invalid_file',
+      'This is not a CSV file. If it is an Excel workbook, save it as CSV (File, Save As, CSV UTF-8) and import that.',
+    );
+  }
+  return iconv.decode(bytes, encoding.replace(/-sig$/i, '')).replace(/\r\n?/g, '\n');
+}
+
+const headerKey = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+
+/** The header is the first line that names the most wanted columns. A title may stand above it. */
+function findHeader(text: string, wanted: WantedColumn[]) {
+  const keys = wanted.map(({ name }) => headerKey(name));
+  let best = { named: 0, line: 1, offset: 0, delimiter: ',' };
+  let offset = 0;
+  const lines = text.slice(0, HEADER_WITHIN_CHARS).split('\n', HEADER_WITHIN_LINES);
+  for (const [index, line] of lines.entries()) {
+    const { data, meta } = Papa.parse<string[]>(line, { skipEmptyLines: 'greedy' });
+    const found = new Set(data[0]?.map(headerKey));
+    const named = keys.filter(key => found.has(key)).length;
+    if (named > best.named) best = { named, line: index + 1, offset, delimiter: meta.delimiter };
+    offset += line.length + 1;
+  }
+  return best;
+}
+
+function locateColumns(header: string[], line: number, wanted: WantedColumn[]): number[] {
+  const keys = header.map(headerKey);
+  return wanted.map(({ name, mustExist }) => {
+    const position = keys.indexOf(headerKey(name));
+    if (position < 0 && mustExist) {
+      const needed = wanted.filter(column => column.mustExist).map(column => column.name);
+      throw refuse(line, name, `the header lacks this column. It needs ${needed.join(', ')}`);
+    }
+    if (position !== keys.lastIndexOf(headerKey(name))) {
+      throw refuse(line, name, 'the header has this column twice');
+    }
+    return position;
+  });
+}
+
+function rowReader(header: string[], headerLine: number, wanted: WantedColumn[]) {
+  const positions = locateColumns(header, headerLine, wanted);
+  const width = header.findLastIndex(name => name.trim() !== '') + 1;
+  return (cells: string[], line: number): CsvRow => {
+    if (cells.length > width && cells.slice(width).some(cell => cell.trim() !== '')) {
+      throw refuse(
+        line,
+        header[width - 1]?.trim(),
+        'the row has more cells than the header. Put quotes around a value that holds the separator',
+      );
+    }
+    return {
+      line,
+      cells: wanted.map(({ name, mustExist }, index) => {
+        const position = positions[index] ?? -1;
+        if (position < 0) return undefined;
+        if (mustExist && position >= cells.length) {
+          throw refuse(line, name, 'the row ends before this column');
+        }
+        return cells[position]?.trim() ?? '';
+      }),
+    };
+  };
+}
+
+export function readCsv(bytes: Buffer, wanted: WantedColumn[]): CsvRow[] {
+  const text = decode(bytes);
+  const { line: headerLine, offset, delimiter } = findHeader(text, wanted);
+  const body = text.slice(offset);
+  if (body.trim() === '') throw refuse(1, undefined, 'the file is empty, with no header row');
+
+  const rows: CsvRow[] = [];
+  let header: string[] = [];
+  let readRow: ReturnType<typeof rowReader> | undefined;
+  let emptyRows = 0;
+  let nextLine = headerLine;
+  let nextBreak = body.indexOf('\n');
+
+  Papa.parse<string[]>(body, {
+    delimiter,
+    newline: '\n',
+    fastMode: false,
+    step({ data: cells, errors, meta }) {
+      const line = nextLine;
+      for (; nextBreak >= 0 && nextBreak < meta.cursor; nextLine++) {
+        nextBreak = body.indexOf('\n', nextBreak + 1);
+      }
+      if (errors.length > 0) {
+        const column = header[cells.length - 1]?.trim();
+        throw refuse(line, column, 'a quoted value is not closed. Write a quote inside one as ""');
+      }
+
+      if (cells.every(cell => cell.trim() === '')) emptyRows++;
+      else if (readRow) rows.push(readRow(cells, line));
+      else readRow = rowReader((header = cells), line, wanted);
+
+      if (rows.length > MAX_FILE_ROWS || emptyRows > MAX_EMPTY_ROWS) {
+        throw refuse(line, undefined, 'the file has more than 200,000 rows. Split it');
+      }
+    },
+  });
+  return rows;
+}

@@ -1,0 +1,89 @@
+import { nameKey } from '../../../contract/names';
+import { inBatches, isAnyOf, lookUp, upsertMany } from '../../db/helpers';
+import { companyDomains, offers } from '../../db/schema';
+import { codeKey, searchable } from '../../text';
+import { readDate } from '../cells/dates';
+import { link } from '../cells/links';
+import { code, domains, oneOf, paragraphs, text } from '../cells/text';
+import { mayBeEmpty, optional, orStored, required } from '../columns';
+import { defineKind, distinctRows, retireCachedCatalog, tally } from '../kind';
+import { quote, refuse } from '../refusal';
+import { merchantsByKey } from './merchants';
+
+const columns = {
+  ref: required(code(100)),
+  merchant: required(text(120)),
+  kind: required(oneOf({ corporate: 'corporate', coupon: 'coupon' } as const)),
+  title: required(text(200)),
+  discount_text: required(text(100)),
+  terms: optional(paragraphs(5000)),
+  code: optional(code(100)),
+  url: required(link),
+  starts_on: optional(readDate),
+  expires_on: required(readDate),
+  verified_on: required(readDate),
+  companies: mayBeEmpty(domains),
+};
+
+export const offersKind = defineKind(offers, columns, async (rows, job) => {
+  const { tx } = job;
+  const inFile = await distinctRows(rows, job, row => codeKey(row.ref), {
+    ref: codeKey,
+    merchant: nameKey,
+  });
+  const merchants = await merchantsByKey(
+    tx,
+    rows.map(row => nameKey(row.merchant)),
+  );
+  const enrolled = await tx.select().from(companyDomains);
+  const companyOf = new Map(enrolled.map(({ domain, companyId }) => [domain, companyId]));
+
+  for await (const batch of inBatches([...inFile])) {
+    const stored = await lookUp(
+      batch.map(([refKey]) => refKey),
+      keys => tx.select().from(offers).where(isAnyOf(offers.refKey, keys)),
+      offer => offer.refKey,
+    );
+
+    const changed = [];
+    for (const [refKey, row] of batch) {
+      const merchant = merchants.get(nameKey(row.merchant));
+      if (!merchant) {
+        throw refuse(row.line, 'merchant', `${quote(row.merchant)} is not an imported merchant`);
+      }
+      const companyIds = (row.companies ?? []).map(domain => {
+        const companyId = companyOf.get(domain);
+        if (!companyId) throw refuse(row.line, 'companies', `no company has the domain ${domain}`);
+        return companyId;
+      });
+      const before = stored.get(refKey);
+      const offer = {
+        refKey,
+        merchantId: merchant.id,
+        kind: row.kind,
+        title: row.title,
+        discountText: row.discount_text,
+        terms: orStored(row.terms, before?.terms),
+        code: orStored(row.code, before?.code),
+        url: row.url,
+        startsOn: orStored(row.starts_on, before?.startsOn),
+        expiresOn: row.expires_on,
+        verifiedOn: row.verified_on,
+        companyIds: [...new Set(companyIds)].sort(),
+      };
+      if (offer.startsOn && offer.startsOn > offer.expiresOn) {
+        throw refuse(
+          row.line,
+          'expires_on',
+          `the offer expires before it starts on ${offer.startsOn}`,
+        );
+      }
+      if (tally(job, offer, before)) {
+        const searchText = searchable(`${merchant.name} ${offer.title} ${offer.discountText}`);
+        changed.push({ ...offer, searchText });
+      }
+    }
+    await upsertMany(tx, offers, changed, { columns: [offers.refKey] });
+  }
+  await retireCachedCatalog(job);
+});

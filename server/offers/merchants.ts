@@ -1,0 +1,21 @@
+import { eq } from 'drizzle-orm';
+import type { Merchant } from '../../contract/schemas';
+import { merchants } from '../db/schema';
+import type { Db } from '../db/types';
+import { ApiError } from '../errors';
+
+export type MerchantRow = typeof merchants.$inferSelect;
+
+/** Paise to rupees, and basis points to percent. */
+export const fromHundredths = (value: number | null) => (value === null ? null : value / 100);
+
+export function toMerchant(row: MerchantRow): Merchant {
+  const { id, name, category, logoUrl, rateBasisPoints } = row;
+  return { id, name, category, logoUrl, cashbackRatePct: fromHundredths(rateBasisPoints) };
+}
+
+export async function findMerchant(db: Db, id: string): Promise<MerchantRow> {
+  const [row] = await db.select().from(merchants).where(eq(merchants.id, id));
+  if (!row) throw new ApiError('not_found', 'No such merchant.');
+  return row;
+}

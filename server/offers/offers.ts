@@ -1,0 +1,85 @@
+import { and, desc, eq, like, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { endOfDay, startOfDay } from '../../contract/calendar';
+import { nameKey } from '../../contract/names';
+import type { Offer, OffersQuery, OfferSummary, Page } from '../../contract/schemas';
+import { tracksOffers } from '../cashback/trackingLink';
+import { merchants, offers } from '../db/schema';
+import type { Db } from '../db/types';
+import { ApiError } from '../errors';
+import { readCursor, ROWS_TO_FETCH, toPage } from '../http/paging';
+import { searchWords } from '../text';
+import { toMerchant, type MerchantRow } from './merchants';
+import { hasStarted, isLive, isOpenTo, type Viewpoint } from './visibility';
+
+const summaryColumns = {
+  id: offers.id,
+  kind: offers.kind,
+  title: offers.title,
+  discountText: offers.discountText,
+  expiresOn: offers.expiresOn,
+  verifiedOn: offers.verifiedOn,
+  merchant: merchants,
+};
+
+type SummaryRow = Pick<
+  typeof offers.$inferSelect,
+  Exclude<keyof typeof summaryColumns, 'merchant'>
+>;
+
+function toSummary(row: SummaryRow & { merchant: MerchantRow }): OfferSummary {
+  return {
+    id: row.id,
+    kind: row.kind,
+    title: row.title,
+    discountText: row.discountText,
+    expiresAt: endOfDay(row.expiresOn).toISOString(),
+    verifiedAt: startOfDay(row.verifiedOn).toISOString(),
+    earnsCashback: tracksOffers(row.merchant),
+    merchant: toMerchant(row.merchant),
+  };
+}
+
+const sortKey = z.tuple([z.iso.date().regex(/^[12]/), z.int()]);
+const containing = (word: string) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+
+// Not prepared: the best plan depends on how common the words and the category are.
+export async function listOffers(
+  db: Db,
+  { companyId, today }: Viewpoint,
+  { q, category, merchantId, cursor }: OffersQuery,
+): Promise<Page<OfferSummary>> {
+  const after = readCursor(cursor, sortKey);
+  const rows = await db
+    .select({ ...summaryColumns, listedOn: offers.listedOn, seq: offers.seq })
+    .from(offers)
+    .innerJoin(merchants, eq(merchants.id, offers.merchantId))
+    .where(
+      and(
+        isOpenTo(companyId),
+        isLive(today),
+        after && sql`(${offers.listedOn}, ${offers.seq}) < (${after[0]}, ${after[1]})`,
+        merchantId ? eq(offers.merchantId, merchantId) : undefined,
+        category ? eq(merchants.categoryKey, nameKey(category)) : undefined,
+        ...searchWords(q).map(word => like(offers.searchText, containing(word))),
+      ),
+    )
+    .orderBy(desc(offers.listedOn), desc(offers.seq))
+    .limit(ROWS_TO_FETCH);
+  return toPage(rows, row => [row.listedOn, row.seq], toSummary);
+}
+
+export async function findOffer(
+  db: Db,
+  { companyId, today }: Viewpoint,
+  id: string,
+): Promise<Offer> {
+  const [row] = await db
+    .select({ ...summaryColumns, terms: offers.terms, code: offers.code, url: offers.url })
+    .from(offers)
+    .innerJoin(merchants, eq(merchants.id, offers.merchantId))
+    .where(and(eq(offers.id, id), isOpenTo(companyId), hasStarted(today)));
+  if (!row) throw new ApiError('not_found', 'No such offer.');
+  const { terms, code, url, expiresOn } = row;
+  return { ...toSummary(row), terms, code, url, expired: expiresOn < today };
+}

@@ -1,0 +1,124 @@
+/**
+ * Merchants and categories, by their number of live offers. Counting the offers open to everyone is
+ * the costly part, and is the same for all companies, so it is done once per catalog version and day.
+ */
+import { and, count, type SQL } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import { z } from 'zod';
+import type { Day } from '../../contract/calendar';
+import { nameKey } from '../../contract/names';
+import type { Category, MerchantsQuery, Page, RankedMerchant } from '../../contract/schemas';
+import { merchants, offers } from '../db/schema';
+import type { Db } from '../db/types';
+import { readCursor, ROWS_TO_FETCH, toPage } from '../http/paging';
+import { searchable, searchWords } from '../text';
+import { toMerchant, type MerchantRow } from './merchants';
+import { isLive, isPrivateTo, isPublic, type Viewpoint } from './visibility';
+
+interface Rank {
+  liveOffers: number;
+  key: string;
+}
+
+interface RankedRow extends Rank {
+  row: MerchantRow;
+  searchText: string;
+}
+
+const byRank = (a: Rank, b: Rank) =>
+  b.liveOffers - a.liveOffers || Number(a.key > b.key) - Number(a.key < b.key);
+
+const sortKey = z.object({ liveOffers: z.int(), key: z.string() });
+const rankOf = ({ liveOffers, key }: Rank): Rank => ({ liveOffers, key });
+
+function isPast(cursor: string | undefined): (rank: Rank) => boolean {
+  const after = readCursor(cursor, sortKey);
+  return rank => !after || byRank(after, rank) < 0;
+}
+
+function tallyCategories(tallies: Map<string, Rank & Category>, ranked: RankedRow, added: number) {
+  const { categoryKey: key, category } = ranked.row;
+  const { name = category, liveOffers = 0 } = tallies.get(key) ?? {};
+  tallies.set(key, { key, name, liveOffers: liveOffers + added });
+}
+
+export function createRanking(db: Db) {
+  async function countOffers(audience: SQL, today: Day): Promise<Map<string, number>> {
+    const rows = await db
+      .select({ merchantId: offers.merchantId, liveOffers: count() })
+      .from(offers)
+      .where(and(audience, isLive(today)))
+      .groupBy(offers.merchantId);
+    return new Map(rows.map(row => [row.merchantId, row.liveOffers]));
+  }
+
+  async function rankPublicOffers(today: Day) {
+    const [rows, counts] = await Promise.all([
+      db.select().from(merchants),
+      countOffers(isPublic, today),
+    ]);
+    const ranked = rows
+      .map(row => ({
+        row,
+        key: row.nameKey,
+        searchText: searchable(row.name),
+        liveOffers: counts.get(row.id) ?? 0,
+      }))
+      .sort(byRank);
+    const categories = new Map<string, Rank & Category>();
+    for (const merchant of ranked) tallyCategories(categories, merchant, merchant.liveOffers);
+    return { ranked, categories, byId: new Map(ranked.map(each => [each.row.id, each])) };
+  }
+
+  const publicRankings = new LRUCache({
+    max: 2,
+    ignoreFetchAbort: true,
+    fetchMethod: (key: string) => rankPublicOffers(key.slice(0, key.indexOf(' '))),
+  });
+
+  async function load({ companyId, today, catalogVersion }: Viewpoint) {
+    const [shared, privateCounts] = await Promise.all([
+      publicRankings.forceFetch(`${today} ${catalogVersion}`),
+      countOffers(isPrivateTo(companyId), today),
+    ]);
+    const raised = [...privateCounts].flatMap(([id, added]) => {
+      const merchant = shared.byId.get(id);
+      return merchant ? [{ ...merchant, added, liveOffers: merchant.liveOffers + added }] : [];
+    });
+    return { shared, privateCounts, raised };
+  }
+
+  return {
+    async merchants(viewpoint: Viewpoint, query: MerchantsQuery): Promise<Page<RankedMerchant>> {
+      const isAhead = isPast(query.cursor);
+      const words = searchWords(query.q);
+      const categoryKey = nameKey(query.category ?? '');
+      const isWanted = (merchant: RankedRow) =>
+        isAhead(merchant) &&
+        (query.cashback !== 'true' || merchant.row.rateBasisPoints !== null) &&
+        (!categoryKey || merchant.row.categoryKey === categoryKey) &&
+        words.every(word => merchant.searchText.includes(word));
+
+      // The page is drawn from the merchants that private offers raised, and the first of the rest.
+      const { shared, privateCounts, raised } = await load(viewpoint);
+      const rest: RankedRow[] = [];
+      for (const merchant of shared.ranked) {
+        if (isWanted(merchant) && !privateCounts.has(merchant.row.id)) rest.push(merchant);
+        if (rest.length === ROWS_TO_FETCH) break;
+      }
+      return toPage([...rest, ...raised.filter(isWanted)].sort(byRank), rankOf, merchant => ({
+        ...toMerchant(merchant.row),
+        liveOffers: merchant.liveOffers,
+      }));
+    },
+
+    async categories(viewpoint: Viewpoint, cursor: string | undefined): Promise<Page<Category>> {
+      const isAhead = isPast(cursor);
+      const { shared, raised } = await load(viewpoint);
+      const tallies = new Map(shared.categories);
+      for (const merchant of raised) tallyCategories(tallies, merchant, merchant.added);
+      const live = [...tallies.values()].filter(each => each.liveOffers > 0 && isAhead(each));
+      return toPage(live.sort(byRank), rankOf, ({ name, liveOffers }) => ({ name, liveOffers }));
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Day } from '../../contract/calendar';
+import { offers } from '../db/schema';
+
+/** Everything that the catalog shown to a user depends on. */
+export interface Viewpoint {
+  companyId: string;
+  today: Day;
+  catalogVersion: number;
+}
+
+export const isPublic = sql`${offers.companyIds} = '{}'`;
+
+export const isPrivateTo = (companyId: string): SQL =>
+  sql`${offers.companyIds} @> array[${companyId}::uuid]`;
+
+export const isOpenTo = (companyId: string): SQL => sql`(${isPublic} or ${isPrivateTo(companyId)})`;
+
+export const hasStarted = (today: Day): SQL =>
+  sql`(${offers.startsOn} is null or ${offers.startsOn} <= ${today})`;
+
+export const isLive = (today: Day): SQL =>
+  sql`${hasStarted(today)} and ${offers.expiresOn} >= ${today}`;

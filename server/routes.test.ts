@@ -1,0 +1,108 @@
+import { expect, test } from 'vitest';
+import { offerRow } from '../testing/client';
+import { OPERATOR_TOKEN } from '../testing/storage';
+import { deployment } from './testing/processes';
+
+const OPEN = ['GET /health', 'POST /auth/start', 'POST /auth/verify', 'POST /auth/refresh'];
+const OPERATOR = 'POST /operator/imports/{kind}';
+
+test("every route needs its token and shows nothing of another's, and no log holds a secret", async () => {
+  const { launch, mailbox } = await deployment();
+  const server = await launch();
+  const asha = await server.newEmployee();
+  const domain = asha.user.company.name;
+  const colleague = await server.signIn(`ravi@${domain}`);
+  const outsider = await server.newEmployee();
+
+  const merchant = await server.merchant({ category: 'Hushed' });
+  await server.load('offers', [
+    offerRow({ merchant, title: 'Only ours', code: 'OURS', companies: domain }),
+  ]);
+  const [offer] = await asha.all('/offers');
+  await asha.earn(987_654);
+  const [{ brand }] = await server.cards(2, { pin: '7731904' });
+  const product = await asha.product(brand);
+  const card = (await asha.redeem(product.id, 500, 'shared-key')).body;
+
+  // How another person would ask each route for Asha's things. A route missing here fails the test.
+  const order = { productId: product.id, denomination: 500, payMethod: 'points' };
+  const probes = {
+    'GET /me': [],
+    'PATCH /me': ['/me', { locale: 'fr', id: asha.user.id }],
+    'GET /offers': [`/offers?merchantId=${offer.merchant.id}&companyId=${asha.user.company.id}`],
+    'GET /offers/{id}': [`/offers/${offer.id}`],
+    'GET /merchants': [],
+    'GET /merchants/{id}': [`/merchants/${offer.merchant.id}`],
+    'GET /categories': [],
+    'POST /cashback-clicks': [
+      '/cashback-clicks',
+      { merchantId: offer.merchant.id, offerId: offer.id },
+    ],
+    'GET /points': [],
+    'GET /points/ledger': [`/points/ledger?userId=${asha.user.id}`],
+    'GET /giftcard-products': [],
+    'GET /giftcard-products/{id}': [`/giftcard-products/${product.id}`],
+    'POST /giftcard-orders': ['/giftcard-orders', order, { 'idempotency-key': 'shared-key' }],
+    'GET /giftcard-orders': [],
+    [OPERATOR]: ['/operator/imports/orders'],
+    'POST /me/deletion-request': [],
+    'POST /auth/sign-out': [],
+  };
+  const { paths } = (await server.call('GET', '/openapi.json')).body;
+  const routes = Object.entries(paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map(method => `${method.toUpperCase()} ${path}`),
+  );
+  expect(routes.sort()).toEqual([...OPEN, ...Object.keys(probes)].sort());
+
+  const personal = [
+    asha.user.id,
+    asha.user.email,
+    card.id,
+    card.code,
+    card.pin,
+    '987654',
+    '982654',
+  ];
+  const corporate = ['Only ours', 'OURS', 'deal%3F', '"liveOffers":1', domain];
+  const shownToAsha = [];
+  for (const [route, probe] of Object.entries(probes)) {
+    const [method, template] = route.split(' ');
+    const [path = template, body, headers] = probe;
+    const wrongKind = route === OPERATOR ? asha.accessToken : OPERATOR_TOKEN;
+    for (const token of [undefined, 'junk', wrongKind]) {
+      expect((await server.call(method, path, { token, body, headers })).status, route).toBe(401);
+    }
+    const endsSession = /deletion|sign-out/.test(route);
+    if (!endsSession && method !== 'PATCH')
+      shownToAsha.push((await asha.call(method, path, body, headers)).body);
+    for (const [person, hidden] of [
+      [colleague, personal],
+      [outsider, [...personal, ...corporate]],
+    ]) {
+      const answer = await person.call(method, path, body, headers);
+      expect(answer.status, route).toBeLessThan(500);
+      for (const secret of hidden) expect(JSON.stringify(answer.body), route).not.toContain(secret);
+    }
+  }
+  // The probes do find these things when it is their owner who asks.
+  for (const secret of [...personal, ...corporate])
+    expect(JSON.stringify(shownToAsha)).toContain(secret);
+  expect(await asha.get('/me')).toEqual(asha.user);
+
+  await mailbox.stop();
+  await server.start(`mira@${domain}`);
+  await server.send('giftcards', `brand,code\n${brand},${card.code}`);
+  await server.printed(/mail_unavailable/);
+  const signInCode = new RegExp(`\\b${mailbox.codeFor(asha.user.email)}\\b`);
+  expect(server.output()).not.toMatch(signInCode);
+  for (const secret of [
+    card.code,
+    card.pin,
+    asha.accessToken,
+    asha.refreshToken,
+    OPERATOR_TOKEN,
+    domain,
+  ]) {
+    expect(server.output()).not.toContain(secret);
+  }
+});

@@ -1,0 +1,53 @@
+import { HOUR_MS } from '../contract/calendar';
+import { buildApp } from './app';
+import type { App, Context } from './context';
+import { openDatabase, type Storage } from './db/open';
+import { CommandError, describeFailure } from './errors';
+import { keepHouse } from './housekeeping';
+import { loggable } from './http/errorHandler';
+import { deriveKeys } from './keys';
+
+export interface ServerOptions extends Omit<Context, 'database' | 'keys'> {
+  host: string;
+  port: number;
+  trustProxy: string[];
+  storage: Storage;
+  secret: string;
+  addRoutes?: (app: App, context: Context) => void;
+}
+
+export interface RunningServer {
+  url: string;
+  context: Context;
+  close: () => Promise<void>;
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { host, port, trustProxy, storage, secret, addRoutes, ...rest } = options;
+  const keys = deriveKeys(secret);
+  const database = await openDatabase(storage, keys);
+  const context = { ...rest, database, keys };
+  const app = await buildApp(context, trustProxy);
+  addRoutes?.(app, context);
+
+  const tidy = () =>
+    keepHouse(database).catch((error: unknown) => {
+      app.log.error({ cause: loggable(error) }, 'housekeeping failed');
+    });
+  await tidy();
+  const hourly = setInterval(() => void tidy(), HOUR_MS);
+  const close = async () => {
+    clearInterval(hourly);
+    await app.close();
+    await database.close();
+  };
+
+  try {
+    return { url: await app.listen({ host, port }), context, close };
+  } catch (error) {
+    await close();
+    throw new CommandError(
+      `Cannot listen on ${host}:${port} (${describeFailure(error)}). Set PORT to a free port.`,
+    );
+  }
+}

@@ -1,0 +1,22 @@
+import { defineConfig } from 'vitest/config';
+
+const shared = { testTimeout: 60_000, hookTimeout: 60_000 };
+const server = (engine, only, not) => ({
+  test: {
+    ...shared,
+    name: engine,
+    include: ['server/**/*.test.ts', ...only],
+    exclude: [`server/**/*.${not}.test.ts`],
+    env: { TEST_ENGINE: engine, TZ: 'UTC' },
+  },
+});
+
+export default defineConfig({
+  test: {
+    projects: [
+      server('embedded', ['contract/*.test.ts'], 'postgres'),
+      ...(process.env.TEST_DATABASE_URL ? [server('postgres', [], 'embedded')] : []),
+      { test: { ...shared, name: 'browser', include: ['e2e/*.test.ts'], testTimeout: 180_000 } },
+    ],
+  },
+});
