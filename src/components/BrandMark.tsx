@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { initials } from '../utils/format';
+import { Text } from './Text';
+import { brandColor, colors, radius, size } from './theme';
+
+interface Props {
+  brand: { name: string; logoUrl?: string | null };
+  large?: boolean;
+  /** In the proportions of a gift card. */
+  card?: boolean;
+}
+
+/** The brand's logo. A monogram stands in until it has loaded, and where there is none. */
+export function BrandMark({ brand: { name, logoUrl }, large, card }: Props) {
+  const [loadedUrl, setLoadedUrl] = useState<string>();
+  const side = large ? size.markLarge : size.mark;
+  const shape = card
+    ? { width: side * 1.6, height: side, borderRadius: radius.small }
+    : { width: side, height: side, borderRadius: side / 4 };
+  const showsLogo = Boolean(logoUrl) && loadedUrl === logoUrl;
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.mark,
+        shape,
+        { backgroundColor: showsLogo ? colors.surface : brandColor(name) },
+      ]}
+    >
+      {!showsLogo && (
+        <Text
+          variant="section"
+          color="inverse"
+          allowFontScaling={false}
+          style={{ fontSize: side * 0.38, lineHeight: side * 0.5 }}
+        >
+          {initials(name)}
+        </Text>
+      )}
+      {logoUrl && (
+        <Image
+          source={{ uri: logoUrl }}
+          resizeMode="contain"
+          onLoad={() => setLoadedUrl(logoUrl)}
+          accessibilityIgnoresInvertColors
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,66 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { colors, radius, size, space } from './theme';
+import { Touchable } from './Touchable';
+
+const LOOKS = {
+  primary: { ground: colors.tint, ink: 'inverse' },
+  secondary: { ground: colors.tintWash, ink: 'tint' },
+  danger: { ground: colors.bad, ink: 'inverse' },
+  disabled: { ground: colors.fill, ink: 'muted' },
+} as const;
+
+interface Props {
+  label: string;
+  onPress?: () => void;
+  look?: 'primary' | 'secondary' | 'danger';
+  disabled?: boolean;
+  isBusy?: boolean;
+}
+
+export function Button({ label, onPress, look = 'primary', disabled, isBusy }: Props) {
+  const { ground, ink } = LOOKS[disabled && !isBusy ? 'disabled' : look];
+  return (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      disabled={Boolean(disabled) || isBusy}
+      aria-busy={isBusy}
+      style={[styles.button, { backgroundColor: ground }]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={colors[ink]} />}
+      <Text variant="strong" color={ink} centered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, ...rest }: IconButtonProps) {
+  return (
+    <Touchable style={styles.icon} {...rest}>
+      <Icon name={icon} size={space.xl} color={rest.disabled ? 'outline' : 'tint'} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    borderRadius: radius.group,
+  },
+  icon: { alignItems: 'center' },
+});

@@ -1,0 +1,60 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { colors, radius, space } from './theme';
+import { Touchable } from './Touchable';
+
+interface Props<Value> {
+  label: string;
+  options: { value: Value; label: string }[];
+  selected: Value;
+  onSelect: (value: Value) => void;
+}
+
+export function Chips<Value extends string>({ label, options, selected, onSelect }: Props<Value>) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+    >
+      <View role="radiogroup" aria-label={label} style={styles.chips}>
+        {options.map(option => {
+          const isOn = option.value === selected;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={isOn}
+              label={option.label}
+              onPress={() => onSelect(option.value)}
+            >
+              <View style={[styles.chip, isOn && styles.on]}>
+                {isOn && <Icon name="check" color="inverse" size={space.l} />}
+                <Text variant="label" color={isOn ? 'inverse' : 'ink'}>
+                  {option.label}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -space.l, flexGrow: 0 },
+  chips: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.l },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderRadius: radius.round,
+    backgroundColor: colors.surface,
+  },
+  on: { backgroundColor: colors.tint },
+});

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Icon } from './Icon';
+import { Text, textStyle } from './Text';
+import { colors, focusRing, radius, size, space, type, type Variant } from './theme';
+import { useAnnouncement } from './useAnnouncement';
+
+interface Props extends TextInputProps {
+  label: string;
+  error: string | undefined;
+  variant?: Variant;
+}
+
+export function Field({ label, error, variant = 'body', style, ...input }: Props) {
+  const [isFocused, setFocused] = useState(false);
+  useAnnouncement(error);
+  const borderColor = isFocused ? colors.tint : error ? colors.bad : colors.outline;
+  return (
+    <View style={styles.field}>
+      <Text variant="label" aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxFontSizeMultiplier={type[variant].maxScale}
+        placeholderTextColor={colors.muted}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[
+          styles.input,
+          { fontSize: textStyle(variant).fontSize, borderColor },
+          isFocused && focusRing,
+          style,
+        ]}
+        {...input}
+      />
+      {error && (
+        <View style={styles.error}>
+          <Icon name="alert-circle" color="bad" size={space.l} />
+          <Text variant="detail" color="bad">
+            {error}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.s },
+  input: {
+    minHeight: size.control,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    borderRadius: radius.group,
+    borderWidth: 1,
+    backgroundColor: colors.surface,
+    color: colors.ink,
+  },
+  error: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+});

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import type { OfferSummary } from '../../contract/schemas';
+import { spoken } from '../utils/format';
+import { BrandMark } from './BrandMark';
+import { Row } from './Row';
+import { Tag } from './Tag';
+import { Text } from './Text';
+import { space } from './theme';
+import { useWords } from './useWords';
+
+export function OfferRow({ offer }: { offer: OfferSummary }) {
+  const navigation = useNavigation();
+  const { t, day, percent } = useWords();
+  const { id, merchant, discountText, title } = offer;
+  const ends = t('offer.ends', { date: day(offer.expiresAt) });
+  const cashback =
+    offer.earnsCashback &&
+    t('offer.plusCashback', { rate: percent(merchant.cashbackRatePct ?? 0) });
+
+  return (
+    <Row
+      label={spoken(merchant.name, discountText, title, cashback, ends)}
+      leading={<BrandMark brand={merchant} />}
+      onPress={() => navigation.navigate('Offer', { id })}
+    >
+      <Text variant="detail" color="muted">
+        {merchant.name}
+      </Text>
+      <Text variant="strong">{discountText}</Text>
+      <Text variant="detail">{title}</Text>
+      <View style={styles.facts}>
+        {cashback && <Tag tone="good" text={cashback} />}
+        <Text variant="tag" color="muted" style={styles.ends}>
+          {ends}
+        </Text>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.s,
+    rowGap: space.xs,
+    marginTop: space.xs,
+  },
+  ends: { fontWeight: '400' },
+});

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Text, useLargeText } from './Text';
+import { colors, space } from './theme';
+
+export const pageStyles = StyleSheet.create({
+  content: { paddingHorizontal: space.l, paddingTop: space.xs, paddingBottom: space.xl },
+  stack: { gap: space.l },
+  actions: { gap: space.s },
+  pinned: {
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.line,
+  },
+});
+
+/** A screen's actions stay in view, unless large text would leave no room for anything else. */
+export function useActions(actions: ReactNode): { inline?: ReactNode; pinned?: ReactNode } {
+  const isLarge = useLargeText();
+  if (!actions) return {};
+  const view = <View style={[pageStyles.actions, !isLarge && pageStyles.pinned]}>{actions}</View>;
+  return isLarge ? { inline: view } : { pinned: view };
+}
+
+export function Page({ children, actions }: { children: ReactNode; actions?: ReactNode }) {
+  const { inline, pinned } = useActions(actions);
+  return (
+    <>
+      <ScrollView tabIndex={0} contentContainerStyle={[pageStyles.content, pageStyles.stack]}>
+        {children}
+        {inline}
+      </ScrollView>
+      {pinned}
+    </>
+  );
+}
+
+export function Footnote({ children }: { children: string }) {
+  return (
+    <Text variant="detail" color="muted" centered>
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOnline } from '../redux/hooks';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { colors, space } from './theme';
+import { Touchable } from './Touchable';
+import { useWords } from './useWords';
+
+function OfflineBanner() {
+  const { t } = useWords();
+  return (
+    <View style={styles.banner}>
+      <Icon name="wifi-off" color="waiting" size={space.l} />
+      <Text variant="label" color="waiting">
+        {t('error.offline')}
+      </Text>
+    </View>
+  );
+}
+
+function BackButton() {
+  const navigation = useNavigation();
+  const { t } = useWords();
+  return (
+    <Touchable label={t('common.back')} onPress={() => navigation.goBack()} style={styles.back}>
+      <Icon name="chevron-left" size={space.xl} />
+      <Text color="tint">{t('common.back')}</Text>
+    </Touchable>
+  );
+}
+
+interface Props {
+  /** A first screen has no way back. A tab also has the tab bar between it and the home bar. */
+  place?: 'tab' | 'first' | 'pushed';
+  children: ReactNode;
+}
+
+/** The frame of every screen. It keeps content clear of the phone's own bars. */
+export function Screen({ place = 'pushed', children }: Props) {
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const padding = {
+    paddingTop: insets.top,
+    paddingBottom: place === 'tab' ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <View style={[styles.screen, padding]}>
+      {!isOnline && <OfflineBanner />}
+      {place === 'pushed' ? <BackButton /> : <View style={styles.lead} />}
+      {children}
+    </View>
+  );
+}
+
+export function Title({ children, detail }: { children: string; detail?: string }) {
+  return (
+    <View style={styles.title}>
+      <Text variant="title" heading={1}>
+        {children}
+      </Text>
+      {detail && <Text color="muted">{detail}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+    padding: space.s,
+    backgroundColor: colors.waitingWash,
+  },
+  back: {
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: space.s,
+    paddingEnd: space.l,
+  },
+  lead: { height: space.m },
+  title: { flexShrink: 1, gap: space.xs / 2 },
+});

@@ -1,0 +1,105 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { DAY_MS, daysFromToday } from '../../../contract/calendar';
+import {
+  backend,
+  device,
+  failWith,
+  holdReplies,
+  launchAs,
+  moveClock,
+  openTab,
+  relaunch,
+  see,
+  setOnline,
+  tap,
+} from '../../../testing/app/phone';
+import { offerRow } from '../../../testing/client';
+
+const saved = text =>
+  waitFor(() => expect(device.asyncStorage.get('perks.v1.queries')).toContain(text));
+
+/** An employee who has opened Home once, and owns a card that she has never looked at on this phone. */
+async function afterOneVisit() {
+  const asha = await backend.newEmployee();
+  await asha.earn(7000);
+  const [card] = await backend.cards(1);
+  await asha.redeem((await asha.product(card.brand)).id, 500);
+  const shared = { merchant: await backend.merchant(), companies: asha.user.company.name };
+  await backend.load('offers', [
+    offerRow({ ...shared, title: 'Lasting' }),
+    offerRow({ ...shared, title: 'Fleeting', expires_on: daysFromToday(1) }),
+  ]);
+  launchAs(asha);
+  await see('Lasting');
+  for (const text of ['Lasting', 'balance', 'merchants(', 'categories(']) await saved(text);
+  await waitFor(() => expect(device.keychain.get('perks.v1.cards')).toContain(card.code));
+  return { asha, card, shared };
+}
+
+test('offline after a restart, lists stay readable, show their age, and offers still expire', async () => {
+  await afterOneVisit();
+  setOnline(false);
+  moveClock(3 * DAY_MS + 60_000);
+  relaunch();
+  await see('Lasting');
+  await see("You're offline.");
+  await see('Updated 3 days ago');
+  expect(screen.queryByText('Fleeting')).toBeNull();
+
+  await openTab('Cashback');
+  await see('Connect to the internet to see this.');
+  setOnline(true);
+  await see('Up to 5% as points');
+});
+
+test('gift cards open offline, and they and the tokens are only in the keychain', async () => {
+  const { asha, card } = await afterOneVisit();
+  setOnline(false);
+  relaunch();
+  await openTab('Rewards');
+  await tap(/^My gift cards/);
+  await see(card.code);
+  await see('004271');
+  const plain = [...device.asyncStorage.values()].join();
+  for (const secret of [card.code, asha.accessToken, asha.refreshToken])
+    expect(plain).not.toContain(secret);
+});
+
+test('opened again, Home shows its content before any reply, and no request waits on another', async () => {
+  const { shared } = await afterOneVisit();
+  await backend.load('offers', [offerRow({ ...shared, title: 'Brand new' })]);
+  const replies = holdReplies(/./);
+  device.requests = [];
+  relaunch();
+  await see('Lasting');
+  await see('Top brands');
+  await screen.findByLabelText('Your balance: 2,000 points');
+  await waitFor(() => expect(replies.held).toBe(5));
+  const beforeAnyReply = [...device.requests];
+
+  replies.release();
+  await see('Brand new');
+  expect(device.requests).toEqual(beforeAnyReply);
+});
+
+test.each([
+  ['a 5xx', 'Something went wrong on our side.', () => failWith(500, 'internal')],
+  [
+    'ten seconds of silence',
+    'The server cannot be reached.',
+    (_request, _send, { signal }) =>
+      new Promise((_, fail) => signal.addEventListener('abort', fail)),
+  ],
+])('%s keeps the list and offers a retry', async (_, message, fault) => {
+  const { shared } = await afterOneVisit();
+  await backend.load('offers', [offerRow({ ...shared, title: 'Brand new' })]);
+  device.intercept = fault;
+  relaunch();
+  await see(message);
+  expect(screen.getByText('Lasting')).toBeOnTheScreen();
+
+  device.intercept = undefined;
+  await tap('Try again');
+  await see('Brand new');
+  await waitFor(() => expect(screen.queryByText(message)).toBeNull());
+});

@@ -1,0 +1,122 @@
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { cashbackPoints, pointsInRupees } from '../../../contract/points';
+import type { Merchant } from '../../../contract/schemas';
+import { BrandMark } from '../../components/BrandMark';
+import { Button } from '../../components/Button';
+import { Group } from '../../components/Group';
+import { PagedList } from '../../components/List';
+import { FailureNotice, Notice } from '../../components/Notice';
+import { OfferRow } from '../../components/OfferRow';
+import { Footnote } from '../../components/Page';
+import { useFresh } from '../../components/query';
+import { TextRow } from '../../components/Row';
+import { Screen, Title } from '../../components/Screen';
+import { Freshness, isGone, MissingScreen } from '../../components/states';
+import { space } from '../../components/theme';
+import { useWords } from '../../components/useWords';
+import { useMerchantQuery, useOffersInfiniteQuery } from '../../redux/api';
+import { useListed, useNow, useWrite } from '../../redux/hooks';
+import { dealActivated } from '../../redux/intents';
+import { offerHasExpired } from '../../utils/expiry';
+import type { ScreenProps } from '../../utils/routes';
+
+const EXAMPLE_RUPEES = 2000;
+
+function CashbackTerms({ ratePct }: { ratePct: number }) {
+  const { t, percent, points, rupees } = useWords();
+  const earned = cashbackPoints(EXAMPLE_RUPEES * 100, Math.round(ratePct * 100));
+  const example = {
+    amount: rupees(EXAMPLE_RUPEES),
+    points: points(earned),
+    worth: rupees(pointsInRupees(earned)),
+  };
+  return (
+    <>
+      <Notice
+        tone="good"
+        icon="trending-up"
+        text={t('cashback.rate', { rate: percent(ratePct) })}
+        hint={t('cashback.example', example)}
+      />
+      <Group title={t('cashback.how')}>
+        <TextRow
+          icon="shopping-cart"
+          title={t('cashback.stepCart')}
+          detail={t('cashback.stepCartHint')}
+        />
+        <TextRow
+          icon="clock"
+          title={t('cashback.stepPending')}
+          detail={t('cashback.stepPendingHint')}
+        />
+        <TextRow
+          icon="gift"
+          title={t('cashback.stepConfirmed')}
+          detail={t('cashback.stepConfirmedHint')}
+        />
+      </Group>
+    </>
+  );
+}
+
+function ActivateDeal({ brand }: { brand: Merchant }) {
+  const { t } = useWords();
+  const dispatch = useDispatch();
+  const { isBusy, failure } = useWrite(`click ${brand.id}`);
+  return (
+    <>
+      <FailureNotice failure={failure} title={t('offer.clickFailed')} />
+      <Button
+        label={t('cashback.activate')}
+        isBusy={isBusy}
+        onPress={() => dispatch(dealActivated({ merchantId: brand.id }))}
+      />
+      <Footnote>{t('offer.opens', { brand: brand.name })}</Footnote>
+    </>
+  );
+}
+
+export function BrandScreen({ route }: ScreenProps<'Brand'>) {
+  const { id } = route.params;
+  const { t, category } = useWords();
+  const now = useNow();
+  const query = useFresh('catalog', useMerchantQuery(id));
+  const offers = useFresh('catalog', useOffersInfiniteQuery({ merchantId: id }));
+  const listed = useListed('merchants', id);
+  const brand = query.currentData ?? listed;
+  if (!brand || isGone(query)) return <MissingScreen query={query} />;
+
+  const { cashbackRatePct: ratePct } = brand;
+  return (
+    <Screen>
+      <PagedList
+        query={offers}
+        also={[query]}
+        keep={offer => !offerHasExpired(offer, now)}
+        header={
+          <>
+            <View style={styles.hero}>
+              <BrandMark brand={brand} large />
+              <Title detail={category(brand.category)}>{brand.name}</Title>
+            </View>
+            <Freshness queries={[query, offers]} />
+            {ratePct === null ? (
+              <Notice tone="muted" icon="info" text={t('cashback.none')} />
+            ) : (
+              <CashbackTerms ratePct={ratePct} />
+            )}
+          </>
+        }
+        title={t('cashback.offers')}
+        renderItem={offer => <OfferRow offer={offer} />}
+        empty={{ icon: 'tag', title: t('cashback.noOffers') }}
+        actions={ratePct !== null && <ActivateDeal brand={brand} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.l },
+});

@@ -1,0 +1,44 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Panel } from '../../components/Panel';
+import { Text } from '../../components/Text';
+import { brandColor, space } from '../../components/theme';
+import { useWords } from '../../components/useWords';
+
+interface Props {
+  brand: string;
+  denomination: number;
+  detail?: string;
+  /** The brand is the screen's title. */
+  isTitle?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function CardFace({ brand, denomination, detail, isTitle, style }: Props) {
+  const { t, rupees } = useWords();
+  return (
+    <Panel color={brandColor(brand)} style={style}>
+      <View style={styles.top}>
+        <Text variant="section" color="inverse" heading={isTitle ? 1 : 2}>
+          {brand}
+        </Text>
+        <Icon name="gift" color="inverse" size={space.xl} />
+      </View>
+      <Text variant="figure" color="inverse">
+        {rupees(denomination)}
+      </Text>
+      <Text variant="label" color="inverse">
+        {detail ?? t('cards.one')}
+      </Text>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: space.m,
+    marginBottom: space.xl,
+  },
+});

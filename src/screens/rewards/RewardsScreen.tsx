@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { pointsInRupees } from '../../../contract/points';
+import { LEDGER_STATUSES, type LedgerStatus } from '../../../contract/rules';
+import type { Points } from '../../../contract/schemas';
+import { Chips } from '../../components/Chips';
+import { Group, SectionTitle } from '../../components/Group';
+import { Icon } from '../../components/Icon';
+import { PagedList } from '../../components/List';
+import { Panel } from '../../components/Panel';
+import { PendingOrderNotice } from '../../components/PendingOrderNotice';
+import { useFresh } from '../../components/query';
+import { TextRow } from '../../components/Row';
+import { Screen, Title } from '../../components/Screen';
+import { Freshness, Placeholder } from '../../components/states';
+import { Text } from '../../components/Text';
+import { colors, space } from '../../components/theme';
+import { useWords } from '../../components/useWords';
+import { useLedgerInfiniteQuery, usePointsQuery } from '../../redux/api';
+import { useAppSelector } from '../../redux/hooks';
+import { spoken } from '../../utils/format';
+import { LedgerRow } from './LedgerRow';
+
+function Balance({ balance, pending }: Points) {
+  const { t, number, rupees } = useWords();
+  const worth = t('rewards.worth', { amount: rupees(pointsInRupees(balance)) });
+  const waiting = t('rewards.pending', { count: pending, number: number(pending) });
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={spoken(t('rewards.balance'), number(balance), worth, waiting)}
+    >
+      <Panel color={colors.tint}>
+        <Text variant="label" color="inverse">
+          {t('rewards.balance')}
+        </Text>
+        <Text variant="figure" color="inverse">
+          {number(balance)}
+        </Text>
+        <Text color="inverse">{worth}</Text>
+        <View style={styles.pending}>
+          <Icon name="clock" color="inverse" size={space.l} />
+          <Text variant="label" color="inverse">
+            {waiting}
+          </Text>
+        </View>
+      </Panel>
+    </View>
+  );
+}
+
+export function RewardsScreen() {
+  const navigation = useNavigation();
+  const { t, number } = useWords();
+  const [status, setStatus] = useState<LedgerStatus | ''>('');
+  const cardCount = useAppSelector(state => state.wallet.cards?.length);
+  const points = useFresh('money', usePointsQuery(undefined));
+  const ledger = useFresh('money', useLedgerInfiniteQuery({ status }));
+
+  const header = (
+    <>
+      <Title>{t('tab.Rewards')}</Title>
+      <Freshness queries={[points, ledger]} />
+      <PendingOrderNotice />
+      {points.currentData ? <Balance {...points.currentData} /> : <Placeholder query={points} />}
+      <Group>
+        <TextRow
+          icon="gift"
+          title={t('rewards.redeem')}
+          onPress={() => navigation.navigate('GiftCards')}
+        />
+        <TextRow
+          icon="credit-card"
+          title={t('cards.mine')}
+          value={cardCount ? number(cardCount) : undefined}
+          onPress={() => navigation.navigate('MyCards')}
+        />
+      </Group>
+      <View style={styles.history}>
+        <SectionTitle>{t('rewards.history')}</SectionTitle>
+        <Chips
+          label={t('rewards.filter')}
+          options={[
+            { value: '', label: t('common.all') },
+            ...LEDGER_STATUSES.map(value => ({ value, label: t(`status.${value}`) })),
+          ]}
+          selected={status}
+          onSelect={setStatus}
+        />
+      </View>
+    </>
+  );
+  const findCashback = {
+    label: t('rewards.findCashback'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Cashback' }),
+  };
+
+  return (
+    <Screen place="tab">
+      <PagedList
+        query={ledger}
+        also={[points]}
+        header={header}
+        renderItem={entry => <LedgerRow entry={entry} />}
+        empty={
+          status
+            ? { icon: 'filter', title: t('rewards.noMatch') }
+            : {
+                icon: 'star',
+                title: t('rewards.empty'),
+                hint: t('rewards.emptyHint'),
+                action: findCashback,
+              }
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pending: { flexDirection: 'row', alignItems: 'center', gap: space.s, marginTop: space.m },
+  history: { gap: space.xs },
+});

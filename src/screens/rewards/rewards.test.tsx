@@ -1,0 +1,43 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  backend,
+  device,
+  launchAs,
+  openTab,
+  returnToApp,
+  see,
+  tap,
+} from '../../../testing/app/phone';
+
+test('acceptance check 4: a reported ₹2,000 order at 5% is 1,000 pending points, and no balance', async () => {
+  const merchant = await backend.merchant({ cashback_rate_pct: 5 });
+  launchAs(await backend.newEmployee());
+  await openTab('Rewards');
+  await see('No points yet');
+  await tap('Find cashback');
+  await tap(`${merchant}, Up to 5% as points`);
+  await tap('Activate Deal');
+  await waitFor(() => expect(device.opened).toHaveLength(1));
+  const order = {
+    order_id: 'A',
+    click_ref: new URL(device.opened[0]).searchParams.get('sub'),
+    amount: 2000,
+  };
+  await backend.load('orders', [{ ...order, status: 'pending' }]);
+
+  await tap('Back');
+  await openTab('Rewards');
+  await screen.findByLabelText(
+    new RegExp(`^${merchant}, ₹2,000 order at 5%, .*, \\+1,000 points, Pending$`),
+  );
+  await screen.findByLabelText('Available points, 0, Worth ₹0 in gift cards, 1,000 points pending');
+  await tap('Confirmed', 'radio');
+  await see('Nothing with this status');
+
+  await backend.load('orders', [{ ...order, status: 'confirmed' }]);
+  returnToApp();
+  await screen.findByLabelText(/\+1,000 points, Confirmed$/);
+  await screen.findByLabelText(
+    'Available points, 1,000, Worth ₹100 in gift cards, 0 points pending',
+  );
+});

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { pageStyles } from '../../components/Page';
+import { useTextScale } from '../../services/accessibility';
+import { KeyboardAwareScrollView } from '../../services/keyboard';
+
+/** Room under the focused field for two lines of error and the button, at the usual text size. */
+const ROOM_BELOW_FIELD = 150;
+
+export function Form({ children }: { children: ReactNode }) {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={ROOM_BELOW_FIELD * Math.min(useTextScale(), 1.5)}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[pageStyles.content, pageStyles.stack]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}

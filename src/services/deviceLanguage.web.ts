@@ -1,0 +1,5 @@
+export const deviceLanguages = () => navigator.languages;
+
+export function declareLanguage(locale: string): void {
+  document.documentElement.lang = locale;
+}

@@ -1,0 +1,4 @@
+/** Babel writes the PERKS_URL setting in here. See serverAddress.js. */
+declare const __SERVER_URL__: string;
+
+export const serverUrl = () => __SERVER_URL__;

@@ -1,0 +1,2 @@
+/** The browser build is served by its backend. */
+export const serverUrl = () => '';

@@ -1,0 +1,7 @@
+import { istDay } from '../../contract/calendar';
+import type { GiftCardOrder, OfferSummary } from '../../contract/schemas';
+
+export const offerHasExpired = (offer: OfferSummary, now: number) =>
+  Date.parse(offer.expiresAt) < now;
+
+export const cardHasExpired = (card: GiftCardOrder, now: number) => card.expiresOn < istDay(now);

@@ -1,0 +1,65 @@
+/** The only thing that the app's tests fake: the phone. Its network carries real requests. */
+const realFetch = globalThis.fetch;
+
+const blank = () => ({
+  keychain: new Map(),
+  asyncStorage: new Map(),
+  isKeychainFull: false,
+  isKeychainLocked: false,
+  clipboard: '',
+  opened: [],
+  announced: [],
+  languages: ['en-IN'],
+  launchUrl: null,
+  isOnline: true,
+  /** "METHOD /path" of each request that the app made. */
+  requests: [],
+  /** Stands between the app and the server: (request, send, init) => response. */
+  intercept: undefined,
+});
+
+export const device = {
+  ...blank(),
+  listeners: { network: new Set(), appState: new Set(), url: new Set() },
+  reset: () => Object.assign(device, blank()),
+  emit: (kind, event) => [...device.listeners[kind]].forEach(listener => listener(event)),
+  listen(kind, listener) {
+    device.listeners[kind].add(listener);
+    return () => device.listeners[kind].delete(listener);
+  },
+  count: request => device.requests.filter(each => each === request).length,
+};
+
+export async function deviceFetch(url, init) {
+  const request = `${init.method} ${new URL(url).pathname}`;
+  device.requests.push(request);
+  if (!device.isOnline) throw new TypeError('Network request failed');
+  const send = () => realFetch(url, init);
+  return device.intercept?.(request, send, init) ?? send();
+}
+
+export const keychain = {
+  ACCESSIBLE: {},
+  STORAGE_TYPE: {},
+  async getGenericPassword({ service }) {
+    if (device.isKeychainLocked) throw new Error('Locked');
+    return device.keychain.has(service) && { password: device.keychain.get(service) };
+  },
+  setGenericPassword: async (_user, password, { service }) =>
+    !device.isKeychainFull && device.keychain.set(service, password),
+  resetGenericPassword: async ({ service }) => device.keychain.delete(service),
+};
+
+export const asyncStorage = {
+  getItem: async key => device.asyncStorage.get(key) ?? null,
+  setItem: async (key, value) => void device.asyncStorage.set(key, value),
+  removeItem: async key => void device.asyncStorage.delete(key),
+};
+
+export const netInfo = {
+  configure: () => undefined,
+  addEventListener(listener) {
+    listener({ isConnected: device.isOnline });
+    return device.listen('network', listener);
+  },
+};

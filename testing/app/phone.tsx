@@ -1,0 +1,84 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../../App';
+import { clientOf } from '../client';
+import { serve, serveEnv } from '../command';
+import { startMailbox } from '../mailbox';
+import { embeddedStorage } from '../storage';
+import { device, deviceFetch } from './device';
+
+export { device };
+
+/** The operator's view of a real `perks serve`, which runs for the whole test file. */
+export const backend = {};
+
+let stopBackend;
+beforeAll(async () => {
+  const mailbox = await startMailbox();
+  const storage = embeddedStorage();
+  const server = await serve(serveEnv(storage, mailbox.url));
+  Object.assign(backend, clientOf(server, mailbox), { mailbox });
+  Object.assign(globalThis, { __SERVER_URL__: server.url, fetch: deviceFetch });
+  stopBackend = () => Promise.all([mailbox.stop(), server.stop().then(storage.remove)]);
+});
+afterAll(() => stopBackend());
+afterEach(() => jest.restoreAllMocks());
+
+export const launch = () => render(<App />);
+
+/** Drops all that is in memory, as when the system kills the app, and starts it again. */
+export function relaunch() {
+  screen.unmount();
+  launch();
+}
+
+/** Starts the app on a device where this employee is signed in. */
+export function launchAs({ user, accessToken, refreshToken }) {
+  device.keychain.set('perks.v1.user', JSON.stringify(user));
+  device.keychain.set('perks.v1.tokens', JSON.stringify({ accessToken, refreshToken }));
+  launch();
+}
+
+export const see = text => screen.findAllByText(text);
+export const button = name => screen.findByRole('button', { name });
+export const tap = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+export const openTab = name => tap(name, 'tab');
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export async function signIn(email) {
+  await type('Work email', email);
+  await tap('Send code');
+  await screen.findByLabelText('6-digit code');
+  await type('6-digit code', backend.mailbox.codeFor(email));
+}
+
+export function setOnline(isOnline) {
+  device.isOnline = isOnline;
+  act(() => device.emit('network', { isConnected: isOnline }));
+}
+
+export const returnToApp = () => act(() => device.emit('appState', 'active'));
+export const pause = ms => act(() => new Promise(resolve => setTimeout(resolve, ms)));
+
+export function moveClock(ms) {
+  const now = Date.now.bind(Date);
+  jest.spyOn(Date, 'now').mockImplementation(() => now() + ms);
+}
+
+export const failWith = (status, error) => Response.json({ error, message: '' }, { status });
+
+/** Lets matching requests reach the server, and holds their replies until `release` is called. */
+export function holdReplies(pattern) {
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  const hold = { held: 0, release };
+  device.intercept = async (request, send) => {
+    const response = await send();
+    if (!pattern.test(request)) return response;
+    hold.held++;
+    await released;
+    return response;
+  };
+  return hold;
+}
