@@ -1,0 +1,4 @@
+<resources>
+    <color name="ground">#F2F2F7</color>
+    <color name="tint">#0059D6</color>
+</resources>

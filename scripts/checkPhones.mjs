@@ -1,0 +1,98 @@
+// All of a phone build that needs no phone SDK: autolinking, codegen, Metro and the Hermes compiler.
+import assert from 'node:assert/strict';
+import { execFileSync, spawnSync } from 'node:child_process';
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { install, ROOT } from './setup.mjs';
+
+const MAX_BYTECODE_BYTES = 5_000_000;
+const SERVER = 'https://perks.example.com';
+const CLI = 'node_modules/react-native/cli.js';
+const HERMESC = {
+  linux: 'linux64-bin/hermesc',
+  darwin: 'osx-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+install();
+process.chdir(ROOT);
+const out = fs.mkdtempSync(join(tmpdir(), 'perks-phones-'));
+process.on('exit', () => fs.rmSync(out, { recursive: true, force: true }));
+
+const options = url => ({
+  encoding: 'utf8',
+  env: { ...process.env, PERKS_URL: url },
+  stdio: 'pipe',
+});
+const node = (...args) => execFileSync(process.execPath, args, options(SERVER));
+const manifest = name =>
+  JSON.parse(fs.readFileSync(join('node_modules', name, 'package.json'), 'utf8'));
+
+const { devDependencies } = JSON.parse(fs.readFileSync('package.json', 'utf8'));
+const nativeModules = Object.keys(devDependencies).filter(
+  name =>
+    name !== 'react-native' &&
+    fs.readdirSync(join('node_modules', name)).some(file => file.endsWith('.podspec')),
+);
+const { dependencies: linked } = JSON.parse(node(CLI, 'config'));
+assert.ok(nativeModules.length > 0);
+for (const name of nativeModules) {
+  assert.ok(
+    linked[name]?.platforms.android && linked[name].platforms.ios,
+    `${name} is not autolinked`,
+  );
+}
+console.log(`Autolinking finds all ${nativeModules.length} native modules on both platforms`);
+
+const specs = nativeModules.flatMap(name => manifest(name).codegenConfig?.name ?? []);
+const bundleArgs = (platform, file) => [
+  ...[CLI, 'bundle', '--platform', platform, '--dev', 'false', '--minify', 'false'],
+  ...['--entry-file', 'index.js', '--bundle-output', file],
+];
+
+for (const platform of ['android', 'ios']) {
+  const generated = join(out, platform);
+  node(
+    'node_modules/react-native/scripts/generate-codegen-artifacts.js',
+    '-p',
+    '.',
+    '-t',
+    platform,
+    '-o',
+    generated,
+  );
+  const files = fs.readdirSync(generated, { recursive: true }).join('\n');
+  for (const spec of specs) assert.ok(files.includes(spec), `codegen wrote nothing for ${spec}`);
+
+  const bundle = join(out, `${platform}.js`);
+  node(...bundleArgs(platform, bundle));
+  assert.ok(
+    fs.readFileSync(bundle, 'utf8').includes(SERVER),
+    "the bundle lacks the server's address",
+  );
+  const hermesc = join('node_modules/hermes-compiler/hermesc', HERMESC[process.platform]);
+  execFileSync(hermesc, [
+    '-emit-binary',
+    '-O',
+    '-w',
+    '-output-source-map',
+    '-out',
+    `${bundle}.hbc`,
+    bundle,
+  ]);
+  const { size } = fs.statSync(`${bundle}.hbc`);
+  console.log(
+    `${platform}: codegen for ${specs.length} specs, ${(size / 1e6).toFixed(2)} MB of Hermes bytecode`,
+  );
+  assert.ok(size <= MAX_BYTECODE_BYTES, 'the bytecode is over 5 MB');
+}
+
+const insecure = spawnSync(
+  process.execPath,
+  bundleArgs('android', join(out, 'http.js')),
+  options('http://perks.example.com'),
+);
+assert.notEqual(insecure.status, 0);
+assert.match(insecure.stdout + insecure.stderr, /needs an https server/);
+console.log('A release bundle for an http server is refused');
