@@ -11,6 +11,7 @@ import { ApiError } from '../errors';
 import { sameSecret } from '../keys';
 
 const ACCESS_TOKEN_MS = 15 * MINUTE_MS;
+const VERIFIED_TOKENS_KEPT = 10_000;
 const SESSION_MS = 30 * DAY_MS;
 
 export interface Identity {
@@ -42,7 +43,7 @@ export const signInAgain = () =>
 export function createSessions({ database: { db }, keys }: Context) {
   const key = keys.accessTokenKey;
   const sign = createSigner({ key, algorithm: 'HS256', expiresIn: ACCESS_TOKEN_MS });
-  const verify = createVerifier({ key, algorithms: ['HS256'] });
+  const verify = createVerifier({ key, algorithms: ['HS256'], cache: VERIFIED_TOKENS_KEPT });
 
   // A refresh token is derived, not stored, so a successor whose reply was lost can be sent again.
   const refreshTokenFor = (sessionId: string, generation: number) => {

@@ -9,6 +9,7 @@ import {
   integer,
   pgEnum,
   pgTable,
+  smallint,
   text,
   timestamp,
   unique,
@@ -157,13 +158,20 @@ export const offers = pgTable(
     /** Empty for an offer to all companies. */
     companyIds: uuid('company_ids').array().notNull(),
     searchText: text('search_text').notNull(),
+    searchGrams: smallint('search_grams').array().notNull(),
   },
   t => [
     index('offers_newest').on(t.listedOn, t.seq),
     index('offers_by_merchant').on(t.merchantId, t.listedOn, t.seq),
     index('offers_by_expiry').on(t.expiresOn),
-    index('offers_by_company').using('gin', t.companyIds).with({ fastupdate: 'off' }),
-    index('offers_search').using('gin', t.searchText.op('gin_trgm_ops')),
+    index('offers_by_company').using('gin', t.companyIds),
+    // A company's private offers are few, so only the public ones are indexed for search.
+    index('offers_search')
+      .using('gin', t.searchText.op('gin_trgm_ops'))
+      .where(sql`${t.companyIds} = '{}'`),
+    index('offers_short_search')
+      .using('gin', t.searchGrams)
+      .where(sql`${t.companyIds} = '{}'`),
   ],
 );
 

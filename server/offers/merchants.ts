@@ -4,7 +4,18 @@ import { merchants } from '../db/schema';
 import type { Db } from '../db/types';
 import { ApiError } from '../errors';
 
-export type MerchantRow = typeof merchants.$inferSelect;
+/** What a list needs of a merchant. */
+export const merchantColumns = {
+  id: merchants.id,
+  name: merchants.name,
+  category: merchants.category,
+  logoUrl: merchants.logoUrl,
+  rateBasisPoints: merchants.rateBasisPoints,
+  trackingUrlTemplate: merchants.trackingUrlTemplate,
+};
+
+export type FullMerchantRow = typeof merchants.$inferSelect;
+export type MerchantRow = Pick<FullMerchantRow, keyof typeof merchantColumns>;
 
 /** Paise to rupees, and basis points to percent. */
 export const fromHundredths = (value: number | null) => (value === null ? null : value / 100);
@@ -14,7 +25,7 @@ export function toMerchant(row: MerchantRow): Merchant {
   return { id, name, category, logoUrl, cashbackRatePct: fromHundredths(rateBasisPoints) };
 }
 
-export async function findMerchant(db: Db, id: string): Promise<MerchantRow> {
+export async function findMerchant(db: Db, id: string): Promise<FullMerchantRow> {
   const [row] = await db.select().from(merchants).where(eq(merchants.id, id));
   if (!row) throw new ApiError('not_found', 'No such merchant.');
   return row;

@@ -70,6 +70,8 @@ test('search ignores case and accents, and takes wildcards as text', async () =>
   expect(await search('%')).toEqual(['50% more']);
   expect(await search('_')).toEqual(['snake_case']);
   expect(await search('\\')).toEqual(['back\\slash']);
+  expect(await search('LÉ')).toEqual(['Crème Brûlée']);
+  expect(await search('0% m')).toEqual(['50% more']);
   expect(await search('<b>')).toEqual(['<b>{{name}}</b>']);
   expect(await search("l'oeuvre")).toEqual(['L’Œuvre']);
   expect(await search('hermes')).toHaveLength(all.length);

@@ -1,4 +1,4 @@
-import { and, desc, eq, like, sql } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { endOfDay, startOfDay } from '../../contract/calendar';
 import { nameKey } from '../../contract/names';
@@ -8,8 +8,8 @@ import { merchants, offers } from '../db/schema';
 import type { Db } from '../db/types';
 import { ApiError } from '../errors';
 import { readCursor, ROWS_TO_FETCH, toPage } from '../http/paging';
-import { searchWords } from '../text';
-import { toMerchant, type MerchantRow } from './merchants';
+import { merchantColumns, toMerchant, type MerchantRow } from './merchants';
+import { matchesSearch } from './search';
 import { hasStarted, isLive, isOpenTo, type Viewpoint } from './visibility';
 
 const summaryColumns = {
@@ -19,7 +19,7 @@ const summaryColumns = {
   discountText: offers.discountText,
   expiresOn: offers.expiresOn,
   verifiedOn: offers.verifiedOn,
-  merchant: merchants,
+  merchant: merchantColumns,
 };
 
 type SummaryRow = Pick<
@@ -40,33 +40,43 @@ function toSummary(row: SummaryRow & { merchant: MerchantRow }): OfferSummary {
   };
 }
 
-const sortKey = z.tuple([z.iso.date().regex(/^[12]/), z.int()]);
-const containing = (word: string) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+const sortKey = z.tuple([z.iso.date().regex(/^[1-9]/), z.int()]);
+const BEFORE_ALL = ['9999-12-31', Number.MAX_SAFE_INTEGER];
 
-// Not prepared: the best plan depends on how common the words and the category are.
-export async function listOffers(
-  db: Db,
-  { companyId, today }: Viewpoint,
-  { q, category, merchantId, cursor }: OffersQuery,
-): Promise<Page<OfferSummary>> {
-  const after = readCursor(cursor, sortKey);
-  const rows = await db
-    .select({ ...summaryColumns, listedOn: offers.listedOn, seq: offers.seq })
-    .from(offers)
-    .innerJoin(merchants, eq(merchants.id, offers.merchantId))
-    .where(
-      and(
-        isOpenTo(companyId),
-        isLive(today),
-        after && sql`(${offers.listedOn}, ${offers.seq}) < (${after[0]}, ${after[1]})`,
-        merchantId ? eq(offers.merchantId, merchantId) : undefined,
-        category ? eq(merchants.categoryKey, nameKey(category)) : undefined,
-        ...searchWords(q).map(word => like(offers.searchText, containing(word))),
-      ),
-    )
-    .orderBy(desc(offers.listedOn), desc(offers.seq))
-    .limit(ROWS_TO_FETCH);
-  return toPage(rows, row => [row.listedOn, row.seq], toSummary);
+export function createOfferList(db: Db) {
+  const { placeholder } = sql;
+  const newest = (filters: (SQL | undefined)[]) =>
+    db
+      .select({ ...summaryColumns, listedOn: offers.listedOn, seq: offers.seq })
+      .from(offers)
+      .innerJoin(merchants, eq(merchants.id, offers.merchantId))
+      .where(
+        and(
+          isOpenTo(placeholder('companyId')),
+          isLive(placeholder('today')),
+          sql`(${offers.listedOn}, ${offers.seq}) < (${placeholder('listedOn')}, ${placeholder('seq')})`,
+          ...filters,
+        ),
+      )
+      .orderBy(desc(offers.listedOn), desc(offers.seq))
+      .limit(ROWS_TO_FETCH);
+  // Only this one is prepared. A filtered list's best plan depends on how common its values are.
+  const unfiltered = newest([]).prepare('offers');
+
+  return async (
+    { companyId, today }: Viewpoint,
+    { q, category, merchantId, cursor }: OffersQuery,
+  ): Promise<Page<OfferSummary>> => {
+    const [listedOn, seq] = readCursor(cursor, sortKey) ?? BEFORE_ALL;
+    const filters = [
+      merchantId ? eq(offers.merchantId, merchantId) : undefined,
+      category ? eq(merchants.categoryKey, nameKey(category)) : undefined,
+      matchesSearch(q),
+    ];
+    const query = filters.some(Boolean) ? newest(filters) : unfiltered;
+    const rows = await query.execute({ companyId, today, listedOn, seq });
+    return toPage(rows, row => [row.listedOn, row.seq], toSummary);
+  };
 }
 
 export async function findOffer(

@@ -15,9 +15,13 @@ export function viewpointOf({ companyId, catalogVersion }: Caller): Viewpoint {
  * that a reply depends on: a page is never stale, and nothing has to be invalidated.
  */
 export function createPageCache() {
-  const pages = new LRUCache<string, Buffer>({
+  const pages = new LRUCache<string, Buffer, () => Promise<unknown>>({
     maxSize: MAX_BYTES,
     sizeCalculation: (bytes, key) => bytes.length + key.length,
+    // Colleagues who miss together share one query.
+    fetchMethod: async (_key, _stale, { context: load }) =>
+      Buffer.from(JSON.stringify(await load())),
+    ignoreFetchAbort: true,
   });
 
   return async <Body>(
@@ -27,11 +31,7 @@ export function createPageCache() {
   ): Promise<Body> => {
     const viewpoint = viewpointOf(request.caller);
     const key = `${viewpoint.catalogVersion} ${viewpoint.today} ${viewpoint.companyId} ${request.url}`;
-    let bytes = pages.get(key);
-    if (!bytes) {
-      bytes = Buffer.from(JSON.stringify(await load(viewpoint)));
-      pages.set(key, bytes);
-    }
+    const bytes = await pages.forceFetch(key, { context: () => load(viewpoint) });
     reply.type('application/json; charset=utf-8');
     // Fastify sends a Buffer as it is, so to the client these bytes are the Body.
     return bytes as Body;

@@ -12,7 +12,7 @@ import { merchants, offers } from '../db/schema';
 import type { Db } from '../db/types';
 import { readCursor, ROWS_TO_FETCH, toPage } from '../http/paging';
 import { searchable, searchWords } from '../text';
-import { toMerchant, type MerchantRow } from './merchants';
+import { toMerchant, type FullMerchantRow } from './merchants';
 import { isLive, isPrivateTo, isPublic, type Viewpoint } from './visibility';
 
 interface Rank {
@@ -21,7 +21,7 @@ interface Rank {
 }
 
 interface RankedRow extends Rank {
-  row: MerchantRow;
+  row: FullMerchantRow;
   searchText: string;
 }
 

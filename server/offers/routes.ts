@@ -1,12 +1,13 @@
 import * as schemas from '../../contract/schemas';
 import type { App, Context } from '../context';
 import { findMerchant, toMerchant } from './merchants';
-import { findOffer, listOffers } from './offers';
+import { createOfferList, findOffer } from './offers';
 import { createPageCache } from './pageCache';
 import { createRanking } from './ranking';
 
 export function offerRoutes(app: App, { database: { db } }: Context): void {
   const cached = createPageCache();
+  const listOffers = createOfferList(db);
   const ranking = createRanking(db);
 
   app.get(
@@ -18,7 +19,7 @@ export function offerRoutes(app: App, { database: { db } }: Context): void {
         response: { 200: schemas.pageOf(schemas.offerSummary) },
       },
     },
-    (request, reply) => cached(request, reply, view => listOffers(db, view, request.query)),
+    (request, reply) => cached(request, reply, view => listOffers(view, request.query)),
   );
 
   app.get(

@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Day } from '../../contract/calendar';
 import { offers } from '../db/schema';
 
@@ -11,13 +11,14 @@ export interface Viewpoint {
 
 export const isPublic = sql`${offers.companyIds} = '{}'`;
 
-export const isPrivateTo = (companyId: string): SQL =>
+export const isPrivateTo = (companyId: string | Placeholder): SQL =>
   sql`${offers.companyIds} @> array[${companyId}::uuid]`;
 
-export const isOpenTo = (companyId: string): SQL => sql`(${isPublic} or ${isPrivateTo(companyId)})`;
+export const isOpenTo = (companyId: string | Placeholder): SQL =>
+  sql`(${isPublic} or ${isPrivateTo(companyId)})`;
 
-export const hasStarted = (today: Day): SQL =>
+export const hasStarted = (today: Day | Placeholder): SQL =>
   sql`(${offers.startsOn} is null or ${offers.startsOn} <= ${today})`;
 
-export const isLive = (today: Day): SQL =>
+export const isLive = (today: Day | Placeholder): SQL =>
   sql`${hasStarted(today)} and ${offers.expiresOn} >= ${today}`;

@@ -119,6 +119,7 @@ CREATE TABLE "offers" (
 	"listed_on" date GENERATED ALWAYS AS (coalesce(starts_on, verified_on)) STORED NOT NULL,
 	"company_ids" uuid[] NOT NULL,
 	"search_text" text NOT NULL,
+	"search_grams" smallint[] NOT NULL,
 	CONSTRAINT "offers_ref_key_unique" UNIQUE("ref_key")
 );
 --> statement-breakpoint
@@ -183,6 +184,7 @@ CREATE INDEX "merchants_by_category" ON "merchants" USING btree ("category_key")
 CREATE INDEX "offers_newest" ON "offers" USING btree ("listed_on","seq");--> statement-breakpoint
 CREATE INDEX "offers_by_merchant" ON "offers" USING btree ("merchant_id","listed_on","seq");--> statement-breakpoint
 CREATE INDEX "offers_by_expiry" ON "offers" USING btree ("expires_on");--> statement-breakpoint
-CREATE INDEX "offers_by_company" ON "offers" USING gin ("company_ids") WITH (fastupdate=off);--> statement-breakpoint
-CREATE INDEX "offers_search" ON "offers" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "offers_by_company" ON "offers" USING gin ("company_ids");--> statement-breakpoint
+CREATE INDEX "offers_search" ON "offers" USING gin ("search_text" gin_trgm_ops) WHERE "offers"."company_ids" = '{}';--> statement-breakpoint
+CREATE INDEX "offers_short_search" ON "offers" USING gin ("search_grams") WHERE "offers"."company_ids" = '{}';--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");

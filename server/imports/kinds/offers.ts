@@ -1,7 +1,9 @@
+import { sql } from 'drizzle-orm';
 import { nameKey } from '../../../contract/names';
 import { inBatches, isAnyOf, lookUp, upsertMany } from '../../db/helpers';
 import { companyDomains, offers } from '../../db/schema';
-import { codeKey, searchable } from '../../text';
+import { searchColumns } from '../../offers/search';
+import { codeKey } from '../../text';
 import { readDate } from '../cells/dates';
 import { link } from '../cells/links';
 import { code, domains, oneOf, paragraphs, text } from '../cells/text';
@@ -24,6 +26,11 @@ const columns = {
   verified_on: required(readDate),
   companies: mayBeEmpty(domains),
 };
+
+/** GIN indexes queue new entries, which suits an import, but every search would then scan the queue. */
+const mergeQueuedIndexEntries = sql`
+  select gin_clean_pending_list(name::regclass)
+  from unnest(array['offers_by_company', 'offers_search', 'offers_short_search']) name`;
 
 export const offersKind = defineKind(offers, columns, async (rows, job) => {
   const { tx } = job;
@@ -79,11 +86,14 @@ export const offersKind = defineKind(offers, columns, async (rows, job) => {
         );
       }
       if (tally(job, offer, before)) {
-        const searchText = searchable(`${merchant.name} ${offer.title} ${offer.discountText}`);
-        changed.push({ ...offer, searchText });
+        changed.push({
+          ...offer,
+          ...searchColumns(`${merchant.name} ${offer.title} ${offer.discountText}`),
+        });
       }
     }
     await upsertMany(tx, offers, changed, { columns: [offers.refKey] });
   }
+  await tx.execute(mergeQueuedIndexEntries);
   await retireCachedCatalog(job);
 });
