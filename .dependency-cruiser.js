@@ -1,0 +1,54 @@
+const LAYERS = ['navigation', 'screens', 'components', 'redux', 'services', 'utils'];
+const TESTS = '\\.test\\.tsx?$|(^|/)testing/';
+const rule = (name, from, to) => ({
+  name,
+  severity: 'error',
+  from: { pathNot: TESTS, ...from },
+  to,
+});
+
+module.exports = {
+  forbidden: [
+    rule('no-cycles', {}, { circular: true }),
+    rule('no-unresolved', {}, { couldNotResolve: true }),
+    ...LAYERS.slice(1).map((layer, index) =>
+      rule(
+        `${layer}-imports-only-downward`,
+        { path: `^src/${layer}/` },
+        { path: `^src/(${LAYERS.slice(0, index + 1).join('|')})/` },
+      ),
+    ),
+    rule(
+      'features-keep-their-parts',
+      { path: '^src/screens/([^/]+)/' },
+      { path: '^src/screens/', pathNot: '^src/screens/$1/' },
+    ),
+    rule('app-never-imports-server', { path: '^(src/|web/|App)' }, { path: '^server/' }),
+    rule('server-never-imports-app', { path: '^server/' }, { path: '^(src/|web/|App)' }),
+    rule(
+      'contract-imports-nothing-of-ours',
+      { path: '^contract/' },
+      { pathNot: '^(contract|node_modules)/' },
+    ),
+    rule(
+      'zod-stays-off-the-phone',
+      { path: '^src/' },
+      { path: '^contract/schemas', dependencyTypesNot: ['type-only'] },
+    ),
+    rule('source-never-imports-tests', { path: '^(src|server|contract)/' }, { path: TESTS }),
+    rule(
+      'server-needs-no-dev-package',
+      { path: '^(server|contract)/', pathNot: `${TESTS}|drizzle\\.config` },
+      { dependencyTypes: ['npm-dev', 'npm-no-pkg'], pathNot: '@types/' },
+    ),
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'node', 'default'],
+      mainFields: ['module', 'main'],
+    },
+  },
+};
