@@ -19,6 +19,11 @@ export function searchable(text: string): string {
     .trim();
 }
 
+/** A code under two spellings of its brand would be issued twice, so accents and marks do not count. */
+export function brandKey(brand: string): string {
+  return nameKey(searchable(brand)).replace(/[.,'®-]/g, '') || brand;
+}
+
 /** A search matches a text that holds each of these words. */
 export function searchWords(query = ''): string[] {
   return [...new Set(searchable(query).split(' '))].filter(Boolean);

@@ -97,6 +97,9 @@ test('the same code under Basket and basket is one card', async () => {
   const twin = { ...row, brand: ' basket', code: 'abcd1234' };
   expect(await backend.load('giftcards', [row, twin])).toMatchObject({ added: 1, unchanged: 1 });
   expect(await backend.load('giftcards', [twin])).toMatchObject({ added: 0, unchanged: 1 });
+  expect(await backend.load('giftcards', [{ ...row, brand: 'Baskét.' }])).toMatchObject({
+    added: 0,
+  });
   const asha = await backend.newEmployee();
   await asha.earn(10_000);
   const { id } = await asha.product('Basket');

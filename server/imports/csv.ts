@@ -6,9 +6,10 @@ import { ApiError } from '../errors';
 import { MAX_FILE_ROWS } from '../limits';
 import { refuse } from './refusal';
 
-const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'];
+const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'windows-1252'];
 const HEADER_WITHIN_LINES = 50;
 const HEADER_WITHIN_CHARS = 65_536;
+const MAX_LINE_CHARS = 200_000;
 /** A spreadsheet may save every one of its empty rows. */
 const MAX_EMPTY_ROWS = 1_048_576;
 
@@ -35,6 +36,18 @@ function decode(bytes: Buffer): string {
     );
   }
   return iconv.decode(bytes, encoding.replace(/-sig$/i, '')).replace(/\r\n?/g, '\n');
+}
+
+/** The parser builds a whole row before it reports on it, so an endless one must be caught first. */
+function refuseLongLines(text: string): void {
+  for (let from = 0; text.length - from > MAX_LINE_CHARS;) {
+    const lastBreak = text.lastIndexOf('\n', from + MAX_LINE_CHARS);
+    if (lastBreak < from) {
+      const line = text.slice(0, from).replace(/[^\n]+/g, '').length + 1;
+      throw refuse(line, undefined, 'the line is longer than 200,000 characters');
+    }
+    from = lastBreak + 1;
+  }
 }
 
 const headerKey = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
@@ -97,6 +110,7 @@ function rowReader(header: string[], headerLine: number, wanted: WantedColumn[])
 
 export function readCsv(bytes: Buffer, wanted: WantedColumn[]): CsvRow[] {
   const text = decode(bytes);
+  refuseLongLines(text);
   const { line: headerLine, offset, delimiter } = findHeader(text, wanted);
   const body = text.slice(offset);
   if (body.trim() === '') throw refuse(1, undefined, 'the file is empty, with no header row');

@@ -31,7 +31,6 @@ describe('a file as people save it says what the clean one says', async () => {
       'a BOM': `\ufeff${clean}`,
       'UTF-16 LE': iconv.encode(clean, 'utf-16le', { addBOM: true }),
       'UTF-16 BE': iconv.encode(clean, 'utf-16be', { addBOM: true }),
-      'UTF-16 with no BOM': iconv.encode(clean, 'utf-16le'),
       'Windows-1252': iconv.encode(clean, 'windows-1252'),
       'decomposed accents': clean.normalize('NFD'),
       CRLF: clean.replaceAll('\n', '\r\n'),
@@ -125,6 +124,7 @@ const oneOffer = Papa.unparse([offer()]);
 
 test.each([
   ['orders', '', /empty/],
+  ['orders', `${HEADER}\n\n${','.repeat(200_001)}\n`, /^Line 3: .*longer than 200,000/],
   ['orders', `Report\n\n${HEADER}\n"a\nb",c,1,pending\n\nd,c,x,pending`, /^Line 7, column amount/],
   ['orders', `${HEADER}\na,c,2,000,pending`, /^Line 2.*more cells/],
   ['orders', `${HEADER}\na,"c,2,pending\nb,c,2,pending`, /^Line 2, column click_ref.*quote/],

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { readDate } from './dates';
 import { link } from './links';
-import { money, rate } from './numbers';
+import { foreignCurrency, money, rate } from './numbers';
 import { code } from './text';
 
 test.each([
@@ -79,6 +79,12 @@ test.each([
   'soon',
 ])('%s is not a date', cell => {
   expect(() => readDate(cell, {})).toThrow('is not a date');
+});
+
+test('the rupee is known by all its names', () => {
+  expect(
+    ['INR', 'inr.', 'ＩＮＲ', '₹', 'Rs.', 'USD', 'RSD'].map(foreignCurrency).filter(Boolean),
+  ).toEqual(['USD', 'RSD']);
 });
 
 test('codes keep their zeros', () => {

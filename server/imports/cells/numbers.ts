@@ -1,4 +1,5 @@
 /** Amounts and rates as people write them, read as integer hundredths with no floating point. */
+import { nameKey } from '../../../contract/names';
 import { MAX_DENOMINATION_RUPEES, MAX_ORDER_PAISE } from '../../limits';
 import { BadCell, quote } from '../refusal';
 import { text } from './text';
@@ -27,6 +28,7 @@ function hundredths(number: string, cell: string): number {
 }
 
 const RUPEE_MARK = /₹|₨|inr|rupees?|rs\.?/i;
+const ONLY_RUPEE_MARK = new RegExp(`^(${RUPEE_MARK.source})\\.?$`);
 const FOREIGN_MARK = /(?:us|ca?|au?)?\$|[€£¥]|usd|eur|gbp|cad|aud|sgd|aed/i;
 
 export interface Money {
@@ -51,7 +53,7 @@ export function money(cell: string): Money {
 /** The currency's name when it is not the rupee. */
 export function foreignCurrency(cell: string): string | undefined {
   const name = short(cell);
-  return name.replace(RUPEE_MARK, '') === '' ? undefined : name;
+  return ONLY_RUPEE_MARK.test(nameKey(name)) ? undefined : name;
 }
 
 export function wholeRupees(cell: string): number {

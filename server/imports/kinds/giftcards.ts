@@ -6,7 +6,7 @@ import { MAX_CATEGORY_LENGTH } from '../../../contract/rules';
 import { inBatches, isAnyOf, lookUp, upsertMany } from '../../db/helpers';
 import { giftCardProducts as products, giftCards } from '../../db/schema';
 import { sealCard, unsealCard } from '../../giftcards/secrets';
-import { codeKey } from '../../text';
+import { brandKey, codeKey } from '../../text';
 import { readDate } from '../cells/dates';
 import { wholeRupees } from '../cells/numbers';
 import { code, text } from '../cells/text';
@@ -42,7 +42,7 @@ function refuseRoundedCodes(rows: CardRow[]): void {
 async function planProducts(rows: CardRow[], { tx }: Job) {
   const brands = new Map<string, { first: CardRow; rows: CardRow[] }>();
   for (const row of rows) {
-    const brand = brands.get(nameKey(row.brand)) ?? { first: row, rows: [] };
+    const brand = brands.get(brandKey(row.brand)) ?? { first: row, rows: [] };
     if (nameKey(row.category) !== nameKey(brand.first.category)) {
       throw refuse(
         row.line,
@@ -51,17 +51,24 @@ async function planProducts(rows: CardRow[], { tx }: Job) {
       );
     }
     brand.rows.push(row);
-    brands.set(nameKey(row.brand), brand);
+    brands.set(brandKey(row.brand), brand);
   }
   const stored = await lookUp(
     brands.keys(),
     keys => tx.select().from(products).where(isAnyOf(products.brandKey, keys)),
     product => product.brandKey,
   );
-  return [...brands].map(([brandKey, { first, rows: cards }]) => {
+  return [...brands].map(([key, { first, rows: cards }]) => {
     const { brand, category } = first;
-    const before = stored.get(brandKey);
-    const product = { id: randomUUID(), brandKey, brand, denominations: [], ...before, category };
+    const before = stored.get(key);
+    const product = {
+      id: randomUUID(),
+      brandKey: key,
+      brand,
+      denominations: [],
+      ...before,
+      category,
+    };
     const recategorised = before !== undefined && nameKey(before.category) !== nameKey(category);
     return { product, recategorised, cards };
   });
@@ -149,7 +156,7 @@ export const giftCardsKind = defineKind(giftCards, columns, async (rows, job) =>
   const cards = [];
   for (const of of brands) {
     const distinct = await distinctRows(of.cards, job, row => codeKey(row.code), {
-      brand: nameKey,
+      brand: brandKey,
       category: nameKey,
       code: nameKey,
     });
