@@ -1,8 +1,8 @@
-/** Lets requests in flight finish. A second signal of the same kind ends the process at once. */
+/** Lets requests in flight finish. A repeat changes nothing, since npm passes Ctrl+C on a second time. */
 export function stopOnSignal(stop: () => Promise<void>): void {
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => {
+    process.on(signal, () => {
       stopping ??= stop().then(() => process.exit(0));
     });
   }

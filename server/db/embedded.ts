@@ -80,6 +80,7 @@ export async function openEmbedded(folder: string): Promise<Database> {
   const transaction: Database['transaction'] = work => db.transaction(work);
   return {
     db,
+    redemptions: db,
     transaction,
     exclusively: transaction,
     async maintain() {

@@ -43,9 +43,10 @@ async function withConnection<Result>(
 
 export async function openPostgres(connectionString: string): Promise<Database> {
   const requests = createPool({ connectionString, max: 10, query_timeout: QUERY_TIMEOUT_MS });
+  const redemptions = createPool({ connectionString, max: 10, query_timeout: QUERY_TIMEOUT_MS });
   const longJobs = createPool({ connectionString, max: 4 });
   const close = async () => {
-    await Promise.all([requests.end(), longJobs.end()]);
+    await Promise.all([requests, redemptions, longJobs].map(pool => pool.end()));
   };
 
   try {
@@ -61,6 +62,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
 
   return {
     db: drizzle(requests),
+    redemptions: drizzle(redemptions),
     transaction: work => withConnection(requests, db => db.transaction(work)),
     exclusively: work =>
       withConnection(longJobs, db =>

@@ -1,5 +1,7 @@
+import pg from 'pg';
 import { expect, test } from 'vitest';
 import { offerRow } from '../../testing/client';
+import { queryOnce } from '../../testing/storage';
 import { deployment } from '../testing/processes';
 
 /** Both start at once on an empty database, so they also race to migrate it. */
@@ -65,4 +67,26 @@ test("an import or a sign-out on one server shows at once in the other's cached 
   expect(await elsewhere.all('/offers')).toHaveLength(1);
   await asha.call('POST', '/auth/sign-out');
   expect((await elsewhere.call('GET', '/offers')).status).toBe(401);
+});
+
+test('reads are answered while redemptions wait for a wallet that an import has locked', async () => {
+  const { launch, storage } = await deployment();
+  const server = await launch();
+  const asha = await server.newEmployee();
+  await asha.earn(5000);
+  const [{ brand }] = await server.cards(2);
+  const { id } = await asha.product(brand);
+
+  const importer = new pg.Client(storage.databaseUrl);
+  await importer.connect();
+  await importer.query('begin; select from wallets for no key update');
+  const waiting = Promise.all(Array.from({ length: 20 }, () => asha.redeem(id, 500)));
+  const blocked =
+    "select from pg_stat_activity where wait_event_type = 'Lock' and datname = current_database()";
+  await expect
+    .poll(() => queryOnce(storage.databaseUrl, blocked), { timeout: 4000 })
+    .toHaveLength(10);
+  expect(await asha.get('/points')).toEqual({ balance: 5000, pending: 0 });
+  await importer.end();
+  expect(tally(await waiting)).toEqual({ 201: 1, not_enough_points: 19 });
 });

@@ -13,6 +13,8 @@ type Transact = <Result>(work: (tx: Db) => Promise<Result>) => Promise<Result>;
 export interface Database {
   /** Never use it inside a transaction: the embedded database would wait for ever. */
   db: Db;
+  /** Connections of their own, so that redemptions that wait on an import's locks cannot starve reads. */
+  redemptions: Db;
   transaction: Transact;
   /** A transaction with no time limit. One runs at a time, across all server processes. */
   exclusively: Transact;

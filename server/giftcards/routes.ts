@@ -4,10 +4,10 @@ import { createOrders } from './orders';
 import { createProducts } from './products';
 import { createRedeem } from './redeem';
 
-export function giftCardRoutes(app: App, { database: { db }, keys }: Context): void {
-  const products = createProducts(db);
-  const orders = createOrders(db, keys);
-  const redeem = createRedeem(db, keys, products, orders);
+export function giftCardRoutes(app: App, { database, keys }: Context): void {
+  const products = createProducts(database.db);
+  const orders = createOrders(database.db, keys);
+  const redeem = createRedeem(database.redemptions, keys, products, orders);
 
   app.get(
     '/giftcard-products',

@@ -17,15 +17,17 @@ export async function serveWebApp(app: App): Promise<void> {
   });
   const open = { config: { access: 'open' }, schema: { hide: true } } as const;
 
-  for (const path of ['/', '/app']) app.get(path, open, (_, reply) => reply.redirect('/app/'));
+  app.get('/', open, (_, reply) => reply.redirect('/app/'));
 
   app.get<{ Params: { '*': string } }>('/app/assets/*', open, (request, reply) =>
     reply.sendFile(request.params['*'], { maxAge: '1y', immutable: true }),
   );
-  app.get('/app/*', open, (_, reply) =>
-    reply
-      .header('content-security-policy', CONTENT_POLICY)
-      .header('referrer-policy', 'no-referrer')
-      .sendFile('index.html', WEB_DIR, { maxAge: 0 }),
-  );
+  for (const path of ['/app', '/app/*']) {
+    app.get(path, open, (_, reply) =>
+      reply
+        .header('content-security-policy', CONTENT_POLICY)
+        .header('referrer-policy', 'no-referrer')
+        .sendFile('index.html', WEB_DIR, { maxAge: 0 }),
+    );
+  }
 }

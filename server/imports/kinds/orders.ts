@@ -3,7 +3,7 @@ import { eq, isNotNull, sql } from 'drizzle-orm';
 import { nameKey } from '../../../contract/names';
 import { cashbackPoints } from '../../../contract/points';
 import { settleOrder, type Settlement } from '../../cashback/settlement';
-import { inBatches, isAnyOf, lookUp, upsertMany } from '../../db/helpers';
+import { inBatches, isAnyOf, upsertMany } from '../../db/helpers';
 import { appliedReports, clicks, ledgerEntries as entries } from '../../db/schema';
 import type { Db } from '../../db/types';
 import { codeKey } from '../../text';
@@ -13,9 +13,11 @@ import { mayBeEmpty, optional, required, type Row } from '../columns';
 import { defineKind, type Job } from '../kind';
 import { quote } from '../refusal';
 
+const [orderId, clickRef] = [code(100), text(200)];
+
 const columns = {
-  order_id: required(code(100)),
-  click_ref: mayBeEmpty(text(200)),
+  order_id: required(cell => codeKey(orderId(cell))),
+  click_ref: mayBeEmpty(cell => nameKey(clickRef(cell))),
   amount: required(money),
   status: required(
     oneOf({
@@ -33,16 +35,7 @@ const columns = {
   currency: optional(foreignCurrency),
 };
 
-const toLine = (row: Row<typeof columns>) => ({
-  line: row.line,
-  orderKey: codeKey(row.order_id),
-  clickRef: nameKey(row.click_ref ?? ''),
-  amountPaise: row.amount.paise,
-  status: row.status,
-  foreign: row.currency ?? row.amount.foreign,
-});
-
-type Line = ReturnType<typeof toLine>;
+type Line = Row<typeof columns>;
 
 interface Order {
   orderKey: string;
@@ -51,59 +44,76 @@ interface Order {
   isShared: boolean;
 }
 
+const foreignCurrencyOf = (line: Line) => line.currency ?? line.amount.foreign;
+
 const identityOf = (merchantId: string | null, orderKey: string | null) =>
   `${merchantId} ${orderKey}`;
 
 /** A report is known by what it says, so saving it again or sorting it does not make it new. */
-function digestOf(lines: Line[]): string {
-  const facts = lines.map(
-    line => `${line.orderKey} ${line.clickRef} ${line.amountPaise} ${line.status} ${!line.foreign}`,
-  );
-  return createHash('sha256').update(facts.sort().join('\n')).digest('base64url');
+async function digestOf(linesById: Line[][]): Promise<string> {
+  const fact = (line: Line) =>
+    `${line.order_id} ${line.click_ref} ${line.amount.paise} ${line.status} ${!foreignCurrencyOf(line)}\n`;
+  const hash = createHash('sha256');
+  for await (const batch of inBatches(linesById)) {
+    for (const lines of batch) hash.update(lines.map(fact).sort().join(''));
+  }
+  return hash.digest('base64url');
 }
 
-async function groupIntoOrders(lines: Line[], { tx, outcome }: Job): Promise<Order[]> {
+/** The lines that share an order id, in the order of the ids. */
+function groupById(lines: Line[]): Line[][] {
+  lines.sort((a, b) => Number(a.order_id > b.order_id) - Number(a.order_id < b.order_id));
+  const groups: Line[][] = [];
+  for (const line of lines) {
+    const last = groups.at(-1);
+    if (last?.[0]?.order_id === line.order_id) last.push(line);
+    else groups.push([line]);
+  }
+  return groups;
+}
+
+/** Two merchants may use one order id, so only the clicks tell which lines are one order. */
+async function ordersOf(lines: Line[], { tx, outcome }: Job): Promise<Order[]> {
   const { ref, walletId, merchantId, rateBasisPoints } = clicks;
-  const known = await lookUp(
-    lines.map(line => line.clickRef),
-    refs =>
-      tx
-        .select({ ref, walletId, merchantId, rateBasisPoints })
-        .from(clicks)
-        .where(isAnyOf(ref, refs)),
-    click => click.ref,
-  );
+  const found = await tx
+    .select({ ref, walletId, merchantId, rateBasisPoints })
+    .from(clicks)
+    .where(isAnyOf(ref, [...new Set(lines.map(line => line.click_ref))]));
+  const known = new Map<string | null, Order['click']>(found.map(click => [click.ref, click]));
+
   const orders = new Map<string, Order>();
-  for await (const batch of inBatches(lines)) {
-    for (const line of batch) {
-      const click = known.get(line.clickRef);
-      if (!click) {
-        const reason = line.clickRef
-          ? `unknown click reference ${quote(line.clickRef)}`
-          : 'the click reference is empty';
-        outcome.skipped.push({ line: line.line, reason });
-        continue;
-      }
-      const { orderKey } = line;
-      const identity = identityOf(click.merchantId, orderKey);
-      const order = orders.get(identity) ?? { orderKey, click, lines: [], isShared: false };
-      order.lines.push(line);
-      order.isShared ||= order.click.walletId !== click.walletId;
-      orders.set(identity, order);
+  for (const line of lines) {
+    const click = known.get(line.click_ref);
+    if (!click) {
+      const reason = line.click_ref
+        ? `unknown click reference ${quote(line.click_ref)}`
+        : 'the click reference is empty';
+      outcome.skipped.push({ line: line.line, reason });
+      continue;
     }
+    const identity = identityOf(click.merchantId, line.order_id);
+    const order = orders.get(identity) ?? {
+      orderKey: line.order_id,
+      click,
+      lines: [],
+      isShared: false,
+    };
+    order.lines.push(line);
+    order.isShared ||= order.click.walletId !== click.walletId;
+    orders.set(identity, order);
   }
   return [...orders.values()];
 }
 
 async function storedEntries(tx: Db, orders: Order[]) {
-  const { walletId, merchantId, orderKey, clickRef, status } = entries;
-  const rows = await tx
+  const { walletId, merchantId, orderKey, status } = entries;
+  return tx
     .select({
       walletId,
       merchantId,
       orderKey,
-      clickRef,
       status,
+      clickRef: entries.clickRef,
       // An earning always has these two.
       amountPaise: sql`${entries.amountPaise}`.mapWith(Number),
       rateBasisPoints: sql`${entries.rateBasisPoints}`.mapWith(Number),
@@ -113,69 +123,74 @@ async function storedEntries(tx: Db, orders: Order[]) {
         ${sql.param(orders.map(order => order.orderKey))}::text[]) as wanted(merchant, key)`,
     )
     .innerJoin(entries, sql`${merchantId} = wanted.merchant and ${orderKey} = wanted.key`);
-  return new Map(rows.map(row => [identityOf(row.merchantId, row.orderKey), row]));
 }
 
-type Entry = NonNullable<ReturnType<Awaited<ReturnType<typeof storedEntries>>['get']>>;
+type Entry = Awaited<ReturnType<typeof storedEntries>>[number];
 
 function settle({ click, lines, isShared }: Order, stored: Entry | undefined): Settlement {
-  const foreign = lines.find(line => line.foreign)?.foreign;
+  const foreign = lines.map(foreignCurrencyOf).find(Boolean);
   if (foreign) return { skip: `the order's currency is ${quote(foreign)}, not INR` };
   if (isShared || (stored && stored.walletId !== click.walletId)) {
     return { skip: "the order is also reported under another person's click" };
   }
-  return settleOrder(lines, stored);
+  return settleOrder(
+    lines.map(({ status, amount }) => ({ status, amountPaise: amount.paise })),
+    stored,
+  );
 }
 
-export const ordersKind = defineKind(entries, columns, async (rows, job) => {
-  const { tx, outcome } = job;
-  const lines = rows.map(toLine);
-  const orders = await groupIntoOrders(lines, job);
-  const digest = digestOf(lines);
-  const wasApplied = (await tx.$count(appliedReports, eq(appliedReports.digest, digest))) > 0;
+async function applyOrders(orders: Order[], wasApplied: boolean, { tx, outcome }: Job) {
+  const found = await storedEntries(tx, orders);
+  const stored = new Map(found.map(entry => [identityOf(entry.merchantId, entry.orderKey), entry]));
   const now = new Date();
 
   const changed = [];
-  for await (const batch of inBatches(orders)) {
-    const stored = await storedEntries(tx, batch);
-    for (const order of batch) {
-      const { click, orderKey } = order;
-      const before = stored.get(identityOf(click.merchantId, orderKey));
-      const settlement = settle(order, before);
-      if (settlement === 'unchanged') {
-        outcome.unchanged++;
-      } else if ('skip' in settlement || wasApplied) {
-        const reason =
-          'skip' in settlement
-            ? settlement.skip
-            : 'this report was already applied, and the order has changed since';
-        for (const { line } of order.lines) outcome.skipped.push({ line, reason });
-      } else {
-        outcome[before ? 'updated' : 'added']++;
-        const { status, amountPaise } = settlement.write;
-        const { rateBasisPoints } = before ?? click;
-        changed.push({
-          walletId: click.walletId,
-          type: 'earn' as const,
-          status,
-          points: cashbackPoints(amountPaise, rateBasisPoints),
-          clickRef: before?.clickRef ?? click.ref,
-          merchantId: click.merchantId,
-          orderKey,
-          amountPaise,
-          rateBasisPoints,
-          confirmedAt: status === 'confirmed' ? now : null,
-        });
-      }
+  for (const order of orders) {
+    const { click, orderKey } = order;
+    const before = stored.get(identityOf(click.merchantId, orderKey));
+    const settlement = settle(order, before);
+    if (settlement === 'unchanged') {
+      outcome.unchanged++;
+    } else if ('skip' in settlement || wasApplied) {
+      const reason =
+        'skip' in settlement
+          ? settlement.skip
+          : 'this report was already applied, and the order has changed since';
+      for (const { line } of order.lines) outcome.skipped.push({ line, reason });
+    } else {
+      outcome[before ? 'updated' : 'added']++;
+      const { status, amountPaise } = settlement.write;
+      const { rateBasisPoints } = before ?? click;
+      changed.push({
+        walletId: click.walletId,
+        type: 'earn' as const,
+        status,
+        points: cashbackPoints(amountPaise, rateBasisPoints),
+        clickRef: before?.clickRef ?? click.ref,
+        merchantId: click.merchantId,
+        orderKey,
+        amountPaise,
+        rateBasisPoints,
+        confirmedAt: status === 'confirmed' ? now : null,
+      });
     }
   }
-
-  // Written last, since it locks the wallets until the import commits.
   await upsertMany(tx, entries, changed, {
     columns: [entries.merchantId, entries.orderKey],
     where: isNotNull(entries.orderKey),
   });
-  if (changed.length + outcome.unchanged > 0) {
+}
+
+export const ordersKind = defineKind(entries, columns, async (lines, job) => {
+  const { tx, outcome } = job;
+  const linesById = groupById(lines);
+  const digest = await digestOf(linesById);
+  const wasApplied = (await tx.$count(appliedReports, eq(appliedReports.digest, digest))) > 0;
+
+  for await (const batch of inBatches(linesById)) {
+    await applyOrders(await ordersOf(batch.flat(), job), wasApplied, job);
+  }
+  if (outcome.added + outcome.updated + outcome.unchanged > 0) {
     await tx.insert(appliedReports).values({ digest }).onConflictDoNothing();
   }
 });
