@@ -30,7 +30,7 @@ test('a reload shows Home before any reply, and another tab knows nothing of the
     /offers\(.*points\(|points\(.*offers\(/.test(sessionStorage['perks.v1.queries']),
   );
   await page.route(
-    url => !url.pathname.startsWith('/app/'),
+    url => !url.pathname.startsWith('/app'),
     () => undefined,
   );
   await page.reload();
@@ -82,6 +82,8 @@ test('the carousel turns by button and by drag, and a drag opens no brand', asyn
     .toBe(true);
   expect(await shown().textContent()).toBe(first);
   expect(page.url()).not.toContain('brands');
+  await shown().click();
+  await page.waitForURL('**/app/brands/*');
 });
 
 test('the audit notices what it is meant to', async () => {

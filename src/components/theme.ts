@@ -49,7 +49,7 @@ const BRAND_COLORS = [
 
 export function brandColor(name: string): string {
   const hash = Array.from(name.toLowerCase()).reduce(
-    (sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 65_521,
+    (sum, letter) => (sum * 53 + letter.charCodeAt(0)) % 65_521,
     7,
   );
   return BRAND_COLORS[hash % BRAND_COLORS.length] ?? colors.tint;

@@ -10,12 +10,16 @@ import { syncLanguage } from './language';
 /** A shorter trip to a shop leaves the lists where the user had scrolled them. */
 const CATALOG_FRESH_MS = 15 * MINUTE_MS;
 
+function* retryPendingOrder() {
+  const { sync, wallet } = yield* selectState();
+  if (sync.isOnline && wallet.pendingOrder) yield* put(pendingOrderRetried());
+}
+
 /** What must be right even if no screen shows it. Screens refresh the rest when it goes stale. */
 function* catchUp() {
-  const { sync, wallet } = yield* selectState();
-  if (!sync.isOnline) return;
+  if (!(yield* selectState()).sync.isOnline) return;
   yield* refetch('myCards');
-  if (wallet.pendingOrder) yield* put(pendingOrderRetried());
+  yield* retryPendingOrder();
   yield* fork(syncLanguage);
 }
 
@@ -31,6 +35,7 @@ export function* keepInSync() {
   }
 
   yield* fork(catchUp);
+  yield* takeEvery(ticked, retryPendingOrder);
   yield* takeLeading(languageChosen, syncLanguage);
   yield* takeEvery(connectionChanged, function* ({ payload: isOnline }) {
     if (isOnline) yield* refresh(true);

@@ -18,16 +18,14 @@ const TILE_WIDTH = 84;
 /** A sideways drag this long moves the carousel. Anything less may still be the list scrolling. */
 const DRAG_SLOP = 10;
 
-function Tile({
-  brand,
-  width,
-  isShown,
-}: {
+interface TileProps {
   brand: RankedMerchant;
   width: number;
   isShown: boolean;
-}) {
-  const navigation = useNavigation();
+  onPress: () => void;
+}
+
+function Tile({ brand, width, isShown, onPress }: TileProps) {
   const { t, percent } = useWords();
   const rate =
     brand.cashbackRatePct !== null &&
@@ -37,7 +35,7 @@ function Tile({
       label={spoken(brand.name, rate)}
       isSummary
       tabIndex={isShown ? 0 : -1}
-      onPress={() => navigation.navigate('Brand', { id: brand.id })}
+      onPress={onPress}
       style={[styles.tile, { width }]}
     >
       <BrandMark brand={brand} large />
@@ -56,10 +54,17 @@ function Tile({
 /** The carousel hides all but its current slide from screen readers, so a slide is a whole page. */
 export function TopBrands({ brands }: { brands: RankedMerchant[] }) {
   const { t } = useWords();
+  const navigation = useNavigation();
   const carousel = useRef<CarouselRef>(null);
   const [width, setWidth] = useState(useWindowDimensions().width - 2 * space.l);
   const [height, setHeight] = useState(size.markLarge + size.target);
   const [snapped, setSnapped] = useState(0);
+
+  // A tile travels with the pointer, so in a browser the end of a drag is also a click on it.
+  const [isMoving, setMoving] = useState(false);
+  const open = (id: string) => {
+    if (!isMoving) navigation.navigate('Brand', { id });
+  };
 
   const perPage = Math.max(2, Math.floor(width / (TILE_WIDTH * useTextScale())));
   const top = brands.slice(0, MOST_BRANDS);
@@ -69,7 +74,10 @@ export function TopBrands({ brands }: { brands: RankedMerchant[] }) {
   const current = Math.min(snapped, pages.length - 1);
 
   return (
-    <View onLayout={({ nativeEvent }) => setWidth(known => nativeEvent.layout.width || known)}>
+    <View
+      onPointerDown={() => setMoving(false)}
+      onLayout={({ nativeEvent }) => setWidth(known => nativeEvent.layout.width || known)}
+    >
       <View style={styles.heading}>
         <SectionTitle>{t('home.topBrands')}</SectionTitle>
         {pages.length > 1 && (
@@ -94,7 +102,11 @@ export function TopBrands({ brands }: { brands: RankedMerchant[] }) {
         data={pages}
         loop={false}
         style={{ width, height }}
-        onSnapToItem={setSnapped}
+        onScrollStart={() => setMoving(true)}
+        onSnapToItem={index => {
+          setSnapped(index);
+          setMoving(false);
+        }}
         onConfigurePanGesture={gesture => gesture.activeOffsetX([-DRAG_SLOP, DRAG_SLOP])}
         renderItem={({ item, index }) => (
           <View
@@ -109,6 +121,7 @@ export function TopBrands({ brands }: { brands: RankedMerchant[] }) {
                 brand={brand}
                 width={width / perPage}
                 isShown={index === current}
+                onPress={() => open(brand.id)}
               />
             ))}
           </View>
