@@ -86,6 +86,16 @@ test('the carousel turns by button and by drag, and a drag opens no brand', asyn
   await page.waitForURL('**/app/brands/*');
 });
 
+test('in the room that a keyboard leaves, a field brings its button into view', async () => {
+  const { page, button } = await openPhone({ width: 320, height: 260 });
+  await page.goto(demo.url);
+  await page.getByRole('textbox').evaluate(field => field.scrollIntoView({ block: 'nearest' }));
+  for (const control of [page.getByRole('textbox'), button('signIn.sendCode')]) {
+    const { y, height } = await control.boundingBox();
+    expect([y >= 0, y + height <= 260]).toEqual([true, true]);
+  }
+});
+
 test('the audit notices what it is meant to', async () => {
   const { page } = await openPhone();
   await page.setContent(`

@@ -31,6 +31,10 @@
         margin: auto;
         background: #f2f2f7;
       }
+      /* Brings a form's button above the keyboard along with its field. */
+      input {
+        scroll-margin-bottom: 7rem;
+      }
       #announcer {
         position: absolute;
         top: 0;

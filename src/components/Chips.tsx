@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { colors, radius, space } from './theme';
+import { colors, pill, space } from './theme';
 import { Touchable } from './Touchable';
 
 interface Props<Value> {
@@ -30,7 +30,7 @@ export function Chips<Value extends string>({ label, options, selected, onSelect
               label={option.label}
               onPress={() => onSelect(option.value)}
             >
-              <View style={[styles.chip, isOn && styles.on]}>
+              <View style={[pill, isOn && styles.on]}>
                 {isOn && <Icon name="check" color="inverse" size={space.l} />}
                 <Text variant="label" color={isOn ? 'inverse' : 'ink'}>
                   {option.label}
@@ -47,14 +47,5 @@ export function Chips<Value extends string>({ label, options, selected, onSelect
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -space.l, flexGrow: 0 },
   chips: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.l },
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.m,
-    paddingVertical: space.s,
-    borderRadius: radius.round,
-    backgroundColor: colors.surface,
-  },
   on: { backgroundColor: colors.tint },
 });

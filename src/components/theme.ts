@@ -59,6 +59,16 @@ export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
 export const radius = { small: 6, group: 14, card: 18, round: 999 } as const;
 export const size = { target: 44, control: 52, mark: 48, markLarge: 64, icon: 20 } as const;
 
+export const pill = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: space.xs,
+  paddingHorizontal: space.m,
+  paddingVertical: space.s,
+  borderRadius: radius.round,
+  backgroundColor: colors.surface,
+} as const;
+
 export const focusRing = {
   outlineStyle: 'solid',
   outlineWidth: 2,

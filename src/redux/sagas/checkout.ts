@@ -12,6 +12,7 @@ import { pendingOrderRetried, redemptionRequested } from '../intents';
 import { wentStale } from '../slices/sync';
 import { toastShown } from '../slices/toast';
 import { cardIssued, pendingOrderChanged } from '../slices/wallet';
+import { writeDismissed } from '../slices/writes';
 import { refetch, selectState, wait } from './effects';
 import { saveCards } from './persist';
 import { sendWithRetries, write } from './write';
@@ -48,6 +49,8 @@ function* checkOut(action: ReturnType<typeof redemptionRequested | typeof pendin
   const { pendingOrder, cardsIssued } = (yield* selectState()).wallet;
   if (pendingOrder) {
     yield* write('redeem', settle(pendingOrder));
+    // No checkout may be open, and the next one must not show this order's failure.
+    yield* put(writeDismissed('redeem'));
   } else if (redemptionRequested.match(action) && action.payload.cardsIssued === cardsIssued) {
     yield* write('redeem', place({ ...action.payload.card, idempotencyKey: nanoid(32) }));
   }

@@ -6,6 +6,7 @@ import {
   device,
   failWith,
   holdReplies,
+  launch,
   launchAs,
   openTab,
   relaunch,
@@ -138,6 +139,26 @@ test.each(['before', 'after'])(
     await expectOneCardAndOneDebit(opened);
   },
 );
+
+test('an order that is refused at the next launch is closed, and leaves the next checkout clean', async () => {
+  const { asha, card } = await reachCheckout(20_000, 1);
+  device.intercept = () => failWith(503, 'database_unavailable');
+  await tap(CONFIRM);
+  await waitFor(() => expect(device.count(ORDER)).toBe(1));
+  screen.unmount();
+  await backend.load('giftcards', [{ ...card, denomination: 100 }]);
+  device.intercept = undefined;
+  launch();
+  await see('Your order did not go through. Nothing was spent.');
+
+  await openTab('Rewards');
+  await tap('Redeem a gift card');
+  await tap(new RegExp(`^${card.brand}, .*1,000 points`));
+  await tap('Redeem with points');
+  expect(await button('Confirm and spend 1,000 points')).toBeEnabled();
+  expect(screen.queryByText('The server did not accept this request.')).toBeNull();
+  expect((await asha.get('/points')).balance).toBe(20_000);
+});
 
 test('nothing is sent offline, or when the key cannot be saved', async () => {
   await reachCheckout();

@@ -10,7 +10,7 @@ import { Screen, Title } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Freshness } from '../../components/states';
 import { Text } from '../../components/Text';
-import { colors, radius, size, space } from '../../components/theme';
+import { pill, size, space } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { useWords } from '../../components/useWords';
 import {
@@ -31,7 +31,7 @@ function BalancePill({ balance }: { balance: number }) {
       label={t('home.balance', { points: points(balance) })}
       onPress={() => navigation.navigate('Tabs', { screen: 'Rewards' })}
     >
-      <View style={styles.pill}>
+      <View style={pill}>
         <Icon name="star" size={space.l} />
         <Text variant="label" color="tint">
           {points(balance)}
@@ -112,13 +112,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   filters: { gap: space.s },
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.m,
-    paddingVertical: space.s,
-    borderRadius: radius.round,
-    backgroundColor: colors.surface,
-  },
 });

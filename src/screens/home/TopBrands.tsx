@@ -39,7 +39,7 @@ function Tile({ brand, width, isShown, onPress }: TileProps) {
       style={[styles.tile, { width }]}
     >
       <BrandMark brand={brand} large />
-      <Text variant="tag" centered style={styles.name}>
+      <Text variant="tag" centered numberOfLines={3} style={styles.name}>
         {brand.name}
       </Text>
       {rate && (
