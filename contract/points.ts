@@ -1,6 +1,6 @@
 /** Money is integer paise and rates are integer basis points, so no sum meets floating point. */
 
-export const POINTS_PER_RUPEE = 10;
+const POINTS_PER_RUPEE = 10;
 
 export function cashbackPoints(amountPaise: number, rateBasisPoints: number): number {
   return Math.floor((amountPaise * rateBasisPoints) / 100_000);

@@ -15,7 +15,7 @@ interface Shared<Item> {
   title?: string;
   renderItem: (item: Item) => ReactElement;
   empty: Message;
-  /** Other queries on the screen, which a pull refreshes too. */
+  /** Other queries on the screen, which a pull or a retry refreshes too. */
   also?: Query[];
   actions?: ReactNode;
   /** Items stand apart, not as rows of one group. */
@@ -37,9 +37,10 @@ export function List<Item extends { id: string }>(props: ListProps<Item>) {
   const list = useRef<FlatList<Item>>(null);
   useScrollToTop(list);
 
+  const refetch = () => Promise.all([query, ...also].map(each => each.refetch()));
   const refresh = async () => {
     setPulled(true);
-    await Promise.all([query, ...also].map(each => each.refetch()));
+    await refetch();
     setPulled(false);
   };
 
@@ -65,7 +66,9 @@ export function List<Item extends { id: string }>(props: ListProps<Item>) {
             {props.title && <SectionTitle>{props.title}</SectionTitle>}
           </View>
         }
-        ListEmptyComponent={items ? <MessageView {...empty} /> : <Placeholder query={query} />}
+        ListEmptyComponent={
+          items ? <MessageView {...empty} /> : <Placeholder query={{ ...query, refetch }} />
+        }
         ListFooterComponent={footer}
         onEndReached={onEndReached}
         onEndReachedThreshold={1}

@@ -40,12 +40,12 @@ export function MessageView({ icon, title, hint, action, isAlone }: Message) {
   );
 }
 
-export function Skeleton({ rows = 3 }: { rows?: number }) {
+function Skeleton() {
   const { t } = useWords();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')}>
       <Group>
-        {Array.from({ length: rows }, (_, index) => (
+        {Array.from({ length: 3 }, (_, index) => (
           <View key={index} style={styles.ghostRow}>
             <View style={styles.ghostMark} />
             <View style={styles.ghostLines}>

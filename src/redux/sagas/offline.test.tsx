@@ -8,6 +8,7 @@ import {
   launchAs,
   moveClock,
   openTab,
+  pause,
   relaunch,
   see,
   setOnline,
@@ -98,6 +99,7 @@ test.each([
   await see(message);
   expect(screen.getByText('Lasting')).toBeOnTheScreen();
 
+  await pause(300); // Home's other requests fail too.
   device.intercept = undefined;
   await tap('Try again');
   await see('Brand new');

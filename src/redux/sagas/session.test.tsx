@@ -54,9 +54,10 @@ test.each([
   device.intercept = (request, send) => (request === REFRESH ? fault(send) : send());
   launchAs(withLapsedToken(await backend.newEmployee()));
   await see('This did not load');
+  await pause(300); // Home's other requests fail too.
   device.intercept = undefined;
   await tap('Try again');
-  await see('No offers yet');
+  await screen.findByLabelText('Your balance: 0 points');
   expect(stored()).toContain('perks.v1.tokens');
 });
 

@@ -154,6 +154,7 @@ test('an order that is refused at the next launch is closed, and leaves the next
   await openTab('Rewards');
   await tap('Redeem a gift card');
   await tap(new RegExp(`^${card.brand}, .*1,000 points`));
+  await tap(/^₹100,/, 'radio');
   await tap('Redeem with points');
   expect(await button('Confirm and spend 1,000 points')).toBeEnabled();
   expect(screen.queryByText('The server did not accept this request.')).toBeNull();
