@@ -1,6 +1,15 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const { requireHttps, serverUrl } = require('./serverAddress');
 
+// Metro's progress display needs this, and Node 20 lacks it.
+Promise.withResolvers ??= () => {
+  const resolvers = {};
+  resolvers.promise = new Promise((resolve, reject) =>
+    Object.assign(resolvers, { resolve, reject }),
+  );
+  return resolvers;
+};
+
 const defaults = getDefaultConfig(__dirname);
 
 module.exports = mergeConfig(defaults, {
