@@ -4,14 +4,12 @@ import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { pathToFileURL } from 'node:url';
-import { ROOT } from './setup.mjs';
+import { ROOT, temporaryFolder } from './setup.mjs';
 
-const scratch = fs.mkdtempSync(join(tmpdir(), 'perks-package-'));
-process.on('exit', () => fs.rmSync(scratch, { recursive: true, force: true }));
+const scratch = temporaryFolder('package');
 
 // As from a user's shell, without the settings that `npm run` passes down.
 const shell = Object.fromEntries(

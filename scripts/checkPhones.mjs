@@ -2,9 +2,8 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawnSync } from 'node:child_process';
 import fs from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { install, ROOT } from './setup.mjs';
+import { install, ROOT, temporaryFolder } from './setup.mjs';
 
 const MAX_BYTECODE_BYTES = 5_000_000;
 const SERVER = 'https://perks.example.com';
@@ -17,8 +16,7 @@ const HERMESC = {
 
 install();
 process.chdir(ROOT);
-const out = fs.mkdtempSync(join(tmpdir(), 'perks-phones-'));
-process.on('exit', () => fs.rmSync(out, { recursive: true, force: true }));
+const out = temporaryFolder('phones');
 
 const options = url => ({
   encoding: 'utf8',

@@ -2,6 +2,7 @@
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
+import { tmpdir } from 'node:os';
 import { dirname, join, relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -9,10 +10,17 @@ export const ROOT = dirname(dirname(fileURLToPath(import.meta.url)));
 export const COMMAND = join(ROOT, 'dist/perks.mjs');
 
 /** Runs a shell command in the checkout, and exits as it does if it fails. */
-export function run(command, { env, stdio = 'inherit' } = {}) {
+function run(command, { env, stdio = 'inherit' } = {}) {
   const options = { cwd: ROOT, shell: true, stdio, env: { ...process.env, ...env } };
   const { status } = spawnSync(command, options);
   if (status !== 0) process.exit(status ?? 1);
+}
+
+/** A new folder that is removed when this process ends. */
+export function temporaryFolder(name) {
+  const folder = fs.mkdtempSync(join(tmpdir(), `perks-${name}-`));
+  process.on('exit', () => fs.rmSync(folder, { recursive: true, force: true }));
+  return folder;
 }
 
 function digest(paths) {

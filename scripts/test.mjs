@@ -1,11 +1,9 @@
 // `npm test [app|server|browser] [the runner's arguments]`. With no suite named, app and server.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import fs from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { buildCommand, buildWeb, bundle, install, ROOT } from './setup.mjs';
+import { buildCommand, buildWeb, bundle, install, ROOT, temporaryFolder } from './setup.mjs';
 
 const VITEST = ['node_modules/vitest/vitest.mjs', 'run'];
 const SUITES = {
@@ -20,8 +18,7 @@ install();
 await buildCommand();
 if (suites.includes('browser')) buildWeb();
 
-const scratch = fs.mkdtempSync(join(tmpdir(), 'perks-tests-'));
-process.on('exit', () => fs.rmSync(scratch, { recursive: true, force: true }));
+const scratch = temporaryFolder('tests');
 
 // An empty embedded database for the tests to copy, which is much quicker than making their own.
 const template = join(scratch, 'template');

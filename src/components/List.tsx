@@ -83,7 +83,7 @@ export function List<Item extends { id: string }>(props: ListProps<Item>) {
   );
 }
 
-interface PagedProps<Item> extends Shared<Item> {
+export interface PagedProps<Item> extends Shared<Item> {
   query: PagedQuery<Item>;
   keep?: (item: Item) => boolean;
 }

@@ -23,7 +23,6 @@ export const colors = {
 export type Color = keyof typeof colors;
 
 export const washes = {
-  tint: colors.tintWash,
   good: colors.goodWash,
   waiting: colors.waitingWash,
   bad: colors.badWash,

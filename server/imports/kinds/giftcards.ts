@@ -42,7 +42,8 @@ function refuseRoundedCodes(rows: CardRow[]): void {
 async function planProducts(rows: CardRow[], { tx }: Job) {
   const brands = new Map<string, { first: CardRow; rows: CardRow[] }>();
   for (const row of rows) {
-    const brand = brands.get(brandKey(row.brand)) ?? { first: row, rows: [] };
+    const key = brandKey(row.brand);
+    const brand = brands.get(key) ?? { first: row, rows: [] };
     if (nameKey(row.category) !== nameKey(brand.first.category)) {
       throw refuse(
         row.line,
@@ -51,7 +52,7 @@ async function planProducts(rows: CardRow[], { tx }: Job) {
       );
     }
     brand.rows.push(row);
-    brands.set(brandKey(row.brand), brand);
+    brands.set(key, brand);
   }
   const stored = await lookUp(
     brands.keys(),

@@ -5,9 +5,8 @@ import type { Merchant } from '../../../contract/schemas';
 import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
 import { Group } from '../../components/Group';
-import { PagedList } from '../../components/List';
 import { FailureNotice, Notice } from '../../components/Notice';
-import { OfferRow } from '../../components/OfferRow';
+import { OfferList } from '../../components/OfferList';
 import { Footnote } from '../../components/Page';
 import { useFresh } from '../../components/query';
 import { TextRow } from '../../components/Row';
@@ -16,9 +15,8 @@ import { Freshness, isGone, MissingScreen } from '../../components/states';
 import { space } from '../../components/theme';
 import { useWords } from '../../components/useWords';
 import { useMerchantQuery, useOffersInfiniteQuery } from '../../redux/api';
-import { useListed, useNow, useWrite } from '../../redux/hooks';
+import { useListed, useWrite } from '../../redux/hooks';
 import { dealActivated } from '../../redux/intents';
-import { offerHasExpired } from '../../utils/expiry';
 import type { ScreenProps } from '../../utils/routes';
 
 const EXAMPLE_RUPEES = 2000;
@@ -80,7 +78,6 @@ function ActivateDeal({ brand }: { brand: Merchant }) {
 export function BrandScreen({ route }: ScreenProps<'Brand'>) {
   const { id } = route.params;
   const { t, category } = useWords();
-  const now = useNow();
   const query = useFresh('catalog', useMerchantQuery(id));
   const offers = useFresh('catalog', useOffersInfiniteQuery({ merchantId: id }));
   const listed = useListed('merchants', id);
@@ -90,10 +87,9 @@ export function BrandScreen({ route }: ScreenProps<'Brand'>) {
   const { cashbackRatePct: ratePct } = brand;
   return (
     <Screen>
-      <PagedList
+      <OfferList
         query={offers}
         also={[query]}
-        keep={offer => !offerHasExpired(offer, now)}
         header={
           <>
             <View style={styles.hero}>
@@ -109,7 +105,6 @@ export function BrandScreen({ route }: ScreenProps<'Brand'>) {
           </>
         }
         title={t('cashback.offers')}
-        renderItem={offer => <OfferRow offer={offer} />}
         empty={{ icon: 'tag', title: t('cashback.noOffers') }}
         actions={ratePct !== null && <ActivateDeal brand={brand} />}
       />

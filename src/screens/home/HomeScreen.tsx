@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chips } from '../../components/Chips';
 import { Icon } from '../../components/Icon';
-import { PagedList } from '../../components/List';
-import { OfferRow } from '../../components/OfferRow';
+import { OfferList } from '../../components/OfferList';
 import { itemsOf, useFresh } from '../../components/query';
 import { Screen, Title } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
@@ -19,8 +18,7 @@ import {
   useOffersInfiniteQuery,
   usePointsQuery,
 } from '../../redux/api';
-import { useAppSelector, useNow } from '../../redux/hooks';
-import { offerHasExpired } from '../../utils/expiry';
+import { useAppSelector } from '../../redux/hooks';
 import { TopBrands } from './TopBrands';
 
 function BalancePill({ balance }: { balance: number }) {
@@ -43,7 +41,6 @@ function BalancePill({ balance }: { balance: number }) {
 
 export function HomeScreen() {
   const { t, category: categoryName } = useWords();
-  const now = useNow();
   const company = useAppSelector(state => state.session.user?.company.name);
   const [q, setQuery] = useState('');
   const [category, setCategory] = useState('');
@@ -62,37 +59,33 @@ export function HomeScreen() {
   }));
 
   const header = (
-    <>
-      <View style={styles.filters}>
-        <View>
-          <Title>{t('home.title')}</Title>
-          <View style={styles.top}>
-            <Text color="muted">{company}</Text>
-            {points.currentData && <BalancePill balance={points.currentData.balance} />}
-          </View>
+    <View style={styles.filters}>
+      <View>
+        <Title>{t('home.title')}</Title>
+        <View style={styles.top}>
+          <Text color="muted">{company}</Text>
+          {points.currentData && <BalancePill balance={points.currentData.balance} />}
         </View>
-        <Freshness queries={[offers, categories, merchants]} />
-        <SearchField label={t('home.search')} onSearch={setQuery} />
-        <Chips
-          label={t('home.categories')}
-          options={[{ value: '', label: t('common.all') }, ...chips]}
-          selected={category}
-          onSelect={setCategory}
-        />
-        {!isFiltered && brands.length > 0 && <TopBrands brands={brands} />}
       </View>
-    </>
+      <Freshness queries={[offers, categories, merchants]} />
+      <SearchField label={t('home.search')} onSearch={setQuery} />
+      <Chips
+        label={t('home.categories')}
+        options={[{ value: '', label: t('common.all') }, ...chips]}
+        selected={category}
+        onSelect={setCategory}
+      />
+      {!isFiltered && brands.length > 0 && <TopBrands brands={brands} />}
+    </View>
   );
 
   return (
     <Screen place="tab">
-      <PagedList
+      <OfferList
         query={offers}
         also={[categories, merchants, points]}
-        keep={offer => !offerHasExpired(offer, now)}
         header={header}
         title={t(isFiltered ? 'home.results' : 'home.latest')}
-        renderItem={offer => <OfferRow offer={offer} />}
         empty={
           isFiltered
             ? { icon: 'search', title: t('home.noMatch'), hint: t('home.noMatchHint') }
