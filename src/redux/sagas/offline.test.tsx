@@ -32,7 +32,8 @@ async function afterOneVisit() {
   ]);
   launchAs(asha);
   await see('Lasting');
-  for (const text of ['Lasting', 'balance', 'merchants(', 'categories(']) await saved(text);
+  for (const text of ['Lasting', 'balance', 'merchants(', 'categories(', 'myCards('])
+    await saved(text);
   await waitFor(() => expect(device.keychain.get('perks.v1.cards')).toContain(card.code));
   return { asha, card, shared };
 }
@@ -64,6 +65,25 @@ test('gift cards open offline, and they and the tokens are only in the keychain'
   const plain = [...device.asyncStorage.values()].join();
   for (const secret of [card.code, asha.accessToken, asha.refreshToken])
     expect(plain).not.toContain(secret);
+});
+
+test('after a restart, gift cards show their age offline, and a retry on a 5xx', async () => {
+  const { card } = await afterOneVisit();
+  setOnline(false);
+  moveClock(3 * DAY_MS + 60_000);
+  relaunch();
+  await openTab('Rewards');
+  await tap(/^My gift cards/);
+  await see(card.code);
+  await see('Updated 3 days ago');
+
+  device.intercept = () => failWith(500, 'internal');
+  setOnline(true);
+  await see('Something went wrong on our side.');
+  expect(screen.getByText(card.code)).toBeOnTheScreen();
+  device.intercept = undefined;
+  await tap('Try again');
+  await waitFor(() => expect(screen.queryByText('Something went wrong on our side.')).toBeNull());
 });
 
 test('opened again, Home shows its content before any reply, and no request waits on another', async () => {

@@ -24,7 +24,7 @@ function firstPages(data: unknown): unknown {
     : data;
 }
 
-/** The most recent answers that fit. Gift cards go to the keychain instead, and searches nowhere. */
+/** The most recent answers that fit. Searches are not kept. */
 function queriesToSave({ queries }: State['api']): Record<string, unknown> {
   const newestFirst = Object.entries<Entry | undefined>(queries).sort(
     ([, a], [, b]) => (b?.fulfilledTimeStamp ?? 0) - (a?.fulfilledTimeStamp ?? 0),
@@ -33,10 +33,11 @@ function queriesToSave({ queries }: State['api']): Record<string, unknown> {
   let room = MAX_SAVED_CHARS;
   for (const [key, entry] of newestFirst) {
     const isSearch = Boolean((entry?.originalArgs as { q?: string } | undefined)?.q);
-    if (!entry?.data || entry.endpointName === 'myCards' || isSearch) continue;
+    if (!entry?.data || isSearch) continue;
     const record = {
       ...entry,
-      data: firstPages(entry.data),
+      // The cards themselves go to the keychain. Only the age of their list is kept here.
+      data: entry.endpointName === 'myCards' ? [] : firstPages(entry.data),
       status: 'fulfilled',
       error: undefined,
     };

@@ -9,7 +9,7 @@ import { Footnote, Page } from '../../components/Page';
 import { PendingOrderNotice } from '../../components/PendingOrderNotice';
 import { TextRow } from '../../components/Row';
 import { Screen, Title } from '../../components/Screen';
-import { MissingScreen } from '../../components/states';
+import { Freshness, MissingScreen } from '../../components/states';
 import { size } from '../../components/theme';
 import { useWords } from '../../components/useWords';
 import { useAppSelector, useWrite } from '../../redux/hooks';
@@ -22,7 +22,7 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
   const { id, denomination } = route.params;
   const { t, points } = useWords();
   const dispatch = useDispatch();
-  const { query, product, balance, obstacleTo } = useProduct(id);
+  const { query, wallet, product, balance, obstacleTo } = useProduct(id);
   const { isBusy, failure } = useWrite('redeem');
   const { pendingOrder, cardsIssued } = useAppSelector(state => state.wallet);
   const [issuedBefore] = useState(cardsIssued);
@@ -63,6 +63,7 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
     <Screen>
       <Page actions={actions}>
         <Title>{t('checkout.title')}</Title>
+        <Freshness queries={[query, wallet]} />
         <CardFace brand={product.brand} denomination={denomination} />
         <Group>
           {balance !== undefined && (

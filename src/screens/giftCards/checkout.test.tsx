@@ -164,6 +164,7 @@ test('an order that is refused at the next launch is closed, and leaves the next
 test('nothing is sent offline, or when the key cannot be saved', async () => {
   await reachCheckout();
   setOnline(false);
+  await see(/^Updated/);
   await tap(CONFIRM);
   expect(await screen.findByTestId('toast')).toHaveTextContent("You're offline.");
   setOnline(true);
