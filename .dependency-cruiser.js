@@ -1,5 +1,6 @@
 const LAYERS = ['navigation', 'screens', 'components', 'redux', 'services', 'utils'];
 const TESTS = '\\.test\\.tsx?$|(^|/)testing/';
+const ZOD_FREE = '^contract/(\\w+\\.rules|rules|calendar|errors|names|points|replyShapes)\\.ts$';
 const rule = (name, from, to) => ({
   name,
   severity: 'error',
@@ -10,6 +11,10 @@ const rule = (name, from, to) => ({
 module.exports = {
   forbidden: [
     rule('no-cycles', {}, { circular: true }),
+    {
+      ...rule('no-cycles-of-server-folders', { path: '^server/' }, { circular: true }),
+      scope: 'folder',
+    },
     rule('no-unresolved', {}, { couldNotResolve: true }),
     ...LAYERS.slice(1).map((layer, index) =>
       rule(
@@ -33,8 +38,9 @@ module.exports = {
     rule(
       'zod-stays-off-the-phone',
       { path: '^src/' },
-      { path: '^contract/schemas', dependencyTypesNot: ['type-only'] },
+      { path: '^contract/', pathNot: ZOD_FREE, dependencyTypesNot: ['type-only'] },
     ),
+    rule('rules-use-no-zod', { path: ZOD_FREE }, { pathNot: ZOD_FREE }),
     rule('source-never-imports-tests', { path: '^(src|server|contract)/' }, { path: TESTS }),
     rule(
       'server-needs-no-dev-package',
@@ -44,6 +50,7 @@ module.exports = {
   ],
   options: {
     doNotFollow: { path: 'node_modules' },
+    exclude: { path: '^server/.*\\.test\\.ts$|^server/testing/' },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: {
       exportsFields: ['exports'],

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { colors } from './src/components/theme';
+import { Boundary } from './src/components/Boundary';
+import { ThemeRoot } from './src/components/ThemeRoot';
 import { Toast } from './src/components/Toast';
 import { Navigation } from './src/navigation/Navigation';
 import { createStore } from './src/redux/store';
@@ -13,18 +13,19 @@ export default function App() {
   const [{ store, start }] = useState(createStore);
   useEffect(start, [start]);
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <Provider store={store}>
-            <StatusBar barStyle="dark-content" />
-            <Navigation />
-            <Toast />
-          </Provider>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <ThemeRoot>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <Provider store={store}>
+              <Boundary frame={message => <SafeAreaView>{message}</SafeAreaView>}>
+                <Navigation />
+              </Boundary>
+              <Toast />
+            </Provider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ThemeRoot>
   );
 }
-
-const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.ground } });

@@ -49,6 +49,20 @@ export default defineConfig(
     },
   },
   {
+    files: ['src/redux/**/*.ts'],
+    ignores: [...TESTS, 'src/redux/effects.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'typed-redux-saga',
+          allowImportNames: ['actionChannel', 'delay', 'put', 'take', 'SagaGenerator'],
+          message: 'Start sagas through effects.ts, which contains their failures.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/**/*.tsx'],
     ignores: TESTS,
     rules: {
@@ -66,7 +80,7 @@ export default defineConfig(
         ),
         forbid(
           'CallExpression[callee.property.name=/^useMutation$|^initiate$/]',
-          'Dispatch an intent.',
+          'Read through an endpoint of redux/, and write with useWrite.',
         ),
       ],
     },

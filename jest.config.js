@@ -4,6 +4,7 @@ const UNTRANSPILED = [
   '@react-navigation',
   '@reduxjs',
   '@formatjs',
+  '@noble',
   'immer',
   'react-redux',
   'standard-navigation',

@@ -9,6 +9,7 @@ export const ERROR_STATUS = {
   out_of_stock: 409,
   no_cashback: 409,
   offer_expired: 409,
+  rate_changed: 409,
   too_large: 413,
   invalid_input: 422,
   invalid_file: 422,

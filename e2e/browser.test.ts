@@ -4,8 +4,8 @@ import { openPhone, startDemo } from './browser';
 
 const demo = await startDemo();
 
-async function signedInPhone(email) {
-  const phone = await openPhone();
+async function signedInPhone(email, options) {
+  const phone = await openPhone(options);
   await phone.page.goto(demo.url);
   await phone.signIn(demo, email);
   await phone.text('home.topBrands').waitFor();
@@ -27,7 +27,7 @@ test("the browser build's JavaScript is at most 500 KB gzipped", async () => {
 test('a reload shows Home before any reply, and another tab knows nothing of the user', async () => {
   const { page, context } = await signedInPhone('reload@acme.example');
   await page.waitForFunction(() =>
-    /offers\(.*points\(|points\(.*offers\(/.test(sessionStorage['perks.v1.queries']),
+    ['offers(', 'points('].every(name => Object.keys(sessionStorage).join().includes(name)),
   );
   await page.route(
     url => !url.pathname.startsWith('/app'),
@@ -94,6 +94,100 @@ test('in the room that a keyboard leaves, a field brings its button into view', 
     const { y, height } = await control.boundingBox();
     expect([y >= 0, y + height <= 260]).toEqual([true, true]);
   }
+});
+
+/** Two touches on one spot, whatever lies there by the second. */
+async function doubleTap(page, control) {
+  await control.click({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
+  for (const pause of [250, 900]) {
+    await page.touchscreen.tap(x + width / 2, y + height / 2);
+    await page.waitForTimeout(pause);
+  }
+}
+
+test('a double tap spends no points at 150% text, deletes no account at 430×932, and makes one click', async () => {
+  const { page, context, button, tab, text } = await signedInPhone('thumb@acme.example', {
+    width: 430,
+    height: 932,
+    textScale: 1.5,
+  });
+  const posts = [];
+  page.on(
+    'request',
+    request => request.method() === 'POST' && posts.push(new URL(request.url()).pathname),
+  );
+  await tab('Cashback').click();
+  await page.getByRole('button', { name: /^Basket/ }).click();
+  const [shop] = await Promise.all([
+    context.waitForEvent('page'),
+    doubleTap(page, button('cashback.activate')),
+  ]);
+  await shop.getByRole('button', { name: 'Place order' }).click();
+  await shop.getByRole('button', { name: 'Confirm order' }).click();
+  await shop.getByRole('heading', { name: /confirmed/ }).waitFor();
+  await shop.close();
+
+  await page.goto(`${demo.url}gift-cards`);
+  await page.getByRole('button', { name: /^Basket/ }).click();
+  await doubleTap(page, button('cards.redeem'));
+  await text('checkout.after').waitFor();
+  expect(posts).toEqual(['/cashback-clicks']);
+
+  const other = await signedInPhone('thumb@globex.example', { width: 430, height: 932 });
+  await other.tab('More').click();
+  await doubleTap(other.page, other.button('more.delete'));
+  await other.text('deletion.lose').waitFor();
+});
+
+test('after a session expires, a colleague starts at Home, and a reload keeps them on the Code screen', async () => {
+  const { page, button, tab, text, say } = await signedInPhone('expired@acme.example');
+  await tab('Rewards').click();
+  await button('cards.mine').click();
+  const { revokeToken } = await page.evaluate(() => JSON.parse(sessionStorage['perks.v1.tokens']));
+  await page.request.post(new URL('/auth/revoke', demo.url).href, { data: { token: revokeToken } });
+  await page.reload();
+  await page.getByRole('textbox').fill('colleague@acme.example');
+  await button('signIn.sendCode').click();
+  await text('signIn.codeTitle').waitFor();
+  await page.reload();
+  await page.getByLabel(say('signIn.code')).fill(await demo.codeFor('colleague@acme.example'));
+  await text('home.latest').waitFor();
+  expect(page.url()).toMatch(/\/app\/?$/);
+});
+
+test('a scrolled list keeps its place, and a page that fails says so in view', async () => {
+  const { page, button, text } = await signedInPhone('scroller@acme.example');
+  const isInView = control =>
+    control.boundingBox().then(({ y, height }) => y >= 0 && y + height <= 844 - 60);
+  const scroll = async () => {
+    await page.mouse.move(195, 600);
+    await page.mouse.wheel(0, 600);
+  };
+  await page.route('**/offers?cursor=*', route =>
+    route.fulfill({ status: 503, json: { error: 'database_unavailable', message: '' } }),
+  );
+  await expect
+    .poll(() => scroll().then(() => button('common.retry').count()), { timeout: 15_000 })
+    .toBe(1);
+  await expect
+    .poll(() => scroll().then(() => isInView(button('common.retry'))), { timeout: 15_000 })
+    .toBe(true);
+  await page.screenshot({ path: 'screenshots/english/next-page-failed.png' });
+  await page.unroute('**/offers?cursor=*');
+  await button('common.retry').click();
+
+  const row = page.getByRole('button', { name: /Live yoga classes/ });
+  await expect.poll(() => scroll().then(() => row.count()), { timeout: 15_000 }).toBe(1);
+  await row.scrollIntoViewIfNeeded();
+  await page.waitForTimeout(500);
+  const { y } = await row.boundingBox();
+  await row.click();
+  await text('offer.terms').waitFor();
+  await button('common.back').click();
+  await page.evaluate(() => window.dispatchEvent(new Event('focus')));
+  await page.waitForTimeout(1000);
+  expect((await row.boundingBox()).y).toBeCloseTo(y, -1);
 });
 
 test('the audit notices what it is meant to', async () => {

@@ -2,12 +2,10 @@ import fs from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { chromium } from 'playwright-core';
 import { afterAll, onTestFinished } from 'vitest';
-import { en } from '../src/services/i18n/en';
-import { fr } from '../src/services/i18n/fr';
-import { frCA } from '../src/services/i18n/frCA';
+import { MESSAGES } from '../src/services/i18n/messages';
 import { perks } from '../testing/command';
 
-const WORDS = { 'en-IN': en, 'fr-FR': fr, 'fr-CA': { ...fr, ...frCA } };
+const WORDS = { 'en-IN': MESSAGES.en, 'fr-FR': MESSAGES.fr, 'fr-CA': MESSAGES['fr-CA'] };
 
 function findChromium() {
   const onPath = process.env.PATH.split(delimiter).flatMap(folder =>
@@ -31,6 +29,7 @@ export async function openPhone({
   width = 390,
   height = 844,
   textScale = 1,
+  colorScheme = 'light',
 } = {}) {
   const browser = await chromium.launch({
     executablePath: findChromium(),
@@ -39,6 +38,7 @@ export async function openPhone({
   onTestFinished(() => browser.close());
   const context = await browser.newContext({
     locale,
+    colorScheme,
     viewport: { width, height },
     deviceScaleFactor: 2,
     hasTouch: true,
@@ -54,7 +54,7 @@ export async function openPhone({
   });
 
   /** A message's words up to its first variable or mark, which is enough to find it by. */
-  const say = key => WORDS[locale][key].split(/ ?\{\{| [:?!]/)[0];
+  const say = key => WORDS[locale][key].split(/\s?\{\{|\s?[:?!]/)[0];
   const button = key => page.getByRole('button', { name: new RegExp(`^${say(key)}`) });
   return {
     page,

@@ -6,6 +6,7 @@ const demo = await startDemo();
 
 const PHONES = {
   english: {},
+  dark: { colorScheme: 'dark' },
   'french-narrow': { locale: 'fr-FR', width: 320, height: 568 },
   'canadian-large-text': { locale: 'fr-CA', width: 320, height: 640, textScale: 2 },
 };
@@ -50,6 +51,9 @@ test.each(Object.keys(PHONES))('the whole loop, with every screen audited: %s', 
   await page.getByRole('searchbox').fill('zzz');
   await text('home.noMatch').waitFor();
   await look('no-match');
+  await page.getByRole('searchbox').fill('in');
+  await button('home.moreBrands').waitFor();
+  await look('search');
   await page.getByRole('searchbox').fill('cafe filter');
   await row(/^Café Kaapi.*Single-estate/).click();
   await text('offer.terms').waitFor();
@@ -108,7 +112,12 @@ test.each(Object.keys(PHONES))('the whole loop, with every screen audited: %s', 
   await button('cards.redeem').click();
   await text('checkout.after').waitFor();
   await look('checkout');
+  await page.route('**/giftcard-orders', route => route.abort());
   await button('checkout.confirm').dblclick();
+  await button('checkout.checkAgain').waitFor();
+  await look('open-order');
+  await page.unroute('**/giftcard-orders');
+  await button('checkout.checkAgain').click();
   await button('cards.code').click();
   await expect.poll(clipboard).toMatch(/^DEMO-\d{4}-\d{4}-\d{4}$/);
   await toastGone();
@@ -135,7 +144,8 @@ test.each(Object.keys(PHONES))('the whole loop, with every screen audited: %s', 
   await text('deletion.lose').waitFor();
   await look('delete-account');
   await button('deletion.confirm').click();
-  await text('signIn.pitch').waitFor();
+  await text('deletion.scheduled').waitFor();
+  await look('deleted');
 
   expect(await page.evaluate(() => Object.keys(sessionStorage))).toEqual([]);
   expect(errors).toEqual([]);

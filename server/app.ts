@@ -1,25 +1,17 @@
-import { sql } from 'drizzle-orm';
 import Fastify from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import { ok } from '../contract/schemas';
-import { accountRoutes } from './account/routes';
 import { guardRoutes } from './auth/guard';
-import { authRoutes } from './auth/routes';
-import { createSessions } from './auth/sessions';
-import { cashbackRoutes } from './cashback/routes';
 import type { App, Context } from './context';
 import { ApiError } from './errors';
-import { giftCardRoutes } from './giftcards/routes';
+import { SERVICES } from './features';
 import { handleError } from './http/errorHandler';
 import { publishOpenApi } from './http/openapi';
 import { serveWebApp } from './http/webApp';
-import { importRoutes } from './imports/routes';
 import { MAX_JSON_BYTES } from './limits';
-import { offerRoutes } from './offers/routes';
 
 const UPLOAD_TIMEOUT_MS = 300_000;
 
@@ -51,27 +43,9 @@ export async function buildApp(context: Context, trustProxy: string[]): Promise<
     done();
   });
 
-  const sessions = createSessions(context);
-  guardRoutes(app, context, sessions);
+  guardRoutes(app, context);
   await publishOpenApi(app);
-
-  app.get(
-    '/health',
-    {
-      config: { access: 'open' },
-      schema: { summary: 'Whether the server and its database answer', response: { 200: ok } },
-    },
-    async () => {
-      await context.database.db.execute(sql`select 1`);
-      return { ok: true } as const;
-    },
-  );
-  authRoutes(app, context, sessions);
-  accountRoutes(app, context);
-  offerRoutes(app, context);
-  cashbackRoutes(app, context);
-  giftCardRoutes(app, context);
-  await importRoutes(app, context);
+  for (const serve of SERVICES) serve(app, context);
   await serveWebApp(app);
   return app;
 }

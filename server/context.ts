@@ -6,17 +6,17 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { Locale } from '../contract/rules';
 import type { Database } from './db/types';
+import type { Jobs } from './jobs/queue';
 import type { Keys } from './keys';
-
-export type SendCode = (mail: { email: string; code: string; locale: Locale }) => Promise<void>;
+import type { Mailer } from './mail/mail';
 
 /** What the features are given to work with. */
 export interface Context {
   database: Database;
   keys: Keys;
-  sendCode: SendCode;
+  jobs: Jobs;
+  mailer: Mailer;
   operatorToken: string;
   /** Only the demo takes http links, and only on loopback. */
   allowLoopbackLinks: boolean;

@@ -1,6 +1,6 @@
 import { lte } from 'drizzle-orm';
 import { eraseDueAccounts } from './account/deletion';
-import { rateCounters, sessions, signInCodes } from './db/schema';
+import { rateCounters, sessions, signInCodes } from './auth/tables';
 import type { Database } from './db/types';
 
 /** Safe to run at any time, and from several processes at once. */

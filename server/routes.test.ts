@@ -1,9 +1,16 @@
 import { expect, test } from 'vitest';
+import { ROUTES } from '../contract/routes';
 import { offerRow } from '../testing/client';
 import { OPERATOR_TOKEN } from '../testing/storage';
 import { deployment } from './testing/processes';
 
-const OPEN = ['GET /health', 'POST /auth/start', 'POST /auth/verify', 'POST /auth/refresh'];
+const OPEN = [
+  'GET /health',
+  'POST /auth/start',
+  'POST /auth/verify',
+  'POST /auth/refresh',
+  'POST /auth/revoke',
+];
 const OPERATOR = 'POST /operator/imports/{kind}';
 
 test("every route needs its token and shows nothing of another's, and no log holds a secret", async () => {
@@ -53,6 +60,11 @@ test("every route needs its token and shows nothing of another's, and no log hol
     Object.keys(methods).map(method => `${method.toUpperCase()} ${path}`),
   );
   expect(routes.sort()).toEqual([...OPEN, ...Object.keys(probes)].sort());
+  expect(routes).toEqual(
+    Object.keys(ROUTES)
+      .map(name => name.replace(/:(\w+)/g, '{$1}'))
+      .sort(),
+  );
 
   const personal = [
     asha.user.id,

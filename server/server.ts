@@ -2,12 +2,13 @@ import { HOUR_MS } from '../contract/calendar';
 import { buildApp } from './app';
 import type { App, Context } from './context';
 import { openDatabase, type Storage } from './db/open';
-import { CommandError, describeFailure } from './errors';
+import { CommandError, describeFailure, loggable } from './errors';
+import { WORKERS } from './features';
 import { keepHouse } from './housekeeping';
-import { loggable } from './http/errorHandler';
+import { createJobs } from './jobs/queue';
 import { deriveKeys } from './keys';
 
-export interface ServerOptions extends Omit<Context, 'database' | 'keys'> {
+export interface ServerOptions extends Omit<Context, 'database' | 'keys' | 'jobs'> {
   host: string;
   port: number;
   trustProxy: string[];
@@ -26,19 +27,25 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { host, port, trustProxy, storage, secret, addRoutes, ...rest } = options;
   const keys = deriveKeys(secret);
   const database = await openDatabase(storage, keys);
-  const context = { ...rest, database, keys };
+  const jobs = createJobs(database);
+  const context = { ...rest, database, keys, jobs };
   const app = await buildApp(context, trustProxy);
   addRoutes?.(app, context);
 
+  const report = (what: string, error: unknown) => app.log.error({ cause: loggable(error) }, what);
+  await jobs.start(
+    WORKERS.map(worker => worker(context)),
+    report,
+  );
+
   const tidy = () =>
-    keepHouse(database).catch((error: unknown) => {
-      app.log.error({ cause: loggable(error) }, 'housekeeping failed');
-    });
+    keepHouse(database).catch((error: unknown) => report('housekeeping failed', error));
   await tidy();
   const hourly = setInterval(() => void tidy(), HOUR_MS);
   const close = async () => {
     clearInterval(hourly);
     await app.close();
+    await jobs.stop();
     await database.close();
   };
 

@@ -4,12 +4,13 @@ import { resolve } from 'node:path';
 import { OPERATOR_TOKEN, SECRET } from './storage';
 
 const COMMAND = resolve('dist/perks.mjs');
+const CLOCK = resolve('testing/clock.cjs');
 
 /** Runs the built `perks` command with only the given variables. */
 export function perks(args, env = {}) {
-  const child = spawn(process.execPath, [COMMAND, ...args], {
+  const child = spawn(process.execPath, ['--require', CLOCK, COMMAND, ...args], {
     env: { PATH: process.env.PATH, ...env },
-    stdio: ['ignore', 'pipe', 'pipe'],
+    stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
@@ -24,6 +25,10 @@ export function perks(args, env = {}) {
     pid: child.pid,
     ended,
     output: () => output,
+    async moveClock(ms) {
+      child.send(ms);
+      await once(child, 'message');
+    },
     printed: pattern =>
       new Promise((found, failed) => {
         const look = () => {

@@ -34,7 +34,10 @@ export async function startMailbox() {
   return {
     url: `smtp://127.0.0.1:${port}`,
     to,
-    codeFor: email => /\d{6}/.exec(to(email).at(-1).subject)[0],
+    codeFor: email =>
+      to(email)
+        .map(({ subject }) => /^\d{6,}/.exec(subject)?.[0])
+        .findLast(Boolean),
     start,
     stop: () => new Promise(resolve => server.close(resolve)),
   };

@@ -6,7 +6,9 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
-    <meta name="theme-color" content="#F2F2F7" />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#F2F2F7" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#000000" media="(prefers-color-scheme: dark)" />
     <title>Employee Perks</title>
     <link rel="icon" href="./icon.svg" />
     <style>
@@ -30,6 +32,14 @@
         max-width: 30rem;
         margin: auto;
         background: #f2f2f7;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #1c1c1e;
+        }
+        #root {
+          background: #000;
+        }
       }
       /* Brings a form's button above the keyboard along with its field. */
       input {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../contract/calendar';
 import { keepHouse } from '../housekeeping';
-import { advanceClock, startBackend } from '../testing/backend';
+import { advanceClock, setClock, startBackend } from '../testing/backend';
 
 const backend = await startBackend();
 
@@ -22,7 +22,7 @@ test('a request ends every session, and 14 days later only unlinked money record
   const { body } = await phone.call('POST', '/me/deletion-request');
   expect(body.erasesAt).toBe(new Date(Date.now() + 14 * DAY_MS).toISOString());
   expect((await laptop.call('GET', '/me')).status).toBe(401);
-  expect((await backend.refresh(laptop.refreshToken)).status).toBe(401);
+  expect(await backend.refresh(laptop.refreshToken)).toMatchObject({ status: 401, body });
 
   await tidyAfter(13.9);
   expect(await backend.dump()).toContain(email);
@@ -43,8 +43,28 @@ test('signing in before then cancels the request', async () => {
   await asha.earn(1200);
   await asha.call('POST', '/me/deletion-request');
   await tidyAfter(13);
-  await backend.signIn(asha.user.email);
+  expect((await backend.signIn(asha.user.email)).deletionCancelled).toBe(true);
+  expect((await backend.refresh(asha.refreshToken)).status).toBe(401);
   await tidyAfter(5);
   const back = await backend.signIn(asha.user.email);
+  expect(back.deletionCancelled).toBe(false);
   expect(await back.get('/points')).toEqual({ balance: 1200, pending: 0 });
+});
+
+test("the confirmation gives the Indian day in the account's language, and waits out a mail outage", async () => {
+  setClock('2031-03-17T19:00:00Z');
+  const asha = await backend.newEmployee();
+  await asha.call('PATCH', '/me', { locale: 'fr' });
+  await backend.mailbox.stop();
+  expect((await asha.call('POST', '/me/deletion-request')).status).toBe(200);
+  const failed = `select output::text from pgboss.job where state = 'retry' and data->>'userId' = '${asha.user.id}'`;
+  await expect
+    .poll(() => backend.query(failed), { timeout: 20_000 })
+    .toEqual([{ output: expect.not.stringContaining('asha') }]);
+
+  await backend.mailbox.start();
+  await backend.query("update pgboss.job set start_after = now() where state = 'retry'");
+  await expect
+    .poll(() => backend.mailbox.to(asha.user.email).at(-1).subject, { timeout: 20_000 })
+    .toBe('Votre compte Employee Perks sera effacé le 1 avril 2031');
 });

@@ -1,19 +1,20 @@
 import { eq, lte } from 'drizzle-orm';
-import { DAY_MS } from '../../contract/calendar';
-import { ERASURE_DAYS } from '../../contract/rules';
-import { sessions, users } from '../db/schema';
-import type { Database, Db } from '../db/types';
-
-const GRACE_MS = ERASURE_DAYS * DAY_MS;
+import { sessions } from '../auth/tables';
+import type { Context } from '../context';
+import type { Db } from '../db/types';
+import { deletionMail } from '../people/deletionMail';
+import { users } from '../people/tables';
+import { erasureDate, GRACE_MS } from '../people/users';
 
 /** Ends every session, and returns when the account will be erased. */
-export async function requestDeletion(database: Database, userId: string): Promise<Date> {
+export async function requestDeletion({ database, jobs }: Context, userId: string): Promise<Date> {
   const now = new Date();
   await database.transaction(async tx => {
     await tx.update(users).set({ deletionRequestedAt: now }).where(eq(users.id, userId));
-    await tx.delete(sessions).where(eq(sessions.userId, userId));
+    await tx.update(sessions).set({ endedAt: now }).where(eq(sessions.userId, userId));
+    await jobs.enqueue(tx, deletionMail, { userId, event: 'requested' });
   });
-  return new Date(now.getTime() + GRACE_MS);
+  return erasureDate(now);
 }
 
 /** The user's row is all that the database holds of a person, and the only link to their wallet. */

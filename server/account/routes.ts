@@ -1,37 +1,23 @@
 import { eq } from 'drizzle-orm';
-import * as schemas from '../../contract/schemas';
+import { accountRoutes } from '../../contract/account';
 import type { App, Context } from '../context';
-import { users } from '../db/schema';
+import { addRoutes } from '../http/routes';
+import { users } from '../people/tables';
+import { findUser } from '../people/users';
 import { requestDeletion } from './deletion';
-import { findUser } from './users';
 
-export function accountRoutes(app: App, { database }: Context): void {
-  const { db } = database;
-  const response = { 200: schemas.user };
+export function serveAccount(app: App, context: Context): void {
+  const { db } = context.database;
+  addRoutes(app, accountRoutes, {
+    'GET /me': ({ caller }) => findUser(db, caller.userId),
 
-  app.get('/me', { schema: { summary: 'The signed-in user', response } }, ({ caller }) =>
-    findUser(db, caller.userId),
-  );
-
-  app.patch(
-    '/me',
-    { schema: { summary: "Set the user's language", body: schemas.userPatch, response } },
-    async ({ caller, body }) => {
+    async 'PATCH /me'({ caller, body }) {
       await db.update(users).set({ locale: body.locale }).where(eq(users.id, caller.userId));
       return findUser(db, caller.userId);
     },
-  );
 
-  app.post(
-    '/me/deletion-request',
-    {
-      schema: {
-        summary: 'End every session, and erase the account unless the user signs in again first',
-        response: { 200: schemas.deletionReceipt },
-      },
-    },
-    async ({ caller }) => ({
-      erasesAt: (await requestDeletion(database, caller.userId)).toISOString(),
+    'POST /me/deletion-request': async ({ caller }) => ({
+      erasesAt: (await requestDeletion(context, caller.userId)).toISOString(),
     }),
-  );
+  });
 }

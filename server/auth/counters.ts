@@ -1,14 +1,15 @@
 /** Sign-in's rate limits. They live in the database, so they hold across processes and restarts. */
 import { and, eq, gt, gte, sql } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
+import { RESEND_SECONDS } from '../../contract/auth.rules';
 import { DAY_MS, MINUTE_MS } from '../../contract/calendar';
 import type { ErrorCode } from '../../contract/errors';
-import { RESEND_SECONDS } from '../../contract/rules';
+import type { ErrorDetails } from '../../contract/shared';
 import { only } from '../db/helpers';
-import { rateCounters } from '../db/schema';
 import type { Db } from '../db/types';
 import { ApiError } from '../errors';
 import type { Keys } from '../keys';
+import { rateCounters } from './tables';
 
 const TOO_MANY = {
   code: 'too_many_attempts',
@@ -39,8 +40,9 @@ export function counter(db: Db, keys: Keys, name: keyof typeof LIMITS, ...subjec
   const limit = LIMITS[name];
   const keyHash = keys.hashSignIn(JSON.stringify([name, ...subject]));
   const isThis = eq(rateCounters.keyHash, keyHash);
-  const refusal = (until: Date) =>
+  const refusal = (until: Date, details?: ErrorDetails) =>
     new ApiError(limit.code, limit.message, {
+      ...details,
       retryAfterSeconds: Math.ceil((until.getTime() - Date.now()) / 1000),
     });
 
@@ -57,7 +59,7 @@ export function counter(db: Db, keys: Keys, name: keyof typeof LIMITS, ...subjec
     },
 
     /** Counts one use, and throws when that is one too many. A window opens with its first use. */
-    async use(): Promise<void> {
+    async use(explain?: () => Promise<ErrorDetails>): Promise<void> {
       const isOpen = gt(rateCounters.expiresAt, new Date());
       const { uses, expiresAt } = only(
         await db
@@ -72,7 +74,7 @@ export function counter(db: Db, keys: Keys, name: keyof typeof LIMITS, ...subjec
           })
           .returning(),
       );
-      if (uses > limit.uses) throw refusal(expiresAt);
+      if (uses > limit.uses) throw refusal(expiresAt, await explain?.());
     },
 
     async reset(): Promise<void> {

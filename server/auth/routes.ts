@@ -1,61 +1,25 @@
-import * as schemas from '../../contract/schemas';
+import { authRoutes } from '../../contract/auth';
 import type { App, Context } from '../context';
+import { addRoutes } from '../http/routes';
 import { addressKey } from './counters';
-import type { Sessions } from './sessions';
+import { createSessions } from './sessions';
 import { createSignIn } from './signIn';
 
-export function authRoutes(app: App, context: Context, sessions: Sessions): void {
+export function serveAuth(app: App, context: Context): void {
+  const sessions = createSessions(context);
   const signIn = createSignIn(context, sessions);
-  const config = { access: 'open' } as const;
 
-  app.post(
-    '/auth/start',
-    {
-      config,
-      schema: {
-        summary: 'Mail a sign-in code',
-        body: schemas.startRequest,
-        response: { 200: schemas.ok },
-      },
-    },
-    async ({ body, ip }) => {
+  addRoutes(app, authRoutes, {
+    async 'POST /auth/start'({ body, ip }) {
       await signIn.start(body, addressKey(ip));
-      return { ok: true } as const;
+      return { ok: true };
     },
-  );
-
-  app.post(
-    '/auth/verify',
-    {
-      config,
-      schema: {
-        summary: 'Trade a sign-in code for tokens',
-        body: schemas.verifyRequest,
-        response: { 200: schemas.credentials },
-      },
-    },
-    ({ body, ip }) => signIn.verify(body, addressKey(ip)),
-  );
-
-  app.post(
-    '/auth/refresh',
-    {
-      config,
-      schema: {
-        summary: 'Trade a refresh token for new tokens',
-        body: schemas.refreshRequest,
-        response: { 200: schemas.tokens },
-      },
-    },
-    ({ body }) => sessions.refresh(body.refreshToken),
-  );
-
-  app.post(
-    '/auth/sign-out',
-    { schema: { summary: 'End this session', response: { 200: schemas.ok } } },
-    async ({ caller }) => {
+    'POST /auth/verify': ({ body, ip }) => signIn.verify(body, addressKey(ip)),
+    'POST /auth/refresh': ({ body }) => sessions.refresh(body.refreshToken),
+    async 'POST /auth/sign-out'({ caller }) {
       await sessions.end(caller.sessionId);
-      return { ok: true } as const;
+      return { ok: true };
     },
-  );
+    'POST /auth/revoke': ({ body }) => sessions.revoke(body.token),
+  });
 }

@@ -50,3 +50,21 @@ test('signing out ends both tokens at once, cached pages included', async () => 
   expect((await asha.call('GET', '/offers')).status).toBe(401);
   expect((await refresh(asha.refreshToken)).status).toBe(401);
 });
+
+test.each(['revokeToken', 'refreshToken'])(
+  'a %s ends its own session, any number of times',
+  async name => {
+    const [asha, luc] = [await newEmployee(), await newEmployee()];
+    const revoke = async token => (await call('POST', '/auth/revoke', { body: { token } })).status;
+    expect(
+      await revoke(`${luc.revokeToken.split('.')[0]}.revoke.${asha.revokeToken.split('.')[2]}`),
+    ).toBe(204);
+    expect([await revoke(asha[name]), await revoke(asha[name])]).toEqual([204, 204]);
+    expect([await me(asha.accessToken), await me(luc.accessToken)]).toEqual([401, 200]);
+  },
+);
+
+test('a revoke token opens nothing', async () => {
+  const { revokeToken } = await newEmployee();
+  expect([await me(revokeToken), (await refresh(revokeToken)).status]).toEqual([401, 401]);
+});

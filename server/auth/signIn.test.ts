@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../contract/calendar';
+import { withSafeDefaults } from '../mail/smtp';
 import { advanceClock, refusal, startBackend } from '../testing/backend';
-import { withSafeDefaults } from './mailer';
 
 const backend = await startBackend();
 const { start, verify, mailbox, newEmail } = backend;
@@ -140,13 +140,14 @@ test('a failed mail is a 503 that spends neither the resend nor the earlier code
   expect((await verify(earlier, mailbox.codeFor(earlier))).status).toBe(200);
 });
 
-test("the mail is in the app's language, or else the user's", async () => {
+test("the mail is in the account's language, or else the app's", async () => {
   const email = await newEmail();
   await backend.call('POST', '/auth/start', { body: { email, locale: 'fr' } });
   expect(mailbox.to(email)[0].text).toContain('cet e-mail');
   const employee = backend.actingAs((await verify(email, mailbox.codeFor(email))).body);
   await employee.call('PATCH', '/me', { locale: 'fr-CA' });
-  await resend(email);
+  advanceClock(2 * MINUTE_MS);
+  await backend.call('POST', '/auth/start', { body: { email, locale: 'en' } });
   expect(mailbox.to(email)[1]).toMatchObject({
     subject: expect.stringContaining('est votre code'),
     text: expect.stringContaining('ce courriel'),

@@ -1,20 +1,24 @@
-import { randomInt } from 'node:crypto';
 import { and, eq, gt, sql } from 'drizzle-orm';
+import { randomInt } from 'node:crypto';
+import type { Credentials, StartRequest, VerifyRequest } from '../../contract/auth';
+import { CODE_LENGTH, CODE_LIFE_MINUTES, emailDomain } from '../../contract/auth.rules';
 import { MINUTE_MS } from '../../contract/calendar';
-import { CODE_LENGTH, CODE_LIFE_MINUTES, emailDomain } from '../../contract/rules';
-import type { Credentials, StartRequest, VerifyRequest } from '../../contract/schemas';
-import { admitUser, findUser } from '../account/users';
+import { companyDomains } from '../companies/tables';
 import type { Context } from '../context';
-import { companyDomains, signInCodes, users } from '../db/schema';
 import type { Db } from '../db/types';
 import { ApiError } from '../errors';
 import { sameSecret } from '../keys';
+import { deletionMail } from '../people/deletionMail';
+import { users } from '../people/tables';
+import { admitUser, findUser } from '../people/users';
+import { codeMail } from './codeMail';
 import { counter } from './counters';
 import type { Sessions } from './sessions';
+import { signInCodes } from './tables';
 
 const TRIES_PER_CODE = 5;
 
-export function createSignIn({ database, keys, sendCode }: Context, sessions: Sessions) {
+export function createSignIn({ database, keys, jobs, mailer }: Context, sessions: Sessions) {
   const { db } = database;
   const hashCode = (email: string, code: string) => keys.hashSignIn(`${email} ${code}`);
   const failureCounters = (tx: Db, email: string, address: string) => [
@@ -32,22 +36,28 @@ export function createSignIn({ database, keys, sendCode }: Context, sessions: Se
     return enrolment;
   }
 
+  const isLiveCodeOf = (email: string) =>
+    and(
+      eq(signInCodes.emailHash, keys.hashSignIn(email)),
+      gt(signInCodes.triesLeft, 0),
+      gt(signInCodes.expiresAt, new Date()),
+    );
+
   const codeExpired = () =>
     new ApiError('code_expired', 'This code no longer works. Ask for a new one.');
 
   /** Uses up one try, or the code itself when it is right. Returns the refusal, if any. */
   async function tryCode(tx: Db, email: string, code: string): Promise<ApiError | undefined> {
-    const isTheirs = eq(signInCodes.emailHash, keys.hashSignIn(email));
     const [live] = await tx
       .update(signInCodes)
       .set({ triesLeft: sql`${signInCodes.triesLeft} - 1` })
-      .where(and(isTheirs, gt(signInCodes.triesLeft, 0), gt(signInCodes.expiresAt, new Date())))
+      .where(isLiveCodeOf(email))
       .returning();
     if (!live) return codeExpired();
     if (!sameSecret(live.codeHash, hashCode(email, code))) {
       return new ApiError('wrong_code', 'That is not the code that was sent.');
     }
-    await tx.delete(signInCodes).where(isTheirs);
+    await tx.delete(signInCodes).where(eq(signInCodes.emailHash, live.emailHash));
     return undefined;
   }
 
@@ -59,10 +69,12 @@ export function createSignIn({ database, keys, sendCode }: Context, sessions: Se
       for (const failures of failureCounters(db, email, address)) await failures.check();
 
       const mails = counter(db, keys, 'mailsToEmail', email);
-      await mails.use();
+      await mails.use(async () => ({
+        codeIsLive: (await db.$count(signInCodes, isLiveCodeOf(email))) > 0,
+      }));
       const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
       try {
-        await sendCode({ email, code, locale: locale ?? enrolment.locale ?? 'en' });
+        await mailer.send(codeMail(email, code, enrolment.locale ?? locale ?? 'en'));
       } catch (error) {
         await mails.reset();
         throw error;
@@ -95,9 +107,16 @@ export function createSignIn({ database, keys, sendCode }: Context, sessions: Se
           for (const failures of counters) await failures.use();
           return refusal; // Not thrown, since the counts must be committed.
         }
-        const identity = await admitUser(tx, email, enrolment.companyId, locale ?? 'en');
+        const { identity, deletionCancelled } = await admitUser(
+          tx,
+          email,
+          enrolment.companyId,
+          locale ?? 'en',
+        );
+        const { userId } = identity;
+        if (deletionCancelled) await jobs.enqueue(tx, deletionMail, { userId, event: 'cancelled' });
         const tokens = await sessions.begin(tx, identity);
-        return { ...tokens, user: await findUser(tx, identity.userId) };
+        return { ...tokens, user: await findUser(tx, userId), deletionCancelled };
       });
       if (outcome instanceof ApiError) throw outcome;
       return outcome;

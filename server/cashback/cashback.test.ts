@@ -54,6 +54,24 @@ test("a click's link carries its reference and the encoded destination", async (
   );
 });
 
+test('a click is made only at the expected rate, and once for its key', async () => {
+  const asha = await backend.newEmployee();
+  const shop = async () =>
+    (await asha.merchant(await backend.merchant({ cashback_rate_pct: 7.25 }))).id;
+  const merchantId = await shop();
+  const click = body => asha.call('POST', '/cashback-clicks', body, { 'idempotency-key': 'key' });
+  expect(await click({ merchantId, expectedRatePct: 7.2 })).toMatchObject(
+    refusal(409, 'rate_changed'),
+  );
+  const answers = await Promise.all(
+    [1, 2, 3].map(() => click({ merchantId, expectedRatePct: 7.25 })),
+  );
+  expect(answers).toMatchObject(Array(3).fill({ status: 201, body: answers[0].body }));
+  expect(await click({ merchantId: await shop() })).toMatchObject(
+    refusal(422, 'idempotency_key_reused'),
+  );
+});
+
 test('₹1,500 at 2.3% earns 345 points, at the rate stored on the click', async () => {
   const { employee, merchant, report } = await shopper('2.3');
   await backend.load('merchants', [merchantRow({ name: merchant, cashback_rate_pct: 9 })]);

@@ -1,13 +1,14 @@
 import { randomInt } from 'node:crypto';
-import type { Click, ClickRequest } from '../../contract/schemas';
-import type { Caller } from '../auth/sessions';
-import { clicks } from '../db/schema';
+import type { Click, ClickRequest } from '../../contract/cashback';
+import type { Caller } from '../auth/guard';
+import { only } from '../db/helpers';
 import type { Db } from '../db/types';
-import { ApiError } from '../errors';
-import { findMerchant } from '../offers/merchants';
+import { ApiError, keyReused } from '../errors';
+import { findMerchant, fromHundredths } from '../offers/merchants';
 import { findOffer } from '../offers/offers';
 import { viewpointOf } from '../offers/pageCache';
-import { fillTemplate } from './trackingLink';
+import { fillTemplate } from '../offers/trackingLink';
+import { clicks } from './tables';
 
 /** A letter, then 19 letters or digits: affiliate networks mangle anything else. */
 function newClickRef(): string {
@@ -18,7 +19,8 @@ function newClickRef(): string {
 export async function createClick(
   db: Db,
   caller: Caller,
-  { merchantId, offerId }: ClickRequest,
+  idempotencyKey: string | undefined,
+  { merchantId, offerId, expectedRatePct }: ClickRequest,
 ): Promise<Click> {
   const { rateBasisPoints, trackingUrlTemplate, url } = await findMerchant(db, merchantId);
   const offer = offerId ? await findOffer(db, viewpointOf(caller), offerId) : undefined;
@@ -29,8 +31,30 @@ export async function createClick(
   if (rateBasisPoints === null || trackingUrlTemplate === null) {
     throw new ApiError('no_cashback', 'This merchant gives no cashback.');
   }
+  if (expectedRatePct !== undefined && expectedRatePct !== fromHundredths(rateBasisPoints)) {
+    throw new ApiError('rate_changed', 'The cashback rate has changed.');
+  }
 
-  const ref = newClickRef();
-  await db.insert(clicks).values({ ref, walletId: caller.walletId, merchantId, rateBasisPoints });
-  return { clickRef: ref, url: fillTemplate(trackingUrlTemplate, ref, offer?.url ?? url ?? '') };
+  // A repeated key changes nothing, and returns its first click.
+  const click = only(
+    await db
+      .insert(clicks)
+      .values({
+        ref: newClickRef(),
+        walletId: caller.walletId,
+        merchantId,
+        rateBasisPoints,
+        idempotencyKey,
+      })
+      .onConflictDoUpdate({
+        target: [clicks.walletId, clicks.idempotencyKey],
+        set: { idempotencyKey: idempotencyKey ?? null },
+      })
+      .returning(),
+  );
+  if (click.merchantId !== merchantId) throw keyReused();
+  return {
+    clickRef: click.ref,
+    url: fillTemplate(trackingUrlTemplate, click.ref, offer?.url ?? url ?? ''),
+  };
 }

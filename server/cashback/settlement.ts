@@ -1,5 +1,5 @@
 /** What a merchant's report means for one order. Pure rules: no database and no file. */
-import type { LedgerStatus } from '../../contract/rules';
+import type { LedgerStatus } from '../../contract/rewards.rules';
 import { MAX_ORDER_PAISE } from '../limits';
 
 /** One line of a report, or a whole order. */

@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { Argument, Option, program } from 'commander';
-import { dateOrder, importKind } from '../../contract/schemas';
+import { dateOrder, importKind } from '../../contract/imports';
 import { version } from '../../package.json';
 import { CommandError } from '../errors';
 import { sendFile } from './sendFile';

@@ -1,7 +1,13 @@
 import { readFile, stat } from 'node:fs/promises';
-import { errorBody, importOutcome, type DateOrder, type ImportKind } from '../../contract/schemas';
+import {
+  importOutcome,
+  MAX_FILE_BYTES,
+  type DateOrder,
+  type ImportKind,
+} from '../../contract/imports';
+import { errorBody } from '../../contract/shared';
 import { CommandError, describeFailure } from '../errors';
-import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '../limits';
+import { FILE_TOO_LARGE } from '../limits';
 import { importVariables, readEnvironment } from './environment';
 
 async function readWithinLimit(file: string): Promise<Buffer<ArrayBuffer>> {

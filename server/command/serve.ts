@@ -1,5 +1,5 @@
 import { setFlagsFromString } from 'node:v8';
-import { smtpMailer } from '../auth/mailer';
+import { smtpMailer } from '../mail/smtp';
 import { startServer } from '../server';
 import { readEnvironment, serveVariables } from './environment';
 import { stopOnSignal } from './stop';
@@ -15,7 +15,7 @@ export async function serve(): Promise<void> {
     storage: env.DATABASE_URL ? { databaseUrl: env.DATABASE_URL } : { dataDir: env.PERKS_DATA_DIR },
     secret: env.PERKS_SECRET,
     operatorToken: env.PERKS_OPERATOR_TOKEN,
-    sendCode: smtpMailer(env.SMTP_URL, env.MAIL_FROM),
+    mailer: smtpMailer(env.SMTP_URL, env.MAIL_FROM),
     allowLoopbackLinks: false,
   });
   stopOnSignal(server.close);

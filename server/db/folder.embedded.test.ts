@@ -2,9 +2,9 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { expect, test, vi } from 'vitest';
 import { embeddedStorage, scratchFolder } from '../../testing/storage';
+import { wallets } from '../ledger/tables';
 import { deployment } from '../testing/processes';
 import { openEmbedded } from './embedded';
-import { wallets } from './schema';
 
 test('each commit syncs the write-ahead log to disk', async () => {
   const { dataDir } = embeddedStorage();

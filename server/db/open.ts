@@ -1,6 +1,6 @@
 import { CommandError } from '../errors';
 import type { Keys } from '../keys';
-import { instance } from './schema';
+import { instance } from './tables';
 import type { Database } from './types';
 
 export type Storage = { databaseUrl: string } | { dataDir: string };

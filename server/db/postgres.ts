@@ -71,6 +71,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
           return work(tx);
         }),
       ),
+    queue: { db: { executeSql: (text, values) => longJobs.query(text, values) } },
     close,
   };
 }

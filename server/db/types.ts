@@ -1,4 +1,5 @@
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import type { ConstructorOptions } from 'pg-boss';
 
 /** What both drivers answer to `execute`. */
 interface RowsResult extends PgQueryResultHKT {
@@ -18,6 +19,8 @@ export interface Database {
   transaction: Transact;
   /** A transaction with no time limit. One runs at a time, across all server processes. */
   exclusively: Transact;
+  /** How the job queue reaches the database. */
+  queue: Pick<ConstructorOptions, 'db' | 'backend'>;
   /** Upkeep that the database does not do by itself. */
   maintain?: () => Promise<void>;
   close: () => Promise<void>;

@@ -1,12 +1,13 @@
 import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import type { GiftCardOrder } from '../../contract/giftcards';
 import { giftCardPoints } from '../../contract/points';
-import type { GiftCardOrder, Page } from '../../contract/schemas';
-import { giftCardOrders as orders, giftCardProducts, giftCards } from '../db/schema';
+import type { Page, PageQuery } from '../../contract/shared';
 import type { Db } from '../db/types';
-import { readCursor, ROWS_TO_FETCH, toPage } from '../http/paging';
+import { readCursor, rowsToFetch, toPage } from '../http/paging';
 import type { Keys } from '../keys';
 import { unsealCard } from './secrets';
+import { giftCardProducts, giftCards, giftCardOrders as orders } from './tables';
 
 /** Selects orders with their cards. `with` clauses of the same names may stand in for the tables. */
 export const selectOrders = (source: Pick<ReturnType<Db['with']>, 'select'>) =>
@@ -49,15 +50,16 @@ export function createOrders(db: Db, keys: Keys) {
     selectOrders(db).where(and(eq(orders.walletId, sql.placeholder('walletId')), filter));
   const page = own(lt(orders.entryId, sql.placeholder('before')))
     .orderBy(desc(orders.entryId))
-    .limit(ROWS_TO_FETCH)
+    .limit(sql.placeholder('rows'))
     .prepare('gift_card_orders');
   const byKey = own(eq(orders.idempotencyKey, sql.placeholder('key'))).prepare('gift_card_order');
 
   return {
-    async list(walletId: string, cursor: string | undefined): Promise<Page<GiftCardOrder>> {
+    async list(walletId: string, { cursor, limit }: PageQuery): Promise<Page<GiftCardOrder>> {
       const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
       return toPage(
-        await page.execute({ walletId, before }),
+        await page.execute({ walletId, before, rows: rowsToFetch(limit) }),
+        limit,
         row => row.entryId,
         row => toOrder(keys, row),
       );

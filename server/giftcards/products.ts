@@ -1,13 +1,14 @@
 import { eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { daysFromToday } from '../../contract/calendar';
+import type { GiftCardProduct } from '../../contract/giftcards';
+import { MIN_CARD_DAYS } from '../../contract/giftcards.rules';
 import { giftCardPoints } from '../../contract/points';
-import { MIN_CARD_DAYS } from '../../contract/rules';
-import type { GiftCardProduct, Page } from '../../contract/schemas';
-import { giftCardProducts as products } from '../db/schema';
+import type { Page, PageQuery } from '../../contract/shared';
 import type { Db } from '../db/types';
 import { ApiError } from '../errors';
-import { readCursor, ROWS_TO_FETCH, toPage } from '../http/paging';
+import { readCursor, rowsToFetch, toPage } from '../http/paging';
+import { giftCardProducts as products } from './tables';
 
 /** The next card to issue, if any. Its placeholder takes `stockParams()`. */
 export const nextCardInStock = (productId: SQLWrapper, denomination: SQLWrapper): SQL => sql`
@@ -35,7 +36,7 @@ export function createProducts(db: Db) {
       .where(filter);
   const page = withStock(gt(products.brandKey, sql.placeholder('after')))
     .orderBy(products.brandKey)
-    .limit(ROWS_TO_FETCH)
+    .limit(sql.placeholder('rows'))
     .prepare('gift_card_products');
   const one = withStock(eq(products.id, sql.placeholder('id'))).prepare('gift_card_product');
 
@@ -52,10 +53,10 @@ export function createProducts(db: Db) {
   });
 
   return {
-    async list(cursor: string | undefined): Promise<Page<GiftCardProduct>> {
+    async list({ cursor, limit }: PageQuery): Promise<Page<GiftCardProduct>> {
       const after = readCursor(cursor, sortKey) ?? '';
-      const rows = await page.execute({ after, ...stockParams() });
-      return toPage(rows, row => row.product.brandKey, toProduct);
+      const rows = await page.execute({ after, rows: rowsToFetch(limit), ...stockParams() });
+      return toPage(rows, limit, row => row.product.brandKey, toProduct);
     },
 
     async find(id: string): Promise<GiftCardProduct> {

@@ -1,12 +1,12 @@
 import { eq, sql } from 'drizzle-orm';
+import type { GiftCardOrder, RedeemRequest } from '../../contract/giftcards';
 import { giftCardPoints } from '../../contract/points';
-import type { GiftCardOrder, RedeemRequest } from '../../contract/schemas';
 import { violates } from '../db/errors';
 import { only } from '../db/helpers';
-import { wallets } from '../db/schema';
 import type { Db } from '../db/types';
-import { ApiError, invalidField } from '../errors';
+import { ApiError, invalidField, keyReused } from '../errors';
 import type { Keys } from '../keys';
+import { wallets } from '../ledger/tables';
 import { selectOrders, toOrder, type Orders } from './orders';
 import { nextCardInStock, stockParams, type Products } from './products';
 
@@ -72,9 +72,7 @@ export function createRedeem(db: Db, keys: Keys, products: Products, orders: Ord
 
       const earlier = await orders.findByKey(walletId, key);
       if (earlier?.productId === productId && earlier.denomination === denomination) return earlier;
-      if (earlier) {
-        throw new ApiError('idempotency_key_reused', 'This key was used for a different order.');
-      }
+      if (earlier) throw keyReused();
     }
 
     const product = await products.find(productId);

@@ -1,22 +1,11 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { ERROR_STATUS } from '../../contract/errors';
-import type { ErrorBody } from '../../contract/schemas';
+import { MAX_FILE_BYTES } from '../../contract/imports';
+import type { ErrorBody } from '../../contract/shared';
 import { databaseUnavailable, isOutage } from '../db/errors';
-import { ApiError, rootCause } from '../errors';
-import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '../limits';
-
-/**
- * What a log may hold of an error. Messages stay out: Drizzle's carry the query's parameters, and
- * a database or mail server may quote what it was sent.
- */
-export function loggable(error: unknown) {
-  const cause = rootCause(error);
-  if (!(cause instanceof Error)) return { type: typeof cause };
-  const { code, constraint, command, responseCode } = cause as unknown as Record<string, unknown>;
-  const stack = cause.stack?.slice(cause.stack.indexOf(cause.message) + cause.message.length);
-  return { type: cause.name, code, constraint, command, responseCode, stack };
-}
+import { ApiError, loggable } from '../errors';
+import { FILE_TOO_LARGE } from '../limits';
 
 function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
@@ -41,11 +30,11 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
 
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { code, message, details } = toApiError(error, request);
-  const { fields, line, column, retryAfterSeconds, cause } = details;
+  const { cause, ...told } = details;
   const status = ERROR_STATUS[code];
   if (status >= 500) {
     request.log.error({ route: request.routeOptions.url, cause: loggable(cause) }, code);
   }
-  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
-  void reply.code(status).send({ error: code, message, fields, line, column } satisfies ErrorBody);
+  if (told.retryAfterSeconds) reply.header('retry-after', told.retryAfterSeconds);
+  void reply.code(status).send({ error: code, message, ...told } satisfies ErrorBody);
 }

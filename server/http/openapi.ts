@@ -1,6 +1,6 @@
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { errorBody } from '../../contract/schemas';
+import { errorBody } from '../../contract/shared';
 import { version } from '../../package.json';
 import type { App } from '../context';
 

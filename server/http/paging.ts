@@ -1,20 +1,20 @@
 import type { z } from 'zod';
-import { PAGE_SIZE } from '../../contract/rules';
-import type { Page } from '../../contract/schemas';
+import type { Page } from '../../contract/shared';
 import { invalidField } from '../errors';
 
 /** One row more than a page tells whether another page follows. */
-export const ROWS_TO_FETCH = PAGE_SIZE + 1;
+export const rowsToFetch = (limit: number) => limit + 1;
 
 /** A cursor is the sort key of a page's last row, so a deep page costs what the first does. */
 export function toPage<Row, Item>(
   rows: Row[],
+  limit: number,
   sortKey: (row: Row) => unknown,
   toItem: (row: Row) => Item,
 ): Page<Item> {
-  const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
-    items: rows.slice(0, PAGE_SIZE).map(toItem),
+    items: rows.slice(0, limit).map(toItem),
     nextCursor: last ? Buffer.from(JSON.stringify(sortKey(last))).toString('base64url') : null,
   };
 }

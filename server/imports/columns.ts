@@ -1,5 +1,5 @@
 /** An import declares its columns, and gets typed rows or a refusal that names line and column. */
-import type { DateOrder } from '../../contract/schemas';
+import type { DateOrder } from '../../contract/imports';
 import { inBatches } from '../db/helpers';
 import { dateOrderShownBy, readDate } from './cells/dates';
 import { readCsv, type CsvRow } from './csv';

@@ -1,10 +1,10 @@
 /** What the kinds of file have in common. */
-import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import type { ImportOutcome } from '../../contract/schemas';
+import { isDeepStrictEqual } from 'node:util';
+import type { ImportOutcome } from '../../contract/imports';
 import { inBatches } from '../db/helpers';
-import { instance } from '../db/schema';
+import { instance } from '../db/tables';
 import type { Db } from '../db/types';
 import type { Keys } from '../keys';
 import { readRows, type Columns, type FileSettings, type Row } from './columns';

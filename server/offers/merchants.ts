@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
-import type { Merchant } from '../../contract/schemas';
-import { merchants } from '../db/schema';
+import type { Merchant } from '../../contract/offers';
 import type { Db } from '../db/types';
 import { ApiError } from '../errors';
+import { merchants } from './tables';
 
 /** What a list needs of a merchant. */
 export const merchantColumns = {

@@ -24,6 +24,8 @@ test('lists are newest first, 20 a page, with no gap or repeat', async () => {
   }));
   const path = await publish(rows);
   expect((await asha.get(path)).items).toHaveLength(20);
+  expect((await asha.get(`${path}&limit=44`)).items).toHaveLength(44);
+  expect((await asha.call('GET', `${path}&limit=201`)).status).toBe(422);
   expect(await titles(path)).toEqual(rows.map(row => row.title).reverse());
   expect(await asha.call('GET', `${path}&cursor=x`)).toMatchObject(refusal(422, 'invalid_input'));
 });
@@ -35,12 +37,13 @@ test('an offer that expires on 31 March is live at 23:59 IST and expired at 00:0
   ]);
   setClock('2031-03-31T23:59:59+05:30');
   const luc = await backend.newEmployee();
-  const { items } = await luc.get(path);
+  const { items, edition } = await luc.get(path);
   expect(items).toMatchObject([{ title: 'March', expiresAt: '2031-03-31T18:29:59.999Z' }]);
   expect((await luc.get(`/offers/${items[0].id}`)).expired).toBe(false);
 
   setClock('2031-04-01T00:00:00+05:30');
   const [april] = await luc.all(path);
+  expect((await luc.get(path)).edition).not.toBe(edition);
   expect(await titles(path, luc)).toEqual(['April']);
   expect((await luc.get(`/offers/${items[0].id}`)).expired).toBe(true);
   const click = { merchantId: items[0].merchant.id, offerId: items[0].id };

@@ -2,14 +2,16 @@ import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { endOfDay, startOfDay } from '../../contract/calendar';
 import { nameKey } from '../../contract/names';
-import type { Offer, OffersQuery, OfferSummary, Page } from '../../contract/schemas';
-import { tracksOffers } from '../cashback/trackingLink';
-import { merchants, offers } from '../db/schema';
+import type { Offer, OffersQuery, OfferSummary } from '../../contract/offers';
+import { PAGE_SIZE } from '../../contract/rules';
+import type { Page } from '../../contract/shared';
 import type { Db } from '../db/types';
 import { ApiError } from '../errors';
-import { readCursor, ROWS_TO_FETCH, toPage } from '../http/paging';
+import { readCursor, rowsToFetch, toPage } from '../http/paging';
 import { merchantColumns, toMerchant, type MerchantRow } from './merchants';
 import { matchesSearch } from './search';
+import { merchants, offers } from './tables';
+import { tracksOffers } from './trackingLink';
 import { hasStarted, isLive, isOpenTo, type Viewpoint } from './visibility';
 
 const summaryColumns = {
@@ -45,7 +47,7 @@ const BEFORE_ALL = ['9999-12-31', Number.MAX_SAFE_INTEGER];
 
 export function createOfferList(db: Db) {
   const { placeholder } = sql;
-  const newest = (filters: (SQL | undefined)[]) =>
+  const newest = (filters: (SQL | undefined)[], limit: number) =>
     db
       .select({ ...summaryColumns, listedOn: offers.listedOn, seq: offers.seq })
       .from(offers)
@@ -59,13 +61,13 @@ export function createOfferList(db: Db) {
         ),
       )
       .orderBy(desc(offers.listedOn), desc(offers.seq))
-      .limit(ROWS_TO_FETCH);
+      .limit(rowsToFetch(limit));
   // Only this one is prepared. A filtered list's best plan depends on how common its values are.
-  const unfiltered = newest([]).prepare('offers');
+  const unfiltered = newest([], PAGE_SIZE).prepare('offers');
 
   return async (
     { companyId, today }: Viewpoint,
-    { q, category, merchantId, cursor }: OffersQuery,
+    { q, category, merchantId, cursor, limit }: OffersQuery,
   ): Promise<Page<OfferSummary>> => {
     const [listedOn, seq] = readCursor(cursor, sortKey) ?? BEFORE_ALL;
     const filters = [
@@ -73,9 +75,10 @@ export function createOfferList(db: Db) {
       category ? eq(merchants.categoryKey, nameKey(category)) : undefined,
       matchesSearch(q),
     ];
-    const query = filters.some(Boolean) ? newest(filters) : unfiltered;
+    const query =
+      filters.some(Boolean) || limit !== PAGE_SIZE ? newest(filters, limit) : unfiltered;
     const rows = await query.execute({ companyId, today, listedOn, seq });
-    return toPage(rows, row => [row.listedOn, row.seq], toSummary);
+    return toPage(rows, limit, row => [row.listedOn, row.seq], toSummary);
   };
 }
 
@@ -91,5 +94,6 @@ export async function findOffer(
     .where(and(eq(offers.id, id), isOpenTo(companyId), hasStarted(today)));
   if (!row) throw new ApiError('not_found', 'No such offer.');
   const { terms, code, url, expiresOn } = row;
-  return { ...toSummary(row), terms, code, url, expired: expiresOn < today };
+  const expired = expiresOn < today;
+  return { ...toSummary(row), terms, code: expired ? null : code, url, expired };
 }

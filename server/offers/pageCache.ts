@@ -1,7 +1,8 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { istDay } from '../../contract/calendar';
-import type { Caller } from '../auth/sessions';
+import type { Page } from '../../contract/shared';
+import type { Caller } from '../auth/guard';
 import type { Viewpoint } from './visibility';
 
 const MAX_BYTES = 64 * 1024 * 1024;
@@ -10,30 +11,40 @@ export function viewpointOf({ companyId, catalogVersion }: Caller): Viewpoint {
   return { companyId, catalogVersion, today: istDay(Date.now()) };
 }
 
+const editionOf = ({ catalogVersion, today }: Viewpoint) => `${today}.${catalogVersion}`;
+
+type Load<Body> = (viewpoint: Viewpoint) => Promise<Body>;
+
 /**
  * Colleagues all see the same catalog, so its replies are kept as bytes. The key holds everything
  * that a reply depends on: a page is never stale, and nothing has to be invalidated.
  */
 export function createPageCache() {
-  const pages = new LRUCache<string, Buffer, () => Promise<unknown>>({
+  const pages = new LRUCache<string, Buffer, () => Promise<string>>({
     maxSize: MAX_BYTES,
     sizeCalculation: (bytes, key) => bytes.length + key.length,
     // Colleagues who miss together share one query.
-    fetchMethod: async (_key, _stale, { context: load }) =>
-      Buffer.from(JSON.stringify(await load())),
+    fetchMethod: async (_key, _stale, { context: render }) => Buffer.from(await render()),
     ignoreFetchAbort: true,
   });
 
-  return async <Body>(
+  async function cached<Body>(
     request: FastifyRequest,
     reply: FastifyReply,
-    load: (viewpoint: Viewpoint) => Promise<Body>,
-  ): Promise<Body> => {
+    load: Load<Body>,
+  ): Promise<Body> {
     const viewpoint = viewpointOf(request.caller);
-    const key = `${viewpoint.catalogVersion} ${viewpoint.today} ${viewpoint.companyId} ${request.url}`;
-    const bytes = await pages.forceFetch(key, { context: () => load(viewpoint) });
+    const key = `${editionOf(viewpoint)} ${viewpoint.companyId} ${request.url}`;
+    // The route's own serializer checks the reply against its schema, and drops what that lacks.
+    const render = async () => reply.serialize(await load(viewpoint)) as string;
+    const bytes = await pages.forceFetch(key, { context: render });
     reply.type('application/json; charset=utf-8');
     // Fastify sends a Buffer as it is, so to the client these bytes are the Body.
     return bytes as Body;
-  };
+  }
+
+  const cachedPage = <Item>(request: FastifyRequest, reply: FastifyReply, load: Load<Page<Item>>) =>
+    cached(request, reply, async view => ({ ...(await load(view)), edition: editionOf(view) }));
+
+  return { cached, cachedPage };
 }

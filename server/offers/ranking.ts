@@ -7,12 +7,13 @@ import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { Day } from '../../contract/calendar';
 import { nameKey } from '../../contract/names';
-import type { Category, MerchantsQuery, Page, RankedMerchant } from '../../contract/schemas';
-import { merchants, offers } from '../db/schema';
+import type { Category, MerchantsQuery, RankedMerchant } from '../../contract/offers';
+import type { Page, PageQuery } from '../../contract/shared';
 import type { Db } from '../db/types';
-import { readCursor, ROWS_TO_FETCH, toPage } from '../http/paging';
+import { readCursor, rowsToFetch, toPage } from '../http/paging';
 import { searchable, searchWords } from '../text';
 import { toMerchant, type FullMerchantRow } from './merchants';
+import { merchants, offers } from './tables';
 import { isLive, isPrivateTo, isPublic, type Viewpoint } from './visibility';
 
 interface Rank {
@@ -104,21 +105,29 @@ export function createRanking(db: Db) {
       const rest: RankedRow[] = [];
       for (const merchant of shared.ranked) {
         if (isWanted(merchant) && !privateCounts.has(merchant.row.id)) rest.push(merchant);
-        if (rest.length === ROWS_TO_FETCH) break;
+        if (rest.length === rowsToFetch(query.limit)) break;
       }
-      return toPage([...rest, ...raised.filter(isWanted)].sort(byRank), rankOf, merchant => ({
-        ...toMerchant(merchant.row),
-        liveOffers: merchant.liveOffers,
-      }));
+      return toPage(
+        [...rest, ...raised.filter(isWanted)].sort(byRank),
+        query.limit,
+        rankOf,
+        merchant => ({
+          ...toMerchant(merchant.row),
+          liveOffers: merchant.liveOffers,
+        }),
+      );
     },
 
-    async categories(viewpoint: Viewpoint, cursor: string | undefined): Promise<Page<Category>> {
+    async categories(viewpoint: Viewpoint, { cursor, limit }: PageQuery): Promise<Page<Category>> {
       const isAhead = isPast(cursor);
       const { shared, raised } = await load(viewpoint);
       const tallies = new Map(shared.categories);
       for (const merchant of raised) tallyCategories(tallies, merchant, merchant.added);
       const live = [...tallies.values()].filter(each => each.liveOffers > 0 && isAhead(each));
-      return toPage(live.sort(byRank), rankOf, ({ name, liveOffers }) => ({ name, liveOffers }));
+      return toPage(live.sort(byRank), limit, rankOf, ({ name, liveOffers }) => ({
+        name,
+        liveOffers,
+      }));
     },
   };
 }

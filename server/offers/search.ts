@@ -3,8 +3,8 @@
  * such as "tv" or "%", so each offer also lists its single characters and pairs, as small hashes.
  */
 import { and, arrayContains, like, type SQL } from 'drizzle-orm';
-import { offers } from '../db/schema';
 import { searchable, searchWords } from '../text';
+import { offers } from './tables';
 
 const HAS_TRIGRAM = /[a-z0-9]{3}/;
 

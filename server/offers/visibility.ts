@@ -1,6 +1,6 @@
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Day } from '../../contract/calendar';
-import { offers } from '../db/schema';
+import { offers } from './tables';
 
 /** Everything that the catalog shown to a user depends on. */
 export interface Viewpoint {

@@ -3,7 +3,7 @@ import { afterAll, afterEach, vi } from 'vitest';
 import { clientOf } from '../../testing/client';
 import { startMailbox } from '../../testing/mailbox';
 import { newStorage, OPERATOR_TOKEN, SECRET } from '../../testing/storage';
-import { smtpMailer } from '../auth/mailer';
+import { smtpMailer } from '../mail/smtp';
 import { startServer } from '../server';
 
 /** The real server for one test file. It runs in this process, so that tests can move its clock. */
@@ -18,7 +18,7 @@ export async function startBackend() {
     storage,
     secret: SECRET,
     operatorToken: OPERATOR_TOKEN,
-    sendCode: smtpMailer(mailbox.url, 'perks@mail.example'),
+    mailer: smtpMailer(mailbox.url, 'perks@mail.example'),
     allowLoopbackLinks: false,
     addRoutes: built => (app = built),
   });

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { initials } from '../utils/format';
 import { Text } from './Text';
-import { brandColor, colors, radius, size } from './theme';
+import { brandColor, radius, size } from './theme';
+import { useColors } from './useTheme';
 
 interface Props {
   brand: { name: string; logoUrl?: string | null };
@@ -13,6 +14,7 @@ interface Props {
 
 /** The brand's logo. A monogram stands in until it has loaded, and where there is none. */
 export function BrandMark({ brand: { name, logoUrl }, large, card }: Props) {
+  const colors = useColors();
   const [loadedUrl, setLoadedUrl] = useState<string>();
   const side = large ? size.markLarge : size.mark;
   const shape = card
@@ -25,7 +27,7 @@ export function BrandMark({ brand: { name, logoUrl }, large, card }: Props) {
       style={[
         styles.mark,
         shape,
-        { backgroundColor: showsLogo ? colors.surface : brandColor(name) },
+        { backgroundColor: showsLogo ? colors.logoGround : brandColor(name) },
       ]}
     >
       {!showsLogo && (

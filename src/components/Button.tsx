@@ -1,14 +1,16 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { colors, radius, size, space } from './theme';
+import { radius, size, space } from './theme';
 import { Touchable } from './Touchable';
+import { useTapGuard } from './useTapGuard';
+import { useColors } from './useTheme';
 
 const LOOKS = {
-  primary: { ground: colors.tint, ink: 'inverse' },
-  secondary: { ground: colors.tintWash, ink: 'tint' },
-  danger: { ground: colors.bad, ink: 'inverse' },
-  disabled: { ground: colors.fill, ink: 'muted' },
+  primary: { ground: 'tintSolid', ink: 'inverse' },
+  secondary: { ground: 'tintWash', ink: 'tint' },
+  danger: { ground: 'badSolid', ink: 'inverse' },
+  disabled: { ground: 'fill', ink: 'muted' },
 } as const;
 
 interface Props {
@@ -20,14 +22,16 @@ interface Props {
 }
 
 export function Button({ label, onPress, look = 'primary', disabled, isBusy }: Props) {
+  const colors = useColors();
+  const guard = useTapGuard(onPress, isBusy);
   const { ground, ink } = LOOKS[disabled && !isBusy ? 'disabled' : look];
   return (
     <Touchable
       label={label}
-      onPress={onPress}
-      disabled={Boolean(disabled) || isBusy}
+      onPress={guard.onPress}
+      disabled={Boolean(disabled) || guard.disabled}
       aria-busy={isBusy}
-      style={[styles.button, { backgroundColor: ground }]}
+      style={[styles.button, { backgroundColor: colors[ground] }]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[ink]} />}
       <Text variant="strong" color={ink} centered>

@@ -1,8 +1,9 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { colors, pill, space } from './theme';
+import { pill, space } from './theme';
 import { Touchable } from './Touchable';
+import { themed } from './useTheme';
 
 interface Props<Value> {
   label: string;
@@ -12,6 +13,7 @@ interface Props<Value> {
 }
 
 export function Chips<Value extends string>({ label, options, selected, onSelect }: Props<Value>) {
+  const styles = useStyles();
   return (
     <ScrollView
       horizontal
@@ -30,7 +32,7 @@ export function Chips<Value extends string>({ label, options, selected, onSelect
               label={option.label}
               onPress={() => onSelect(option.value)}
             >
-              <View style={[pill, isOn && styles.on]}>
+              <View style={[styles.pill, isOn && styles.on]}>
                 {isOn && <Icon name="check" color="inverse" size={space.l} />}
                 <Text variant="label" color={isOn ? 'inverse' : 'ink'}>
                   {option.label}
@@ -44,8 +46,9 @@ export function Chips<Value extends string>({ label, options, selected, onSelect
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(colors => ({
   strip: { marginHorizontal: -space.l, flexGrow: 0 },
   chips: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.l },
-  on: { backgroundColor: colors.tint },
-});
+  pill: pill(colors),
+  on: { backgroundColor: colors.tintSolid },
+}));

@@ -1,21 +1,25 @@
 import { StyleSheet } from 'react-native';
-import { useDispatch } from 'react-redux';
-import { copyRequested } from '../redux/intents';
-import type { MessageKey } from '../services/i18n';
 import { spoken } from '../utils/format';
 import { Row } from './Row';
 import { Text } from './Text';
 import { useWords } from './useWords';
 
-export function CopyRow({ name, text, toast }: { name: string; text: string; toast: MessageKey }) {
+export function CopyRow({
+  name,
+  text,
+  onCopy,
+}: {
+  name: string;
+  text: string;
+  onCopy: () => void;
+}) {
   const { t } = useWords();
-  const dispatch = useDispatch();
   return (
     <Row
       label={spoken(name, text, t('common.copy'))}
       cue="copy"
       cueLabel={t('common.copy')}
-      onPress={() => dispatch(copyRequested({ text, toast }))}
+      onPress={onCopy}
     >
       <Text variant="detail" color="muted">
         {name}

@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from './Icon';
 import { Text, textStyle } from './Text';
-import { colors, focusRing, radius, size, space, type, type Variant } from './theme';
+import { focusRing, radius, size, space, type, type Variant } from './theme';
 import { useAnnouncement } from './useAnnouncement';
+import { themed, useColors } from './useTheme';
 
 interface Props extends TextInputProps {
   label: string;
@@ -12,6 +13,8 @@ interface Props extends TextInputProps {
 }
 
 export function Field({ label, error, variant = 'body', style, ...input }: Props) {
+  const colors = useColors();
+  const styles = useStyles();
   const [isFocused, setFocused] = useState(false);
   useAnnouncement(error);
   const borderColor = isFocused ? colors.tint : error ? colors.bad : colors.outline;
@@ -31,7 +34,7 @@ export function Field({ label, error, variant = 'body', style, ...input }: Props
         style={[
           styles.input,
           { fontSize: textStyle(variant).fontSize, borderColor },
-          isFocused && focusRing,
+          isFocused && focusRing(colors),
           style,
         ]}
         {...input}
@@ -48,7 +51,7 @@ export function Field({ label, error, variant = 'body', style, ...input }: Props
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(colors => ({
   field: { gap: space.s },
   input: {
     minHeight: size.control,
@@ -60,4 +63,4 @@ const styles = StyleSheet.create({
     color: colors.ink,
   },
   error: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-});
+}));

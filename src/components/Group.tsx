@@ -2,7 +2,8 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
-import { colors, radius, space } from './theme';
+import { radius, space } from './theme';
+import { themed } from './useTheme';
 
 /** One row's share of a group, so that a virtualised list can draw a group too. */
 export function Cell({
@@ -14,6 +15,7 @@ export function Cell({
   count: number;
   children: ReactNode;
 }) {
+  const styles = useStyles();
   return (
     <View style={[styles.cell, index === 0 && styles.first, index === count - 1 && styles.last]}>
       {index > 0 && <View style={styles.hairline} />}
@@ -38,6 +40,7 @@ interface Props {
 }
 
 export function Group({ title, isChoice, children }: Props) {
+  const styles = useStyles();
   const rows = Children.toArray(children);
   return (
     <View style={styles.section}>
@@ -53,7 +56,7 @@ export function Group({ title, isChoice, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(colors => ({
   section: { gap: space.s },
   cell: { backgroundColor: colors.surface },
   first: { borderTopLeftRadius: radius.group, borderTopRightRadius: radius.group },
@@ -63,4 +66,4 @@ const styles = StyleSheet.create({
     marginStart: space.l,
     backgroundColor: colors.line,
   },
-});
+}));

@@ -1,6 +1,7 @@
 import { Feather, type FeatherIconName } from '@react-native-vector-icons/feather/static';
 import { useTextScale } from '../services/accessibility';
-import { colors, size as sizes, type Color } from './theme';
+import { size as sizes, type Color } from './theme';
+import { useColors } from './useTheme';
 
 export type IconName = FeatherIconName;
 
@@ -15,6 +16,7 @@ interface Props {
 }
 
 export function Icon({ name, color = 'tint', size = sizes.icon, label }: Props) {
+  const colors = useColors();
   const scale = Math.min(useTextScale(), MAX_SCALE);
   const meaning = label ? ({ role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
   return <Feather {...meaning} name={name} size={size * scale} color={colors[color]} />;

@@ -1,20 +1,30 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
-import { Button } from './Button';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { ListQuery, Query } from '../redux/reads/define';
 import { Cell, SectionTitle } from './Group';
+import { More } from './More';
 import { pageStyles, useActions } from './Page';
-import { itemsOf, type PagedQuery, type Query } from './query';
 import { MessageView, Placeholder, type Message } from './states';
-import { colors, space } from './theme';
-import { useWords } from './useWords';
+import { space } from './theme';
+
+/** Rows that a refresh adds above do not move a reader who is further down. */
+const KEEP_PLACE = { minIndexForVisible: 0 };
 
 interface Shared<Item> {
   header: ReactNode;
   /** The heading of the items themselves. */
   title?: string;
   renderItem: (item: Item) => ReactElement;
-  empty: Message;
+  /** Left out where the header already answers the user. */
+  empty?: Message;
   /** Other queries on the screen, which a pull or a retry refreshes too. */
   also?: Query[];
   actions?: ReactNode;
@@ -23,17 +33,18 @@ interface Shared<Item> {
 }
 
 interface ListProps<Item> extends Shared<Item> {
-  query: Query;
-  items: Item[] | undefined;
+  query: Omit<Query<Item[]>, 'refetch'> & Pick<Query, 'refetch'>;
   footer?: ReactElement;
   onEndReached?: () => void;
 }
 
 /** A virtualised list that fills a screen, with its loading, empty and error states. */
 export function List<Item extends { id: string }>(props: ListProps<Item>) {
-  const { query, items, header, renderItem, empty, also = [], apart, footer, onEndReached } = props;
+  const { query, header, renderItem, empty, also = [], apart, footer, onEndReached } = props;
+  const items = query.data;
   const { inline, pinned } = useActions(props.actions);
   const [isPulled, setPulled] = useState(false);
+  const [isScrolled, setScrolled] = useState(false);
   const list = useRef<FlatList<Item>>(null);
   useScrollToTop(list);
 
@@ -67,11 +78,19 @@ export function List<Item extends { id: string }>(props: ListProps<Item>) {
           </View>
         }
         ListEmptyComponent={
-          items ? <MessageView {...empty} /> : <Placeholder query={{ ...query, refetch }} />
+          items ? (
+            empty && <MessageView {...empty} />
+          ) : (
+            <Placeholder query={{ ...query, refetch }} />
+          )
         }
         ListFooterComponent={footer}
         onEndReached={onEndReached}
         onEndReachedThreshold={1}
+        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
+          setScrolled(contentOffset.y > layoutMeasurement.height)
+        }
+        maintainVisibleContentPosition={isScrolled ? KEEP_PLACE : undefined}
         refreshing={isPulled}
         onRefresh={() => void refresh()}
         keyboardDismissMode="on-drag"
@@ -84,37 +103,31 @@ export function List<Item extends { id: string }>(props: ListProps<Item>) {
 }
 
 export interface PagedProps<Item> extends Shared<Item> {
-  query: PagedQuery<Item>;
+  query: ListQuery<Item>;
   keep?: (item: Item) => boolean;
 }
 
 export function PagedList<Item extends { id: string }>({ query, keep, ...rest }: PagedProps<Item>) {
-  const { t } = useWords();
-  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
-  const loadMore = () => void fetchNextPage();
-  const items = itemsOf(query)?.filter(item => keep?.(item) ?? true);
+  const { more } = query;
+  const items = query.data?.filter(item => keep?.(item) ?? true);
+  const loadMore = more && !more.isLoading && !more.failure ? more.load : undefined;
 
-  const footer = (
-    <View style={styles.footer}>
-      {query.isFetchingNextPage ? (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.tint} />
-      ) : (
-        <Button
-          look="secondary"
-          label={t('common.showMore')}
-          onPress={loadMore}
-          disabled={isFetching}
-        />
-      )}
-    </View>
-  );
+  // A list reports its end once for each length. It may be reached during a refresh, or stay reached
+  // because a page held nothing to show.
+  const [endReachedAt, setEndReachedAt] = useState(0);
+  const isDue = loadMore !== undefined && (items?.length === 0 || items?.length === endReachedAt);
+  const load = useEffectEvent(() => loadMore?.());
+  useEffect(() => {
+    if (isDue) load();
+  }, [isDue, query.data]);
+
   return (
     <List
       {...rest}
-      query={query}
-      items={items}
-      footer={items && hasNextPage ? footer : undefined}
-      onEndReached={hasNextPage && !isFetching && !isError ? loadMore : undefined}
+      query={{ ...query, data: items }}
+      empty={more ? undefined : rest.empty}
+      footer={more && <More more={more} />}
+      onEndReached={() => setEndReachedAt(items?.length ?? 0)}
     />
   );
 }
@@ -122,5 +135,4 @@ export function PagedList<Item extends { id: string }>({ query, keep, ...rest }:
 const styles = StyleSheet.create({
   header: { marginBottom: space.m },
   apart: { marginBottom: space.l },
-  footer: { paddingTop: space.l },
 });

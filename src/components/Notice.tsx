@@ -2,9 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Failure } from '../services/failure';
 import { Icon, type IconName } from './Icon';
 import { Text, useLargeText } from './Text';
-import { radius, space, washes, type Tone } from './theme';
+import { radius, space, WASHES, type Tone } from './theme';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+import { useColors } from './useTheme';
 import { useWords } from './useWords';
 
 interface Props {
@@ -12,13 +13,17 @@ interface Props {
   icon: IconName;
   text: string;
   hint?: string;
-  action?: { label: string; onPress: () => void };
+  /** Without `onPress`, it is under way. */
+  action?: { label: string; onPress?: () => void };
 }
 
 export function Notice({ tone, icon, text, hint, action }: Props) {
+  const colors = useColors();
   const direction = useLargeText() ? 'column' : 'row';
   return (
-    <View style={[styles.notice, { backgroundColor: washes[tone], flexDirection: direction }]}>
+    <View
+      style={[styles.notice, { backgroundColor: colors[WASHES[tone]], flexDirection: direction }]}
+    >
       <Icon name={icon} color={tone} />
       <View style={styles.words}>
         <Text variant="label" color={tone}>
@@ -26,8 +31,8 @@ export function Notice({ tone, icon, text, hint, action }: Props) {
         </Text>
         {hint && <Text variant="detail">{hint}</Text>}
         {action && (
-          <Touchable {...action} style={styles.action}>
-            <Text variant="label" color="tint">
+          <Touchable {...action} disabled={!action.onPress} style={styles.action}>
+            <Text variant="label" color={action.onPress ? 'tint' : 'muted'}>
               {action.label}
             </Text>
           </Touchable>
@@ -35,6 +40,12 @@ export function Notice({ tone, icon, text, hint, action }: Props) {
       </View>
     </View>
   );
+}
+
+/** A notice of something that has just happened, which a screen reader also says. */
+export function News(props: Props) {
+  useAnnouncement(props.text);
+  return <Notice {...props} />;
 }
 
 /** Why a write failed. Being offline is left to the banner and the toast. */
@@ -47,9 +58,8 @@ export function FailureNotice({
 }) {
   const words = useWords();
   const cause = failure && failure.kind !== 'offline' ? words.failure(failure) : undefined;
-  useAnnouncement(cause && (title ?? cause));
   if (!cause) return null;
-  return <Notice tone="bad" icon="alert-circle" text={title ?? cause} hint={title && cause} />;
+  return <News tone="bad" icon="alert-circle" text={title ?? cause} hint={title && cause} />;
 }
 
 const styles = StyleSheet.create({

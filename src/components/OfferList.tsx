@@ -1,4 +1,4 @@
-import type { OfferSummary } from '../../contract/schemas';
+import type { OfferSummary } from '../../contract/offers';
 import { useNow } from '../redux/hooks';
 import { offerHasExpired } from '../utils/expiry';
 import { PagedList, type PagedProps } from './List';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import type { OfferSummary } from '../../contract/schemas';
+import type { OfferSummary } from '../../contract/offers';
 import { spoken } from '../utils/format';
 import { BrandMark } from './BrandMark';
 import { Row } from './Row';
@@ -16,7 +16,8 @@ export function OfferRow({ offer }: { offer: OfferSummary }) {
   const ends = t('offer.ends', { date: day(offer.expiresAt) });
   const cashback =
     offer.earnsCashback &&
-    t('offer.plusCashback', { rate: percent(merchant.cashbackRatePct ?? 0) });
+    merchant.cashbackRatePct !== null &&
+    t('offer.plusCashback', { rate: percent(merchant.cashbackRatePct) });
 
   return (
     <Row

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text, useLargeText } from './Text';
-import { colors, space } from './theme';
+import { space } from './theme';
+import { useColors } from './useTheme';
 
 export const pageStyles = StyleSheet.create({
   content: { paddingHorizontal: space.l, paddingTop: space.xs, paddingBottom: space.xl },
@@ -11,15 +12,19 @@ export const pageStyles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingVertical: space.m,
     borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.line,
   },
 });
 
 /** A screen's actions stay in view, unless large text would leave no room for anything else. */
 export function useActions(actions: ReactNode): { inline?: ReactNode; pinned?: ReactNode } {
   const isLarge = useLargeText();
+  const borderColor = useColors().line;
   if (!actions) return {};
-  const view = <View style={[pageStyles.actions, !isLarge && pageStyles.pinned]}>{actions}</View>;
+  const view = (
+    <View style={[pageStyles.actions, !isLarge && pageStyles.pinned, { borderColor }]}>
+      {actions}
+    </View>
+  );
   return isLarge ? { inline: view } : { pinned: view };
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radius, space } from './theme';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { radius, space } from './theme';
+import { themed } from './useTheme';
 
 const DISC = 190;
 
@@ -12,6 +13,7 @@ interface Props {
 
 /** A card of solid colour for white text: a gift card or a balance. */
 export function Panel({ color, style, children }: Props) {
+  const styles = useStyles();
   return (
     <View style={[styles.panel, { backgroundColor: color }, style]}>
       <View aria-hidden style={styles.disc} />
@@ -20,7 +22,7 @@ export function Panel({ color, style, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(colors => ({
   panel: { gap: space.xs, padding: space.l, borderRadius: radius.card, overflow: 'hidden' },
   disc: {
     position: 'absolute',
@@ -31,4 +33,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.sheen,
   },
-});
+}));

@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Text, useLargeText } from './Text';
 import { size, space, type Color } from './theme';
 import { Touchable } from './Touchable';
+import { useTapGuard } from './useTapGuard';
 
 interface RowProps {
   /** The whole row, as a screen reader says it. */
@@ -13,6 +14,7 @@ interface RowProps {
   trailing?: ReactNode;
   children: ReactNode;
   onPress?: () => void;
+  disabled?: boolean;
   /** Makes the row one choice among several. */
   checked?: boolean;
   /** Shown at the end of a row that can be tapped. */
@@ -26,6 +28,7 @@ export function Row({
   trailing,
   children,
   onPress,
+  disabled,
   checked,
   cue = 'chevron-right',
   cueLabel,
@@ -54,6 +57,7 @@ export function Row({
       label={label}
       isSummary
       onPress={onPress}
+      disabled={disabled}
       style={styles.row}
       {...(isChoice && { role: 'radio', 'aria-checked': checked })}
     >
@@ -69,7 +73,7 @@ export function Row({
   );
 }
 
-interface TextRowProps extends Pick<RowProps, 'onPress' | 'checked' | 'cue'> {
+interface TextRowProps extends Pick<RowProps, 'onPress' | 'disabled' | 'checked' | 'cue'> {
   title: string;
   detail?: string;
   value?: string;
@@ -93,6 +97,11 @@ export function TextRow({ title, detail, value, icon, color, ...rest }: TextRowP
       )}
     </Row>
   );
+}
+
+/** A row that acts at once, as a button does, and does not lead to a screen. */
+export function ActionRow({ onPress, ...rest }: TextRowProps) {
+  return <TextRow color="tint" cue={null} {...rest} {...useTapGuard(onPress)} />;
 }
 
 const styles = StyleSheet.create({

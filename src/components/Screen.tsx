@@ -1,15 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../redux/hooks';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { colors, space } from './theme';
+import { space } from './theme';
 import { Touchable } from './Touchable';
+import { InFrontContext } from './useTapGuard';
+import { themed } from './useTheme';
 import { useWords } from './useWords';
 
 function OfflineBanner() {
+  const styles = useStyles();
   const { t } = useWords();
   return (
     <View style={styles.banner}>
@@ -22,6 +25,7 @@ function OfflineBanner() {
 }
 
 function BackButton() {
+  const styles = useStyles();
   const navigation = useNavigation();
   const { t } = useWords();
   return (
@@ -32,16 +36,20 @@ function BackButton() {
   );
 }
 
+/** A first screen has no way back. A tab also has the tab bar between it and the home bar. */
+export type Place = 'tab' | 'first' | 'pushed';
+
 interface Props {
-  /** A first screen has no way back. A tab also has the tab bar between it and the home bar. */
-  place?: 'tab' | 'first' | 'pushed';
+  place?: Place;
   children: ReactNode;
 }
 
 /** The frame of every screen. It keeps content clear of the phone's own bars. */
 export function Screen({ place = 'pushed', children }: Props) {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
+  const isInFront = useIsFocused();
   const padding = {
     paddingTop: insets.top,
     paddingBottom: place === 'tab' ? 0 : insets.bottom,
@@ -52,12 +60,13 @@ export function Screen({ place = 'pushed', children }: Props) {
     <View style={[styles.screen, padding]}>
       {!isOnline && <OfflineBanner />}
       {place === 'pushed' ? <BackButton /> : <View style={styles.lead} />}
-      {children}
+      <InFrontContext value={isInFront}>{children}</InFrontContext>
     </View>
   );
 }
 
 export function Title({ children, detail }: { children: string; detail?: string }) {
+  const styles = useStyles();
   return (
     <View style={styles.title}>
       <Text variant="title" heading={1}>
@@ -68,7 +77,7 @@ export function Title({ children, detail }: { children: string; detail?: string 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(colors => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   banner: {
     flexDirection: 'row',
@@ -87,4 +96,4 @@ const styles = StyleSheet.create({
   },
   lead: { height: space.m },
   title: { flexShrink: 1, gap: space.xs / 2 },
-});
+}));

@@ -1,11 +1,12 @@
 import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { MAX_SEARCH_LENGTH } from '../../contract/rules';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { textStyle, useLargeText } from './Text';
-import { colors, focusRing, radius, size, space, type } from './theme';
+import { focusRing, radius, size, space, type } from './theme';
+import { themed, useColors } from './useTheme';
 import { useWords } from './useWords';
 
 const PAUSE_MS = 250;
@@ -17,6 +18,8 @@ interface Props {
 }
 
 export function SearchField({ label, onSearch }: Props) {
+  const colors = useColors();
+  const styles = useStyles();
   const { t } = useWords();
   const [text, setText] = useState('');
   const [isFocused, setFocused] = useState(false);
@@ -30,7 +33,7 @@ export function SearchField({ label, onSearch }: Props) {
   };
 
   return (
-    <View style={[styles.box, isFocused && focusRing]}>
+    <View style={[styles.box, isFocused && focusRing(colors)]}>
       <Icon name="search" color="muted" />
       <TextInput
         role="searchbox"
@@ -56,7 +59,7 @@ export function SearchField({ label, onSearch }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(colors => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -73,4 +76,4 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-});
+}));

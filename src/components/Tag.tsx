@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { radius, space, washes, type Tone } from './theme';
+import { radius, space, WASHES, type Tone } from './theme';
+import { useColors } from './useTheme';
 
 export function Tag({ text, tone, icon }: { text: string; tone: Tone; icon?: IconName }) {
+  const colors = useColors();
   return (
-    <View style={[styles.tag, { backgroundColor: washes[tone] }]}>
+    <View style={[styles.tag, { backgroundColor: colors[WASHES[tone]] }]}>
       {icon && <Icon name={icon} color={tone} size={space.m} />}
       <Text variant="tag" color={tone}>
         {text}

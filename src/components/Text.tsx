@@ -1,6 +1,7 @@
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { OWN_TEXT_SCALE, useTextScale } from '../services/accessibility';
-import { colors, type, type Color, type Variant } from './theme';
+import { type, type Color, type Variant } from './theme';
+import { useColors } from './useTheme';
 
 export function textStyle(variant: Variant): TextStyle {
   const { fontSize, lineHeight, fontWeight, maxScale } = type[variant];
@@ -26,6 +27,7 @@ export function Text({
   style,
   ...rest
 }: Props) {
+  const colors = useColors();
   return (
     <NativeText
       maxFontSizeMultiplier={type[variant].maxScale}

@@ -1,23 +1,25 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import { useAppSelector } from '../redux/hooks';
-import { toastHidden } from '../redux/slices/toast';
+import { toastHidden } from '../redux/toast/slice';
 import { Text } from './Text';
-import { colors, radius, space } from './theme';
+import { radius, space } from './theme';
 import { useAnnouncement } from './useAnnouncement';
+import { themed } from './useTheme';
 import { useWords } from './useWords';
 
 const SHOWN_MS = 4000;
 
 /** At the top, where it covers neither a screen's button nor the keyboard. Taps pass through it. */
 export function Toast() {
+  const styles = useStyles();
   const { t } = useWords();
   const dispatch = useDispatch();
   const { top } = useSafeAreaInsets();
-  const { message, serial } = useAppSelector(state => state.toast);
-  const text = message && t(message);
+  const { message, values, serial } = useAppSelector(state => state.toast);
+  const text = message && t(message as string, message, values ?? {});
   useAnnouncement(text, serial);
   useEffect(() => {
     if (!message) return undefined;
@@ -37,7 +39,7 @@ export function Toast() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(colors => ({
   place: {
     position: 'absolute',
     left: space.l,
@@ -50,6 +52,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingVertical: space.m,
     borderRadius: radius.card,
-    backgroundColor: colors.ink,
+    backgroundColor: colors.toast,
   },
-});
+}));

@@ -1,17 +1,18 @@
 /** What a screen shows while it has nothing, and above what may be out of date. */
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useIsOnline, useNow } from '../redux/hooks';
-import { isRefusal } from '../services/failure';
+import type { Query } from '../redux/reads/define';
+import { isGone } from '../services/failure';
 import { age } from '../utils/format';
 import { Button } from './Button';
 import { Group } from './Group';
 import { Icon, type IconName } from './Icon';
 import { Notice } from './Notice';
 import { Footnote, Page } from './Page';
-import { failureOf, type Query } from './query';
 import { Screen } from './Screen';
 import { Text } from './Text';
-import { colors, radius, size, space } from './theme';
+import { radius, size, space } from './theme';
+import { themed } from './useTheme';
 import { useWords } from './useWords';
 
 export interface Message {
@@ -24,6 +25,7 @@ export interface Message {
 }
 
 export function MessageView({ icon, title, hint, action, isAlone }: Message) {
+  const styles = useStyles();
   return (
     <View style={styles.message}>
       <Icon name={icon} color="outline" size={space.xxl} />
@@ -41,6 +43,7 @@ export function MessageView({ icon, title, hint, action, isAlone }: Message) {
 }
 
 function Skeleton() {
+  const styles = useStyles();
   const { t } = useWords();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')}>
@@ -59,16 +62,19 @@ function Skeleton() {
   );
 }
 
-/** A link with a mangled id is as gone as one to a removed offer. */
-export const isGone = (query: Query) => isRefusal(failureOf(query), 'not_found', 'invalid_input');
-
 /** Stands in for a query that has no data: loading, or why not. */
-export function Placeholder({ query, isAlone }: { query: Query; isAlone?: boolean }) {
-  const { t, failure: describe } = useWords();
+export function Placeholder({
+  query,
+  isAlone,
+}: {
+  query: Pick<Query, 'failure'> & { refetch: () => unknown };
+  isAlone?: boolean;
+}) {
+  const { t, loadFailure } = useWords();
   const isOnline = useIsOnline();
-  const failure = failureOf(query);
+  const { failure } = query;
   if (!failure) return <Skeleton />;
-  if (isGone(query)) {
+  if (isGone(failure)) {
     return (
       <MessageView
         icon="slash"
@@ -82,8 +88,8 @@ export function Placeholder({ query, isAlone }: { query: Query; isAlone?: boolea
     <MessageView
       icon={isOnline ? 'cloud-off' : 'wifi-off'}
       title={t('error.title')}
-      hint={isOnline ? describe(failure) : t('error.notSaved')}
-      action={{ label: t('common.retry'), onPress: () => query.refetch() }}
+      hint={loadFailure(failure, isOnline)}
+      action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
       isAlone={isAlone}
     />
   );
@@ -105,18 +111,16 @@ export function Freshness({ queries }: { queries: Query[] }) {
   const { t, failure: describe } = useWords();
   const isOnline = useIsOnline();
   const now = useNow();
-  const shown = queries.filter(query => query.currentData !== undefined);
+  const shown = queries.filter(query => query.data !== undefined);
   if (shown.length === 0) return null;
 
-  const { unit, count } = age(
-    now - Math.min(...shown.map(query => query.fulfilledTimeStamp ?? now)),
-  );
+  const { unit, count } = age(now - Math.min(...shown.map(query => query.readAt ?? now)));
   const updated = count === 0 ? t('updated.now') : t(`updated.${unit}`, { count });
   if (!isOnline) return <Footnote>{updated}</Footnote>;
 
-  const failure = shown.map(failureOf).find(Boolean);
+  const failure = shown.find(query => query.failure)?.failure;
   if (!failure) return null;
-  const retry = () => queries.filter(query => query.isError).map(query => query.refetch());
+  const retry = () => queries.filter(query => query.failure).map(query => query.refetch());
   return (
     <Notice
       tone="waiting"
@@ -128,7 +132,7 @@ export function Freshness({ queries }: { queries: Query[] }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(colors => ({
   message: {
     alignItems: 'center',
     gap: space.s,
@@ -146,4 +150,4 @@ const styles = StyleSheet.create({
   ghostLines: { flex: 1, gap: space.s },
   ghostLine: { height: space.m, borderRadius: radius.small, backgroundColor: colors.fill },
   short: { width: '45%' },
-});
+}));

@@ -1,27 +1,25 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '../components/Icon';
+import { Icon } from '../components/Icon';
 import { Text, useLargeText } from '../components/Text';
-import { colors, radius, space } from '../components/theme';
+import { radius, space } from '../components/theme';
 import { Touchable } from '../components/Touchable';
+import { themed } from '../components/useTheme';
 import { useWords } from '../components/useWords';
-import type { TabParams } from '../utils/routes';
-
-const ICONS: Record<keyof TabParams, IconName> = {
-  Home: 'home',
-  Cashback: 'percent',
-  Rewards: 'gift',
-  More: 'more-horizontal',
-};
+import { tabRoles } from '../services/accessibility';
+import type { TabScreens } from '../utils/routes';
+import { TABS } from './screens';
 
 /** The stock bar has a fixed height and marks its tab by colour alone. This one grows, and uses a shape. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
   const { t } = useWords();
   const isLarge = useLargeText();
+  const roles = tabRoles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View {...roles.bar} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParams;
+        const name = route.name as keyof TabScreens;
         const isCurrent = index === state.index;
         const color = isCurrent ? 'tint' : 'muted';
         const press = () => {
@@ -31,7 +29,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={roles.tab}
+            testID="tab"
             aria-selected={isCurrent}
             label={t(`tab.${name}`)}
             onPress={press}
@@ -39,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           >
             {!isLarge && (
               <View style={[styles.icon, isCurrent && styles.current]}>
-                <Icon name={ICONS[name]} color={color} />
+                <Icon name={TABS[name].icon} color={color} />
               </View>
             )}
             <Text variant="tab" color={color} centered>
@@ -52,7 +51,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(colors => ({
   bar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -60,8 +59,8 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
-  tab: { width: '25%', alignItems: 'center', gap: space.xs / 2, paddingVertical: space.s },
-  half: { width: '50%' },
+  tab: { flex: 1, alignItems: 'center', gap: space.xs / 2, paddingVertical: space.s },
+  half: { flexBasis: '50%' },
   icon: { paddingHorizontal: space.l, paddingVertical: space.xs },
   current: { borderRadius: radius.round, backgroundColor: colors.tintWash },
-});
+}));

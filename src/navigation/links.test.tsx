@@ -6,6 +6,7 @@ import {
   device,
   launch,
   launchAs,
+  returnToApp,
   see,
   signIn,
   tap,
@@ -39,7 +40,7 @@ test('a link that arrives on the sign-in screen opens after it', async () => {
   act(() => device.emit('url', { url }));
   await signIn(await backend.newEmail());
   await see('SAVE20');
-  expect(await button('Get It')).toBeEnabled();
+  await screen.findByRole('button', { name: 'Get It', disabled: false });
 });
 
 test("a link to another company's offer, or a mangled one, shows nothing of it", async () => {
@@ -52,5 +53,23 @@ test("a link to another company's offer, or a mangled one, shows nothing of it",
     expect(screen.queryByText('Theirs')).toBeNull();
     await tap('Back');
   }
-  expect(device.count('GET /me')).toBe(0);
+  expect(device.count('GET /offers/..%2Fme')).toBe(1);
+});
+
+test.each([
+  ['a colleague starts at Home', async () => backend.newEmail(), 'Your perks'],
+  ['the same person is back where they were', async asha => asha.user.email, 'SAVE20'],
+])('after a session expires, %s', async (_, whose, expected) => {
+  const asha = await backend.newEmployee();
+  device.launchUrl = await linkTo({});
+  launchAs(asha);
+  await see('SAVE20');
+  await asha.call('POST', '/auth/sign-out');
+  returnToApp();
+  await see('Your session has ended. Sign in again.');
+
+  await backend.moveClock(61_000);
+  await signIn(await whose(asha));
+  await see(expected);
+  expect(screen.queryByText('Get It') !== null).toBe(expected === 'SAVE20');
 });

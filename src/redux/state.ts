@@ -1,18 +1,16 @@
 import { combineSlices } from '@reduxjs/toolkit';
-import { api } from './api';
-import { sessionSlice } from './slices/session';
-import { syncSlice } from './slices/sync';
-import { toastSlice } from './slices/toast';
-import { walletSlice } from './slices/wallet';
-import { writesSlice } from './slices/writes';
+import { sessionSlice } from './auth/slice';
+import { walletSlice } from './giftcards/slice';
+import { cacheReducer } from './reads/cache';
+import { syncSlice } from './sync/slice';
+import { toastSlice } from './toast/slice';
 
 export const reducer = combineSlices(
-  api,
+  { api: cacheReducer },
   sessionSlice,
   syncSlice,
   toastSlice,
   walletSlice,
-  writesSlice,
 );
 
 export type State = ReturnType<typeof reducer>;

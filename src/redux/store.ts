@@ -3,16 +3,16 @@ import createSagaMiddleware from 'redux-saga';
 import { createHttpClient } from '../services/http';
 import { save } from '../services/storage';
 import { api } from './api';
-import { rootSaga } from './sagas/root';
-import { sessionRefused } from './sagas/session';
+import { sessionEnded } from './auth/slice';
+import { rootSaga } from './root';
 import { reducer } from './state';
 
 export function createStore() {
-  const sagas = createSagaMiddleware();
   const http = createHttpClient({
     onRefreshed: tokens => save('tokens', tokens),
-    onRefused: () => void store.dispatch(sessionRefused()),
+    onRefused: ({ erasesAt }) => void store.dispatch(sessionEnded({ by: 'server', erasesAt })),
   });
+  const sagas = createSagaMiddleware({ context: { http } });
   const store = configureStore({
     reducer,
     devTools: false, // Actions carry tokens and gift card codes.
@@ -26,10 +26,10 @@ export function createStore() {
 
   /** Runs the app's sagas, and returns a function that stops them. */
   const start = (): (() => void) => {
-    const task = sagas.run(rootSaga, http);
+    const task = sagas.run(rootSaga);
     return () => {
       task.cancel();
-      http.endSession({ tellServer: false });
+      http.endSession();
       store.dispatch(api.util.resetApiState());
     };
   };

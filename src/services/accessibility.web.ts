@@ -4,7 +4,9 @@ export const OWN_TEXT_SCALE = parseFloat(getComputedStyle(document.documentEleme
 export const useTextScale = () => OWN_TEXT_SCALE;
 
 /** A browser names a control by the words in it, and skips its decoration. */
-export const READS_ROWS_ITSELF = true;
+export const READS_ROWS_ITSELF: boolean = true;
+
+export const tabRoles = () => ({ bar: { role: 'tablist' }, tab: 'tab' }) as const;
 
 const ANNOUNCEMENT_MS = 4000;
 

@@ -1,7 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 
-/** Resolves to whether the text was copied. */
-export function copyText(text: string): Promise<boolean> {
-  Clipboard.setString(text);
-  return Promise.resolve(true);
-}
+/** Rejects when the device refuses. */
+export const copyText = (text: string): Promise<void> =>
+  Promise.resolve(text).then(Clipboard.setString);

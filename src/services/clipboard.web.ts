@@ -1,8 +1,1 @@
-export async function copyText(text: string): Promise<boolean> {
-  try {
-    await navigator.clipboard.writeText(text);
-    return true;
-  } catch {
-    return false;
-  }
-}
+export const copyText = async (text: string): Promise<void> => navigator.clipboard.writeText(text);

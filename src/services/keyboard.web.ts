@@ -1,3 +1,10 @@
-// A browser keeps the focused field in view by itself.
+import { createElement } from 'react';
+import { ScrollView, type ScrollViewProps, type TextInputProps } from 'react-native';
+
 export { Fragment as KeyboardProvider } from 'react';
-export { ScrollView as KeyboardAwareScrollView } from 'react-native';
+
+// A browser keeps the focused field in view by itself.
+export const KeyboardAwareScrollView = (props: ScrollViewProps & { bottomOffset?: number }) =>
+  createElement(ScrollView, props);
+
+export const emailedCodeHint = (): TextInputProps['autoComplete'] => 'one-time-code';

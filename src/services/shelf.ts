@@ -1,8 +1,16 @@
+type Soon<Value> = Value | Promise<Value>;
+
 interface Shelf {
-  getItem: (key: string) => Promise<string | null> | string | null;
+  getItem: (key: string) => Soon<string | null>;
   setItem: (key: string, value: string) => unknown;
   removeItem: (key: string) => unknown;
 }
 
 /** The places where a device can keep text. */
-export type Shelves = Record<'secret' | 'cache' | 'settings', Shelf>;
+export interface Shelves {
+  /** For a few small values. On iOS it outlives the app. */
+  secret: Shelf;
+  plain: Shelf & { getAllKeys: () => Soon<readonly string[]> };
+  /** What belongs to the device and not to its user. */
+  settings: Shelf;
+}

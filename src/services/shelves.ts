@@ -18,6 +18,6 @@ export const shelves: Shelves = {
     },
     removeItem: service => Keychain.resetGenericPassword({ service }),
   },
-  cache: AsyncStorage,
+  plain: AsyncStorage,
   settings: AsyncStorage,
 };

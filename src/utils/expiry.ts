@@ -1,5 +1,6 @@
 import { istDay } from '../../contract/calendar';
-import type { GiftCardOrder, OfferSummary } from '../../contract/schemas';
+import type { GiftCardOrder } from '../../contract/giftcards';
+import type { OfferSummary } from '../../contract/offers';
 
 export const offerHasExpired = (offer: OfferSummary, now: number) =>
   Date.parse(offer.expiresAt) < now;

@@ -1,8 +1,6 @@
 /** Uses only the part of Intl that Hermes has on both phones: plain number and date formats. */
 import { DAY_MS, HOUR_MS, istDay, MINUTE_MS } from '../../contract/calendar';
-import type { Locale } from '../../contract/rules';
-
-const INTL_LOCALES: Record<Locale, string> = { en: 'en-IN', fr: 'fr-FR', 'fr-CA': 'fr-CA' };
+import { INTL_LOCALES, type Locale } from '../../contract/rules';
 
 function createFormat(locale: Locale) {
   const tag = INTL_LOCALES[locale];

@@ -1,32 +1,24 @@
+/** Each feature adds its screens to these lists, from its file in navigation/. */
+/* eslint-disable @typescript-eslint/no-empty-object-type, @typescript-eslint/no-namespace */
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-export type TabParams = {
-  Home: undefined;
-  Cashback: undefined;
-  Rewards: undefined;
-  More: undefined;
-};
+export interface TabScreens {}
+export interface StackScreens {}
+export interface SignedOutScreens {}
 
-export type StackParams = {
-  Email: undefined;
-  Code: undefined;
-  Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Offer: { id: string };
-  Brand: { id: string };
-  GiftCards: undefined;
-  GiftCard: { id: string };
-  Checkout: { id: string; denomination: number };
-  MyCards: undefined;
-  DeleteAccount: undefined;
-};
+/** React Navigation wants a type that it can index, which an interface is not. */
+export type ParamsOf<Screens> = { [Name in keyof Screens]: Screens[Name] };
+
+export type StackParams = ParamsOf<
+  StackScreens &
+    SignedOutScreens & { Tabs: NavigatorScreenParams<ParamsOf<TabScreens>> | undefined }
+>;
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation is given its types
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends StackParams {}
   }
 }

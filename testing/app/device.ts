@@ -6,6 +6,12 @@ const blank = () => ({
   asyncStorage: new Map(),
   isKeychainFull: false,
   isKeychainLocked: false,
+  /** Keychain entries that throw when read. */
+  unreadable: [],
+  /** The key of each write, to either store. */
+  written: [],
+  isClipboardBroken: false,
+  scheme: 'light',
   clipboard: '',
   opened: [],
   announced: [],
@@ -27,6 +33,8 @@ export const device = {
     device.listeners[kind].add(listener);
     return () => device.listeners[kind].delete(listener);
   },
+  /** All that is in plain storage, keys and values. */
+  plainText: () => [...device.asyncStorage].join(),
   count: request => device.requests.filter(each => each === request).length,
 };
 
@@ -35,29 +43,36 @@ export async function deviceFetch(url, init) {
   device.requests.push(request);
   if (!device.isOnline) throw new TypeError('Network request failed');
   const send = () => realFetch(url, init);
-  return device.intercept?.(request, send, init) ?? send();
+  return device.intercept?.(request, send, { ...init, url }) ?? send();
 }
 
 export const keychain = {
   ACCESSIBLE: {},
   STORAGE_TYPE: {},
   async getGenericPassword({ service }) {
-    if (device.isKeychainLocked) throw new Error('Locked');
+    if (device.isKeychainLocked || device.unreadable.includes(service)) throw new Error('Locked');
     return device.keychain.has(service) && { password: device.keychain.get(service) };
   },
   setGenericPassword: async (_user, password, { service }) =>
-    !device.isKeychainFull && device.keychain.set(service, password),
+    !device.isKeychainFull &&
+    device.written.push(service) &&
+    device.keychain.set(service, password),
   resetGenericPassword: async ({ service }) => device.keychain.delete(service),
 };
 
 export const asyncStorage = {
   getItem: async key => device.asyncStorage.get(key) ?? null,
-  setItem: async (key, value) => void device.asyncStorage.set(key, value),
+  async setItem(key, value) {
+    device.written.push(key);
+    device.asyncStorage.set(key, value);
+  },
+  getAllKeys: async () => [...device.asyncStorage.keys()],
   removeItem: async key => void device.asyncStorage.delete(key),
 };
 
 export const netInfo = {
   configure: () => undefined,
+  refresh: async () => device.emit('network', { isConnected: device.isOnline }),
   addEventListener(listener) {
     listener({ isConnected: device.isOnline });
     return device.listen('network', listener);

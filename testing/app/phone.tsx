@@ -1,4 +1,12 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  isHiddenFromAccessibility,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import App from '../../App';
 import { clientOf } from '../client';
 import { serve, serveEnv } from '../command';
@@ -16,7 +24,7 @@ beforeAll(async () => {
   const mailbox = await startMailbox();
   const storage = embeddedStorage();
   const server = await serve(serveEnv(storage, mailbox.url));
-  Object.assign(backend, clientOf(server, mailbox), { mailbox });
+  Object.assign(backend, clientOf(server, mailbox), { mailbox, moveClock: server.moveClock });
   Object.assign(globalThis, { __SERVER_URL__: server.url, fetch: deviceFetch });
   stopBackend = () => Promise.all([mailbox.stop(), server.stop().then(storage.remove)]);
 });
@@ -32,9 +40,13 @@ export function relaunch() {
 }
 
 /** Starts the app on a device where this employee is signed in. */
-export function launchAs({ user, accessToken, refreshToken }) {
+export function launchAs({ user, accessToken, refreshToken, revokeToken }) {
+  device.asyncStorage.set('perks.v2.ownsSession', 'true');
   device.keychain.set('perks.v1.user', JSON.stringify(user));
-  device.keychain.set('perks.v1.tokens', JSON.stringify({ accessToken, refreshToken }));
+  device.keychain.set(
+    'perks.v1.tokens',
+    JSON.stringify({ accessToken, refreshToken, revokeToken }),
+  );
   launch();
 }
 
@@ -42,7 +54,40 @@ export const see = text => screen.findAllByText(text);
 export const button = name => screen.findByRole('button', { name });
 export const tap = async (name, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-export const openTab = name => tap(name, 'tab');
+export const tabs = () => screen.queryAllByTestId('tab').map(tab => tab.props.accessibilityLabel);
+export const openTab = async name =>
+  fireEvent.press(
+    await waitFor(
+      () =>
+        screen.getAllByTestId('tab')[tabs().indexOf(name)] ?? screen.getByText(`The tab ${name}`),
+    ),
+  );
+export const gone = text => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+export const saved = text => waitFor(() => expect(device.plainText()).toContain(text));
+
+/** Two taps, the second on whatever `second` names by then, as fast as a thumb makes them. */
+export async function doubleTap(first, second = first) {
+  await tap(first);
+  await pause(200);
+  fireEvent.press(screen.getByRole('button', { name: second }));
+  await pause(300);
+}
+
+/** The list of the screen in front. */
+export const list = () =>
+  screen.UNSAFE_getAllByType(FlatList).find(each => !isHiddenFromAccessibility(each));
+
+/** Scrolls until the list holds `count` rows, or to its end. */
+export async function scrollTo(count = Infinity) {
+  await waitFor(() => expect(list().props.data.length).toBeGreaterThan(0));
+  for (let rows; (rows = list().props.data.length) < count && list().props.ListFooterComponent;) {
+    fireEvent(list(), 'endReached');
+    await waitFor(() =>
+      expect(list().props.data.length > rows || !list().props.ListFooterComponent).toBe(true),
+    );
+  }
+}
+
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
@@ -67,6 +112,15 @@ export function moveClock(ms) {
 }
 
 export const failWith = (status, error) => Response.json({ error, message: '' }, { status });
+
+/** Lets matching requests reach the server, and loses their replies. */
+export function loseReplies(pattern) {
+  device.intercept = async (request, send) => {
+    const response = await send();
+    if (pattern.test(request)) throw new TypeError('Network request failed');
+    return response;
+  };
+}
 
 /** Lets matching requests reach the server, and holds their replies until `release` is called. */
 export function holdReplies(pattern) {

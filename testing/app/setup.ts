@@ -17,7 +17,15 @@ jest.mock(
 );
 jest.mock('@react-native-community/netinfo', () => jest.requireActual('./device').netInfo);
 jest.mock('@react-native-clipboard/clipboard', () => ({
-  setString: text => (jest.requireActual('./device').device.clipboard = text),
+  setString(text) {
+    const { device } = jest.requireActual('./device');
+    if (device.isClipboardBroken) throw new Error('The clipboard is not available');
+    device.clipboard = text;
+  },
+}));
+jest.mock('react-native/Libraries/Utilities/useColorScheme', () => ({
+  __esModule: true,
+  default: () => jest.requireActual('./device').device.scheme,
 }));
 jest.mock('react-native-localize', () => ({
   getLocales: () =>

@@ -1,5 +1,5 @@
 import { istDay, type Day } from '../../../contract/calendar';
-import type { DateOrder } from '../../../contract/schemas';
+import type { DateOrder } from '../../../contract/imports';
 import { searchable } from '../../text';
 import { BadCell, quote } from '../refusal';
 import { text } from './text';

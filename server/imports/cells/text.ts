@@ -1,5 +1,5 @@
+import { isDomain } from '../../../contract/auth.rules';
 import { nameKey } from '../../../contract/names';
-import { isDomain } from '../../../contract/rules';
 import { BadCell, quote } from '../refusal';
 
 const INVISIBLE = /[\u200b\u2060\ufeff]/g;

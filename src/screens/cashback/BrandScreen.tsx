@@ -1,22 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import type { Merchant } from '../../../contract/offers';
 import { cashbackPoints, pointsInRupees } from '../../../contract/points';
-import type { Merchant } from '../../../contract/schemas';
 import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
 import { Group } from '../../components/Group';
-import { FailureNotice, Notice } from '../../components/Notice';
+import { Notice } from '../../components/Notice';
 import { OfferList } from '../../components/OfferList';
 import { Footnote } from '../../components/Page';
-import { useFresh } from '../../components/query';
 import { TextRow } from '../../components/Row';
 import { Screen, Title } from '../../components/Screen';
-import { Freshness, isGone, MissingScreen } from '../../components/states';
+import { Freshness, MissingScreen } from '../../components/states';
 import { space } from '../../components/theme';
+import { useCashbackClick } from '../../components/useCashbackClick';
 import { useWords } from '../../components/useWords';
-import { useMerchantQuery, useOffersInfiniteQuery } from '../../redux/api';
-import { useListed, useWrite } from '../../redux/hooks';
-import { dealActivated } from '../../redux/intents';
+import { useMerchant, useOffers } from '../../redux/offers/endpoints';
 import type { ScreenProps } from '../../utils/routes';
 
 const EXAMPLE_RUPEES = 2000;
@@ -60,15 +57,14 @@ function CashbackTerms({ ratePct }: { ratePct: number }) {
 
 function ActivateDeal({ brand }: { brand: Merchant }) {
   const { t } = useWords();
-  const dispatch = useDispatch();
-  const { isBusy, failure } = useWrite(`click ${brand.id}`);
+  const click = useCashbackClick(brand);
   return (
     <>
-      <FailureNotice failure={failure} title={t('offer.clickFailed')} />
+      {click.notice}
       <Button
         label={t('cashback.activate')}
-        isBusy={isBusy}
-        onPress={() => dispatch(dealActivated({ merchantId: brand.id }))}
+        isBusy={click.isBusy}
+        onPress={() => void click.go()}
       />
       <Footnote>{t('offer.opens', { brand: brand.name })}</Footnote>
     </>
@@ -78,11 +74,10 @@ function ActivateDeal({ brand }: { brand: Merchant }) {
 export function BrandScreen({ route }: ScreenProps<'Brand'>) {
   const { id } = route.params;
   const { t, category } = useWords();
-  const query = useFresh('catalog', useMerchantQuery(id));
-  const offers = useFresh('catalog', useOffersInfiniteQuery({ merchantId: id }));
-  const listed = useListed('merchants', id);
-  const brand = query.currentData ?? listed;
-  if (!brand || isGone(query)) return <MissingScreen query={query} />;
+  const query = useMerchant(id);
+  const offers = useOffers({ query: { merchantId: id } });
+  const brand = query.data;
+  if (!brand) return <MissingScreen query={query} />;
 
   const { cashbackRatePct: ratePct } = brand;
   return (

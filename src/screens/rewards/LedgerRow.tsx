@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { pointsInRupees } from '../../../contract/points';
-import type { LedgerEntry } from '../../../contract/schemas';
+import type { LedgerEntry } from '../../../contract/rewards';
 import { BrandMark } from '../../components/BrandMark';
 import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';

@@ -2,27 +2,28 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { pointsInRupees } from '../../../contract/points';
-import { LEDGER_STATUSES, type LedgerStatus } from '../../../contract/rules';
-import type { Points } from '../../../contract/schemas';
+import type { Points } from '../../../contract/rewards';
+import { LEDGER_STATUSES, type LedgerStatus } from '../../../contract/rewards.rules';
 import { Chips } from '../../components/Chips';
 import { Group, SectionTitle } from '../../components/Group';
 import { Icon } from '../../components/Icon';
 import { PagedList } from '../../components/List';
+import { OrderNotice } from '../../components/OrderNotice';
 import { Panel } from '../../components/Panel';
-import { PendingOrderNotice } from '../../components/PendingOrderNotice';
-import { useFresh } from '../../components/query';
 import { TextRow } from '../../components/Row';
 import { Screen, Title } from '../../components/Screen';
 import { Freshness, Placeholder } from '../../components/states';
 import { Text } from '../../components/Text';
-import { colors, space } from '../../components/theme';
+import { space } from '../../components/theme';
+import { useColors } from '../../components/useTheme';
 import { useWords } from '../../components/useWords';
-import { useLedgerInfiniteQuery, usePointsQuery } from '../../redux/api';
 import { useAppSelector } from '../../redux/hooks';
+import { useLedger, usePoints } from '../../redux/rewards/endpoints';
 import { spoken } from '../../utils/format';
 import { LedgerRow } from './LedgerRow';
 
 function Balance({ balance, pending }: Points) {
+  const colors = useColors();
   const { t, number, rupees } = useWords();
   const worth = t('rewards.worth', { amount: rupees(pointsInRupees(balance)) });
   const waiting = t('rewards.pending', { count: pending, number: number(pending) });
@@ -32,7 +33,7 @@ function Balance({ balance, pending }: Points) {
       role="group"
       aria-label={spoken(t('rewards.balance'), number(balance), worth, waiting)}
     >
-      <Panel color={colors.tint}>
+      <Panel color={colors.tintSolid}>
         <Text variant="label" color="inverse">
           {t('rewards.balance')}
         </Text>
@@ -56,15 +57,15 @@ export function RewardsScreen() {
   const { t, number } = useWords();
   const [status, setStatus] = useState<LedgerStatus | ''>('');
   const cardCount = useAppSelector(state => state.wallet.cards?.length);
-  const points = useFresh('money', usePointsQuery(undefined));
-  const ledger = useFresh('money', useLedgerInfiniteQuery({ status }));
+  const ledger = useLedger({ query: { status } });
+  const points = usePoints({}, { follows: ledger });
 
   const header = (
     <>
       <Title>{t('tab.Rewards')}</Title>
       <Freshness queries={[points, ledger]} />
-      <PendingOrderNotice />
-      {points.currentData ? <Balance {...points.currentData} /> : <Placeholder query={points} />}
+      <OrderNotice />
+      {points.data ? <Balance {...points.data} /> : <Placeholder query={points} />}
       <Group>
         <TextRow
           icon="gift"

@@ -4,6 +4,7 @@ import {
   device,
   launchAs,
   openTab,
+  pause,
   returnToApp,
   see,
   tap,
@@ -40,4 +41,23 @@ test('acceptance check 4: a reported ₹2,000 order at 5% is 1,000 pending point
   await screen.findByLabelText(
     'Available points, 1,000, Worth ₹100 in gift cards, 0 points pending',
   );
+});
+
+test('the balance agrees with the rows after a change of filter', async () => {
+  const asha = await backend.newEmployee();
+  const order = {
+    order_id: 'A',
+    click_ref: await asha.click(await backend.merchant()),
+    amount: 2000,
+  };
+  await backend.load('orders', [{ ...order, status: 'pending' }]);
+  launchAs(asha);
+  await openTab('Rewards');
+  await screen.findByLabelText(/1,000 points, Pending$/);
+  await pause(200);
+
+  await backend.load('orders', [{ ...order, status: 'confirmed' }]);
+  await tap('Confirmed', 'radio');
+  await screen.findByLabelText(/1,000 points, Confirmed$/);
+  await screen.findByLabelText(/^Available points, 1,000, .* 0 points pending$/);
 });

@@ -1,13 +1,21 @@
 import fs from 'node:fs';
-import { i18n, MESSAGES } from '.';
-import { en } from './en';
+import { i18n } from '.';
+import { MESSAGES } from './messages';
 
+const { en } = MESSAGES;
 const variables = text => (text.match(/\{\{\w+\}\}/g) ?? []).sort();
 
 test.each(['fr', 'fr-CA'])('%s has every message, with the same variables', locale => {
   for (const [key, english] of Object.entries(en)) {
     expect([key, variables(MESSAGES[locale][key])]).toEqual([key, variables(english)]);
   }
+});
+
+test('no two features give one key', () => {
+  const source = fs
+    .readdirSync(__dirname)
+    .map(name => fs.readFileSync(`${__dirname}/${name}`, 'utf8'));
+  expect(source.join().match(/^ {2}'\w+\.\w+': \{/gm)).toHaveLength(Object.keys(en).length);
 });
 
 test('every message is used', () => {

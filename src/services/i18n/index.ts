@@ -1,27 +1,18 @@
-import './pluralRules';
 import { createInstance, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import type { Locale } from '../../../contract/rules';
 import { declareLanguage } from '../deviceLanguage';
-import { en } from './en';
-import { fr } from './fr';
-import { frCA } from './frCA';
-import { typesetFrench } from './typeset';
+import { MESSAGES, type English } from './messages';
+import './pluralRules';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: English };
     keySeparator: false;
   }
 }
 
 export type MessageKey = ParseKeys;
-
-export const MESSAGES: Record<Locale, Record<string, string>> = {
-  en,
-  fr: typesetFrench(fr, ':%;!?'),
-  'fr-CA': typesetFrench({ ...fr, ...frCA }, ':%'),
-};
 
 export const i18n = createInstance();
 

@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { MAX_CATEGORY_LENGTH, MAX_SEARCH_LENGTH } from './rules';
+import { byId, id, instant, pageOf, pageQuery, typedText, type RouteTable } from './shared';
+
+export const merchant = z.object({
+  id,
+  name: z.string(),
+  category: z.string(),
+  logoUrl: z.string().nullable(),
+  cashbackRatePct: z.number().nullable(),
+});
+export type Merchant = z.infer<typeof merchant>;
+
+const rankedMerchant = merchant.extend({ liveOffers: z.int() });
+export type RankedMerchant = z.infer<typeof rankedMerchant>;
+
+const category = z.object({ name: z.string(), liveOffers: z.int() });
+export type Category = z.infer<typeof category>;
+
+const offerSummary = z.object({
+  id,
+  kind: z.enum(['corporate', 'coupon']),
+  title: z.string(),
+  discountText: z.string(),
+  expiresAt: instant,
+  verifiedAt: instant,
+  earnsCashback: z.boolean(),
+  merchant,
+});
+export type OfferSummary = z.infer<typeof offerSummary>;
+
+const offer = offerSummary.extend({
+  terms: z.string().nullable(),
+  code: z.string().nullable().describe('Null once the offer has expired'),
+  url: z.string(),
+  expired: z.boolean(),
+});
+export type Offer = z.infer<typeof offer>;
+
+const searchQuery = pageQuery.extend({
+  q: typedText(MAX_SEARCH_LENGTH).optional(),
+  category: typedText(MAX_CATEGORY_LENGTH).optional(),
+});
+
+const merchantsQuery = searchQuery.extend({ cashback: z.enum(['true', 'false']).optional() });
+export type MerchantsQuery = z.infer<typeof merchantsQuery>;
+
+const offersQuery = searchQuery.extend({ merchantId: id.or(z.literal('')).optional() });
+export type OffersQuery = z.infer<typeof offersQuery>;
+
+export const offerRoutes = {
+  'GET /offers': {
+    access: 'employee',
+    summary: "The company's live offers, newest first",
+    query: offersQuery,
+    reply: pageOf(offerSummary),
+  },
+  'GET /offers/:id': {
+    access: 'employee',
+    summary: 'One offer, live or expired',
+    params: byId,
+    reply: offer,
+  },
+  'GET /merchants': {
+    access: 'employee',
+    summary: 'Merchants, most live offers first',
+    query: merchantsQuery,
+    reply: pageOf(rankedMerchant),
+  },
+  'GET /merchants/:id': {
+    access: 'employee',
+    summary: 'One merchant',
+    params: byId,
+    reply: merchant,
+  },
+  'GET /categories': {
+    access: 'employee',
+    summary: 'Categories that have live offers, most first',
+    query: pageQuery,
+    reply: pageOf(category),
+  },
+} satisfies RouteTable;

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { merchant } from './offers';
+import { LEDGER_STATUSES } from './rewards.rules';
+import { instant, pageOf, pageQuery, type RouteTable } from './shared';
+
+const points = z.object({ balance: z.int(), pending: z.int() });
+export type Points = z.infer<typeof points>;
+
+const ledgerQuery = pageQuery.extend({ status: z.enum([...LEDGER_STATUSES, '']).optional() });
+export type LedgerQuery = z.infer<typeof ledgerQuery>;
+
+const ledgerEntry = z.object({
+  id: z.string(),
+  type: z.enum(['earn', 'redeem']),
+  status: z.enum(LEDGER_STATUSES),
+  points: z.int().describe('Negative for a redemption'),
+  orderAmount: z.number().nullable().describe('In rupees'),
+  cashbackRatePct: z.number().nullable().describe('The rate stored on the click'),
+  createdAt: instant,
+  merchant: merchant.pick({ id: true, name: true, logoUrl: true }).nullable(),
+  brand: z.string().nullable().describe('The brand of the gift card, for a redemption'),
+});
+export type LedgerEntry = z.infer<typeof ledgerEntry>;
+
+export const rewardRoutes = {
+  'GET /points': { access: 'employee', summary: 'Spendable and pending points', reply: points },
+  'GET /points/ledger': {
+    access: 'employee',
+    summary: 'Points earned and spent, newest first',
+    query: ledgerQuery,
+    reply: pageOf(ledgerEntry),
+  },
+} satisfies RouteTable;

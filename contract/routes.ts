@@ -1,0 +1,50 @@
+/** Every route. The server registers them from here, and clients take only their types. */
+import type { z } from 'zod';
+import { accountRoutes } from './account';
+import { authRoutes } from './auth';
+import { cashbackRoutes } from './cashback';
+import { giftCardRoutes } from './giftcards';
+import { healthRoutes } from './health';
+import { importRoutes } from './imports';
+import { offerRoutes } from './offers';
+import { rewardRoutes } from './rewards';
+import type { Access } from './shared';
+
+export const ROUTES = {
+  ...healthRoutes,
+  ...authRoutes,
+  ...accountRoutes,
+  ...offerRoutes,
+  ...cashbackRoutes,
+  ...rewardRoutes,
+  ...giftCardRoutes,
+  ...importRoutes,
+};
+
+type Routes = typeof ROUTES;
+
+export type RouteName = keyof Routes;
+
+export type RouteFor<Who extends Access> = {
+  [Name in RouteName]: Routes[Name]['access'] extends Who ? Name : never;
+}[RouteName];
+
+type Part<Name extends RouteName, Of extends string> =
+  Routes[Name] extends Record<Of, infer Schema> ? z.input<Schema> : never;
+
+/** A part is needed where the route has its schema, and forbidden elsewhere. */
+type Needed<Of extends string, Value> = [Value] extends [never]
+  ? Partial<Record<Of, undefined>>
+  : Record<Of, Value>;
+
+export type QueryOf<Name extends RouteName> = Part<Name, 'query'>;
+
+/** What a client sends to a route. */
+export type Input<Name extends RouteName> = { query?: QueryOf<Name> } & Needed<
+  'params',
+  Part<Name, 'params'>
+> &
+  Needed<'body', Part<Name, 'body'>> &
+  Needed<'file', Routes[Name] extends { upload: object } ? Blob : never>;
+
+export type Reply<Name extends RouteName> = z.output<Routes[Name]['reply']>;

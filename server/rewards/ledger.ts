@@ -1,0 +1,78 @@
+import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import type { LedgerEntry, LedgerQuery, Points } from '../../contract/rewards';
+import type { Page } from '../../contract/shared';
+import { only } from '../db/helpers';
+import type { Db } from '../db/types';
+import { giftCardProducts } from '../giftcards/tables';
+import { readCursor, rowsToFetch, toPage } from '../http/paging';
+import { ledgerEntries as entries, wallets } from '../ledger/tables';
+import { fromHundredths } from '../offers/merchants';
+import { merchants } from '../offers/tables';
+
+export function createLedger(db: Db) {
+  const totals = db
+    .select({ balance: wallets.balancePoints, pending: wallets.pendingPoints })
+    .from(wallets)
+    .where(eq(wallets.id, sql.placeholder('walletId')))
+    .prepare('wallet_totals');
+
+  const newestEntries = (filter?: SQL) =>
+    db
+      .select({
+        id: entries.id,
+        type: entries.type,
+        status: entries.status,
+        points: entries.points,
+        amountPaise: entries.amountPaise,
+        rateBasisPoints: entries.rateBasisPoints,
+        createdAt: entries.createdAt,
+        merchant: { id: merchants.id, name: merchants.name, logoUrl: merchants.logoUrl },
+        brand: giftCardProducts.brand,
+      })
+      .from(entries)
+      .leftJoin(merchants, eq(merchants.id, entries.merchantId))
+      .leftJoin(giftCardProducts, eq(giftCardProducts.id, entries.productId))
+      .where(
+        and(
+          eq(entries.walletId, sql.placeholder('walletId')),
+          lt(entries.id, sql.placeholder('before')),
+          filter,
+        ),
+      )
+      .orderBy(desc(entries.id))
+      .limit(sql.placeholder('rows'));
+  const all = newestEntries().prepare('ledger');
+  const byStatus = newestEntries(eq(entries.status, sql.placeholder('status'))).prepare(
+    'ledger_by_status',
+  );
+
+  return {
+    totals: async (walletId: string): Promise<Points> => only(await totals.execute({ walletId })),
+
+    async entries(
+      walletId: string,
+      { status, cursor, limit }: LedgerQuery,
+    ): Promise<Page<LedgerEntry>> {
+      const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
+      const rows = await (status ? byStatus : all).execute({
+        walletId,
+        before,
+        status,
+        rows: rowsToFetch(limit),
+      });
+      return toPage(
+        rows,
+        limit,
+        row => row.id,
+        ({ id, amountPaise, rateBasisPoints, createdAt, ...rest }) => ({
+          ...rest,
+          id: String(id),
+          orderAmount: fromHundredths(amountPaise),
+          cashbackRatePct: fromHundredths(rateBasisPoints),
+          createdAt: createdAt.toISOString(),
+        }),
+      );
+    },
+  };
+}

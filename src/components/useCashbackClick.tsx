@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import type { Merchant, Offer } from '../../contract/offers';
+import { shopOpened } from '../redux/device/saga';
+import { useWrite } from '../redux/writes/useWrite';
+import { isRefusal } from '../services/failure';
+import { FailureNotice, News } from './Notice';
+import { useWords } from './useWords';
+
+/** Opens a shop through its tracking link, but only at the rate that the screen shows. */
+export function useCashbackClick({ id: merchantId, cashbackRatePct: ratePct }: Merchant) {
+  const { t, percent } = useWords();
+  const dispatch = useDispatch();
+  const { send, isBusy, failure } = useWrite('POST /cashback-clicks');
+  const [promisedPct, setPromisedPct] = useState(ratePct);
+
+  async function go(offer?: Offer) {
+    setPromisedPct(ratePct);
+    const answer = await send({
+      body: { merchantId, offerId: offer?.id, expectedRatePct: ratePct ?? undefined },
+    });
+    if (answer?.data) dispatch(shopOpened({ url: answer.data.url, code: offer?.code }));
+  }
+
+  const notice =
+    isRefusal(failure, 'rate_changed') && ratePct !== null && ratePct !== promisedPct ? (
+      <News
+        tone="waiting"
+        icon="percent"
+        text={t('cashback.newRate', { rate: percent(ratePct) })}
+        hint={t('cashback.newRateHint')}
+      />
+    ) : (
+      <FailureNotice failure={failure} title={t('offer.clickFailed')} />
+    );
+  return { go, isBusy, failure, notice };
+}

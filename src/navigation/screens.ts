@@ -1,0 +1,36 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { incomingLink, LINK_BASE_PATH, LINK_PREFIXES } from '../services/links';
+import type { StackParams } from '../utils/routes';
+import { account } from './account';
+import { auth } from './auth';
+import { cashback } from './cashback';
+import type { SignedOutStack, Stack, Tabs } from './declare';
+import { giftcards } from './giftcards';
+import { offers } from './offers';
+import { rewards } from './rewards';
+
+export const SIGNED_OUT: SignedOutStack = auth.signedOut;
+
+/** In the order of the tab bar. */
+export const TABS: Tabs = { ...offers.tabs, ...cashback.tabs, ...rewards.tabs, ...account.tabs };
+
+export const STACK: Stack = {
+  ...offers.stack,
+  ...cashback.stack,
+  ...giftcards.stack,
+  ...account.stack,
+};
+
+const linksOf = <Link>(screens: Record<string, { link: Link }>) =>
+  Object.fromEntries(Object.entries(screens).map(([name, { link }]) => [name, link]));
+
+/** The tabs always lie under a linked screen. */
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: LINK_PREFIXES,
+  getInitialURL: async () => incomingLink(),
+  config: {
+    path: LINK_BASE_PATH,
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: linksOf(TABS) }, ...linksOf(STACK) },
+  },
+};

@@ -1,0 +1,22 @@
+import { applyLanguages, followAccount, restoreLanguage } from './account/language';
+import { revokeLeftSessions } from './auth/revoke';
+import { runSessions } from './auth/session';
+import { serveDevice } from './device/saga';
+import { contained, launch } from './effects';
+import { keepCards } from './giftcards/cards';
+import { runCheckout } from './giftcards/checkout';
+import { keepAnswers } from './reads/persist';
+import { keepInSync } from './sync/saga';
+import { serveWrites } from './writes/saga';
+
+/** These run as long as the app does. */
+const APP_SAGAS = [keepInSync, serveWrites, serveDevice, applyLanguages, revokeLeftSessions];
+
+/** These start with each session, and are cancelled when it ends. */
+const SESSION_SAGAS = [keepAnswers, followAccount, keepCards, runCheckout];
+
+export function* rootSaga() {
+  yield* launch(APP_SAGAS);
+  yield* contained(restoreLanguage);
+  yield* runSessions(SESSION_SAGAS);
+}

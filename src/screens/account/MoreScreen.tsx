@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+import { Group } from '../../components/Group';
+import { LanguageChoice } from '../../components/LanguageChoice';
+import { Page } from '../../components/Page';
+import { ActionRow, TextRow } from '../../components/Row';
+import { Screen, Title } from '../../components/Screen';
+import { useWords } from '../../components/useWords';
+import { sessionEnded } from '../../redux/auth/slice';
+import { useAppSelector } from '../../redux/hooks';
+
+export function MoreScreen() {
+  const navigation = useNavigation();
+  const { t } = useWords();
+  const dispatch = useDispatch();
+  const user = useAppSelector(state => state.session.user);
+  return (
+    <Screen place="tab">
+      <Page>
+        <Title>{t('tab.More')}</Title>
+        <Group>
+          {user && <TextRow icon="user" title={user.email} detail={user.company.name} />}
+        </Group>
+        <LanguageChoice />
+        <Group title={t('more.account')}>
+          <ActionRow
+            icon="log-out"
+            title={t('more.signOut')}
+            onPress={() => dispatch(sessionEnded({ by: 'user' }))}
+          />
+          <TextRow
+            icon="trash-2"
+            color="bad"
+            title={t('more.delete')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </Group>
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,108 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { CODE_LENGTH, CODE_LIFE_MINUTES, CODE_PATTERN } from '../../../contract/auth.rules';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { FailureNotice } from '../../components/Notice';
+import { Footnote } from '../../components/Page';
+import { Screen, Title } from '../../components/Screen';
+import { space } from '../../components/theme';
+import { useWords } from '../../components/useWords';
+import { sentCodeChanged, signedIn } from '../../redux/auth/slice';
+import { useAppSelector } from '../../redux/hooks';
+import { toastShown } from '../../redux/toast/slice';
+import { useWrite } from '../../redux/writes/useWrite';
+import { faultsField } from '../../services/failure';
+import { emailedCodeHint } from '../../services/keyboard';
+import type { SentCode } from '../../services/storage';
+import type { ScreenProps } from '../../utils/routes';
+import { Form } from './Form';
+import { useCodeRequest, useSecondsUntil } from './useCodeRequest';
+
+function Resend({ email, resendAt }: SentCode) {
+  const { t } = useWords();
+  const dispatch = useDispatch();
+  const { request, isBusy, failure, waitUntil } = useCodeRequest();
+  const resend = async () => {
+    if (await request(email)) dispatch(toastShown('signIn.newCodeSent'));
+  };
+
+  const seconds = useSecondsUntil(Math.max(resendAt, waitUntil));
+  if (seconds > 0) return <Footnote>{t('signIn.resendIn', { seconds })}</Footnote>;
+  return (
+    <>
+      <Button
+        look="secondary"
+        label={t('signIn.resend')}
+        isBusy={isBusy}
+        onPress={() => void resend()}
+      />
+      <FailureNotice failure={failure} />
+    </>
+  );
+}
+
+function CodeForm({ sent }: { sent: SentCode }) {
+  const { email } = sent;
+  const { t, failure: describe } = useWords();
+  const dispatch = useDispatch();
+  const locale = useAppSelector(state => state.session.locale);
+  const { send, isBusy, failure, dismiss } = useWrite('POST /auth/verify');
+  const [code, setCode] = useState('');
+  const [isShort, setShort] = useState(false);
+
+  const verify = async (digits: string) => {
+    const answer = await send({ body: { email, code: digits, locale } });
+    if (answer?.data) dispatch(signedIn(answer.data));
+  };
+  const submit = (digits: string) => {
+    if (CODE_PATTERN.test(digits)) void verify(digits);
+    else setShort(true);
+  };
+  // No maxLength: it would cut a pasted "012 345" before the space is taken out.
+  const change = (text: string) => {
+    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    if (digits === code) return;
+    setCode(digits);
+    setShort(false);
+    dismiss();
+    if (digits.length === CODE_LENGTH) submit(digits);
+  };
+  const isInvalid = isShort || faultsField(failure, 'code');
+
+  return (
+    <Form>
+      <Title detail={t('signIn.codeSent', { email, minutes: CODE_LIFE_MINUTES })}>
+        {t('signIn.codeTitle')}
+      </Title>
+      <Field
+        label={t('signIn.code')}
+        error={isInvalid ? t('signIn.codeInvalid') : failure && describe(failure)}
+        value={code}
+        onChangeText={change}
+        onSubmitEditing={() => submit(code)}
+        inputMode="numeric"
+        autoComplete={emailedCodeHint()}
+        autoFocus
+        variant="title"
+        style={styles.digits}
+      />
+      <Button label={t('signIn.submit')} onPress={() => submit(code)} isBusy={isBusy} />
+      <Resend {...sent} />
+    </Form>
+  );
+}
+
+export function CodeScreen({ navigation }: ScreenProps<'Code'>) {
+  const dispatch = useDispatch();
+  const sent = useAppSelector(state => state.session.sentCode);
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => dispatch(sentCodeChanged(undefined))),
+    [navigation, dispatch],
+  );
+  // A new code starts a new form.
+  return <Screen>{sent && <CodeForm key={sent.resendAt} sent={sent} />}</Screen>;
+}
+
+const styles = StyleSheet.create({ digits: { letterSpacing: space.s, textAlign: 'center' } });

@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chips } from '../../components/Chips';
+import { DeletionNotice } from '../../components/DeletionNotice';
+import { Icon } from '../../components/Icon';
+import { OfferList } from '../../components/OfferList';
+import { Screen, Title } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { Freshness } from '../../components/states';
+import { Text } from '../../components/Text';
+import { pill, size, space } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { useColors } from '../../components/useTheme';
+import { useWords } from '../../components/useWords';
+import { useAppSelector } from '../../redux/hooks';
+import { useCategories, useMerchants, useOffers } from '../../redux/offers/endpoints';
+import { usePoints } from '../../redux/rewards/endpoints';
+import { FoundBrands } from './FoundBrands';
+import { TopBrands } from './TopBrands';
+
+function BalancePill({ balance }: { balance: number }) {
+  const colors = useColors();
+  const navigation = useNavigation();
+  const { t, points } = useWords();
+  return (
+    <Touchable
+      label={t('home.balance', { points: points(balance) })}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Rewards' })}
+    >
+      <View style={pill(colors)}>
+        <Icon name="star" size={space.l} />
+        <Text variant="label" color="tint">
+          {points(balance)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function HomeScreen() {
+  const { t, category: categoryName } = useWords();
+  const company = useAppSelector(state => state.session.user?.company.name);
+  const [q, setQuery] = useState('');
+  const [category, setCategory] = useState('');
+
+  const offers = useOffers({ query: { q, category } });
+  const categories = useCategories({});
+  const merchants = useMerchants({ query: { q, category } });
+  const points = usePoints({});
+
+  const isFiltered = q !== '' || category !== '';
+  const brands =
+    merchants.data?.filter(brand => brand.liveOffers > 0 || brand.cashbackRatePct) ?? [];
+  // "Nothing found" waits for the brands, which may be all that there is.
+  const hasOnlyBrands =
+    isFiltered && offers.data?.length === 0 && (brands.length > 0 || merchants.isFetching);
+  const chips = (categories.data ?? []).map(({ name }) => ({
+    value: name,
+    label: categoryName(name),
+  }));
+
+  const header = (
+    <View style={styles.filters}>
+      <View>
+        <Title>{t('home.title')}</Title>
+        <View style={styles.top}>
+          <Text color="muted">{company}</Text>
+          {points.data && <BalancePill balance={points.data.balance} />}
+        </View>
+      </View>
+      <DeletionNotice />
+      <Freshness queries={[offers, categories, merchants]} />
+      <SearchField label={t('home.search')} onSearch={setQuery} />
+      <Chips
+        label={t('home.categories')}
+        options={[{ value: '', label: t('common.all') }, ...chips]}
+        selected={category}
+        onSelect={setCategory}
+      />
+      {brands.length > 0 &&
+        (isFiltered ? (
+          <FoundBrands key={`${q} ${category}`} brands={brands} more={merchants.more} />
+        ) : (
+          <TopBrands brands={brands} />
+        ))}
+    </View>
+  );
+
+  return (
+    <Screen place="tab">
+      <OfferList
+        query={offers}
+        also={[categories, merchants, points]}
+        header={header}
+        title={hasOnlyBrands ? undefined : t(isFiltered ? 'cashback.offers' : 'home.latest')}
+        empty={
+          hasOnlyBrands
+            ? undefined
+            : isFiltered
+              ? { icon: 'search', title: t('home.noMatch'), hint: t('home.noMatchHint') }
+              : { icon: 'tag', title: t('home.empty'), hint: t('home.emptyHint') }
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  filters: { gap: space.s },
+});

@@ -1,0 +1,88 @@
+export const offers = {
+  'tab.Home': { en: 'Home', fr: 'Accueil' },
+
+  'error.offer_expired': { en: 'This offer has expired.', fr: 'Cette offre a expiré.' },
+
+  'home.title': { en: 'Your perks', fr: 'Vos avantages' },
+  'home.balance': { en: 'Your balance: {{points}}', fr: 'Votre solde : {{points}}' },
+  'home.search': { en: 'Search offers and brands', fr: 'Chercher offres et marques' },
+  'home.categories': { en: 'Categories', fr: 'Catégories' },
+  'home.topBrands': { en: 'Top brands', fr: 'Marques phares' },
+  'home.previousBrands': { en: 'Previous brands', fr: 'Marques précédentes' },
+  'home.nextBrands': { en: 'Next brands', fr: 'Marques suivantes' },
+  'home.latest': { en: 'Latest offers', fr: 'Dernières offres' },
+  'home.empty': { en: 'No offers yet', fr: 'Pas encore d’offres' },
+  'home.emptyHint': {
+    en: 'Offers appear here as soon as they are verified.',
+    fr: 'Les offres apparaissent ici dès qu’elles sont vérifiées.',
+  },
+  'home.noMatch': { en: 'No offers found', fr: 'Aucune offre trouvée' },
+  'home.noMatchHint': {
+    en: 'Try another word or another category.',
+    fr: 'Essayez un autre mot ou une autre catégorie.',
+  },
+  'home.brands': { en: 'Brands', fr: 'Marques' },
+  'home.moreBrands': { en: 'More brands', fr: 'Plus de marques' },
+  'home.offerCount_one': { en: '{{number}} offer', fr: '{{number}} offre' },
+  'home.offerCount_other': { en: '{{number}} offers', fr: '{{number}} offres' },
+
+  'offer.plusCashback': {
+    en: '+{{rate}} cashback',
+    fr: '+{{rate}} de cashback',
+    frCA: '+{{rate}} de remise',
+  },
+  'offer.ends': { en: 'Ends {{date}}', fr: 'Jusqu’au {{date}}' },
+  'offer.code': { en: 'Coupon code', fr: 'Code promo', frCA: 'Code promotionnel' },
+  'offer.verified': { en: 'Verified on', fr: 'Vérifiée le' },
+  'offer.expires': { en: 'Valid through', fr: 'Valable jusqu’au' },
+  'offer.expiredOn': { en: 'Expired on', fr: 'Expirée le' },
+  'offer.terms': { en: 'Terms', fr: 'Conditions' },
+  'offer.earns': {
+    en: 'Also earns up to {{rate}} as points.',
+    fr: 'Rapporte aussi jusqu’à {{rate}} en points.',
+  },
+  'offer.earnsHint': {
+    en: 'Start with an empty cart. Points usually show as pending within 72 hours.',
+    fr: 'Commencez avec un panier vide. Les points apparaissent en attente sous 72 heures en général.',
+  },
+  'offer.earnsNothing': {
+    en: 'This offer does not earn cashback.',
+    fr: 'Cette offre ne rapporte pas de cashback.',
+    frCA: 'Cette offre ne donne pas de remise en argent.',
+  },
+  'offer.getIt': { en: 'Get It', fr: 'En profiter' },
+  'offer.expired': { en: 'Expired', fr: 'Expirée' },
+  'offer.opens': {
+    en: 'Opens {{brand}} in your browser.',
+    fr: 'Ouvre {{brand}} dans votre navigateur.',
+  },
+  'offer.copiesAndOpens': {
+    en: 'Copies the code and opens {{brand}}.',
+    fr: 'Copie le code et ouvre {{brand}}.',
+  },
+  'offer.clickFailed': {
+    en: 'Cashback could not be activated.',
+    fr: 'Le cashback n’a pas pu être activé.',
+    frCA: 'La remise en argent n’a pas pu être activée.',
+  },
+  'offer.goOn': {
+    en: 'Continue without cashback',
+    fr: 'Continuer sans cashback',
+    frCA: 'Continuer sans remise',
+  },
+  'offer.moreFrom': { en: 'More from {{brand}}', fr: 'Tout voir chez {{brand}}' },
+
+  'category.apparel': { en: 'Apparel', fr: 'Mode', frCA: 'Vêtements' },
+  'category.electronics': { en: 'Electronics', fr: 'Électronique' },
+  'category.entertainment': { en: 'Entertainment', fr: 'Loisirs', frCA: 'Divertissement' },
+  'category.food': { en: 'Food', fr: 'Alimentation' },
+  'category.fuel': { en: 'Fuel', fr: 'Carburant', frCA: 'Essence' },
+  'category.groceries': { en: 'Groceries', fr: 'Courses', frCA: 'Épicerie' },
+  'category.health': { en: 'Health', fr: 'Santé' },
+  'category.home': { en: 'Home', fr: 'Maison' },
+  'category.lifestyle': { en: 'Lifestyle', fr: 'Art de vivre' },
+  'category.merchandise': { en: 'Merchandise', fr: 'Articles divers' },
+  'category.realestate': { en: 'Real estate', fr: 'Immobilier' },
+  'category.shopping': { en: 'Shopping', fr: 'Achats', frCA: 'Magasinage' },
+  'category.travel': { en: 'Travel', fr: 'Voyages' },
+} as const;

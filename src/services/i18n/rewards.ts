@@ -1,0 +1,37 @@
+export const rewards = {
+  'tab.Rewards': { en: 'Rewards', fr: 'Récompenses' },
+
+  'rewards.balance': { en: 'Available points', fr: 'Points disponibles' },
+  'rewards.worth': {
+    en: 'Worth {{amount}} in gift cards',
+    fr: 'Soit {{amount}} en cartes cadeaux',
+    frCA: 'Soit {{amount}} en cartes-cadeaux',
+  },
+  'rewards.pending_one': { en: '{{number}} point pending', fr: '{{number}} point en attente' },
+  'rewards.pending_other': { en: '{{number}} points pending', fr: '{{number}} points en attente' },
+  'rewards.redeem': {
+    en: 'Redeem a gift card',
+    fr: 'Obtenir une carte cadeau',
+    frCA: 'Obtenir une carte-cadeau',
+  },
+  'rewards.history': { en: 'History', fr: 'Historique' },
+  'rewards.filter': { en: 'Filter the history', fr: 'Filtrer l’historique' },
+  'rewards.order': { en: '{{amount}} order at {{rate}}', fr: 'Commande de {{amount}} à {{rate}}' },
+  'rewards.card': {
+    en: '{{amount}} gift card',
+    fr: 'Carte cadeau de {{amount}}',
+    frCA: 'Carte-cadeau de {{amount}}',
+  },
+  'rewards.empty': { en: 'No points yet', fr: 'Pas encore de points' },
+  'rewards.emptyHint': {
+    en: 'Activate a deal before you shop, and your order shows here within 72 hours.',
+    fr: 'Activez une offre avant vos achats : votre commande apparaîtra ici sous 72 heures.',
+    frCA: 'Activez une offre avant votre magasinage : votre commande apparaîtra ici dans les 72 heures.',
+  },
+  'rewards.findCashback': { en: 'Find cashback', fr: 'Voir le cashback', frCA: 'Voir les remises' },
+  'rewards.noMatch': { en: 'Nothing with this status', fr: 'Rien avec ce statut' },
+
+  'status.pending': { en: 'Pending', fr: 'En attente' },
+  'status.confirmed': { en: 'Confirmed', fr: 'Confirmé' },
+  'status.rejected': { en: 'Rejected', fr: 'Refusé' },
+} as const;
