@@ -43,6 +43,19 @@ for (const name of nativeModules) {
 }
 console.log(`Autolinking finds all ${nativeModules.length} native modules on both platforms`);
 
+// async-storage looks its KSP up by our Kotlin version, and takes one that cannot build when it finds none.
+const gradle = fs.readFileSync('android/build.gradle', 'utf8');
+const [, kotlin] = /kotlinVersion = "(.+)"/.exec(gradle);
+const kspTable = fs.readFileSync(
+  'node_modules/@react-native-async-storage/async-storage/android/config.gradle',
+  'utf8',
+);
+assert.ok(
+  kspTable.includes(`"${kotlin}-`) ||
+    (/kspVersion = /.test(gradle) && kspTable.includes('OrDefault("kspVersion")')),
+  `async-storage has no KSP version for Kotlin ${kotlin}`,
+);
+
 const specs = nativeModules.flatMap(name => manifest(name).codegenConfig?.name ?? []);
 const bundleArgs = (platform, file) => [
   ...[CLI, 'bundle', '--platform', platform, '--dev', 'false', '--minify', 'false'],
