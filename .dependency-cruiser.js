@@ -1,6 +1,7 @@
 const LAYERS = ['navigation', 'screens', 'components', 'redux', 'services', 'utils'];
 const TESTS = '\\.test\\.tsx?$|(^|/)testing/';
-const ZOD_FREE = '^contract/(\\w+\\.rules|rules|calendar|errors|names|points|replyShapes)\\.ts$';
+const ZOD_FREE =
+  '^contract/(\\w+\\.rules|rules|calendar|errors|names|typed|points|replyShapes)\\.ts$';
 const rule = (name, from, to) => ({
   name,
   severity: 'error',

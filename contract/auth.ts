@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { user } from './account';
-import { CODE_PATTERN, isEmail, MAX_EMAIL_LENGTH, normalizeEmail } from './auth.rules';
+import {
+  CODE_PATTERN,
+  isEmail,
+  MAX_EMAIL_LENGTH,
+  normalizeCode,
+  normalizeEmail,
+} from './auth.rules';
 import { locale, ok, type RouteTable } from './shared';
 
 const email = z
@@ -16,8 +22,14 @@ const startRequest = z.object({
 });
 export type StartRequest = z.infer<typeof startRequest>;
 
+const codeSent = ok.extend({
+  email: z.string().describe('The address that the code went to'),
+  codeLength: z.int(),
+});
+export type CodeSent = z.infer<typeof codeSent>;
+
 const verifyRequest = startRequest.extend({
-  code: z.string().trim().regex(CODE_PATTERN, 'Not a six-digit code'),
+  code: z.string().overwrite(normalizeCode).regex(CODE_PATTERN, 'Not a code of 6 or 16 digits'),
 });
 export type VerifyRequest = z.infer<typeof verifyRequest>;
 
@@ -39,7 +51,7 @@ export const authRoutes = {
     access: 'open',
     summary: 'Mail a sign-in code',
     body: startRequest,
-    reply: ok,
+    reply: codeSent,
   },
   'POST /auth/verify': {
     access: 'open',

@@ -9,11 +9,14 @@ export type ImportKind = z.infer<typeof importKind>;
 export const dateOrder = z.enum(['dmy', 'mdy']);
 export type DateOrder = z.infer<typeof dateOrder>;
 
+const remarks = z.array(z.object({ line: z.int(), reason: z.string() }));
+
 export const importOutcome = z.object({
   added: z.int(),
   updated: z.int(),
   unchanged: z.int(),
-  skipped: z.array(z.object({ line: z.int(), reason: z.string() })),
+  skipped: remarks,
+  notes: remarks.optional().describe('On rows that did apply'),
 });
 export type ImportOutcome = z.infer<typeof importOutcome>;
 

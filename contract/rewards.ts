@@ -1,9 +1,13 @@
 import { z } from 'zod';
 import { merchant } from './offers';
-import { LEDGER_STATUSES } from './rewards.rules';
+import { LEDGER_STATUSES, LEDGER_TYPES } from './rewards.rules';
 import { instant, pageOf, pageQuery, type RouteTable } from './shared';
 
-const points = z.object({ balance: z.int(), pending: z.int() });
+const points = z.object({
+  balance: z.int(),
+  pending: z.int(),
+  owed: z.int().describe('Taken back after they were spent'),
+});
 export type Points = z.infer<typeof points>;
 
 const ledgerQuery = pageQuery.extend({ status: z.enum([...LEDGER_STATUSES, '']).optional() });
@@ -11,14 +15,18 @@ export type LedgerQuery = z.infer<typeof ledgerQuery>;
 
 const ledgerEntry = z.object({
   id: z.string(),
-  type: z.enum(['earn', 'redeem']),
+  type: z.enum(LEDGER_TYPES),
   status: z.enum(LEDGER_STATUSES),
-  points: z.int().describe('Negative for a redemption'),
+  points: z.int().describe('Negative when they leave the wallet'),
   orderAmount: z.number().nullable().describe('In rupees'),
   cashbackRatePct: z.number().nullable().describe('The rate stored on the click'),
   createdAt: instant,
   merchant: merchant.pick({ id: true, name: true, logoUrl: true }).nullable(),
-  brand: z.string().nullable().describe('The brand of the gift card, for a redemption'),
+  brand: z
+    .string()
+    .nullable()
+    .describe('The brand of the gift card, for a redemption or its reversal'),
+  reason: z.string().nullable(),
 });
 export type LedgerEntry = z.infer<typeof ledgerEntry>;
 

@@ -7,6 +7,7 @@ import { giftCardRoutes } from './giftcards';
 import { healthRoutes } from './health';
 import { importRoutes } from './imports';
 import { offerRoutes } from './offers';
+import { restoreRoutes } from './restore';
 import { rewardRoutes } from './rewards';
 import type { Access } from './shared';
 
@@ -19,6 +20,7 @@ export const ROUTES = {
   ...rewardRoutes,
   ...giftCardRoutes,
   ...importRoutes,
+  ...restoreRoutes,
 };
 
 type Routes = typeof ROUTES;

@@ -69,6 +69,8 @@ export const errorBody = z.object({
   column: z.string().optional(),
   retryAfterSeconds: z.int().optional(),
   codeIsLive: z.boolean().optional().describe('Whether the code that was last mailed still works'),
+  codeLength: z.int().optional().describe('The digits in the code that must be typed'),
+  email: z.string().optional().describe('The address that the code went to'),
   erasesAt: instant.optional().describe('When a deletion request is what ended the session'),
 });
 export type ErrorBody = z.infer<typeof errorBody>;

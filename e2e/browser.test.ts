@@ -141,7 +141,7 @@ test('a double tap spends no points at 150% text, deletes no account at 430×932
 });
 
 test('after a session expires, a colleague starts at Home, and a reload keeps them on the Code screen', async () => {
-  const { page, button, tab, text, say } = await signedInPhone('expired@acme.example');
+  const { page, button, tab, text } = await signedInPhone('expired@acme.example');
   await tab('Rewards').click();
   await button('cards.mine').click();
   const { revokeToken } = await page.evaluate(() => JSON.parse(sessionStorage['perks.v1.tokens']));
@@ -151,7 +151,7 @@ test('after a session expires, a colleague starts at Home, and a reload keeps th
   await button('signIn.sendCode').click();
   await text('signIn.codeTitle').waitFor();
   await page.reload();
-  await page.getByLabel(say('signIn.code')).fill(await demo.codeFor('colleague@acme.example'));
+  await page.getByLabel(/6.(digit|chiffres)/).fill(await demo.codeFor('colleague@acme.example'));
   await text('home.latest').waitFor();
   expect(page.url()).toMatch(/\/app\/?$/);
 });

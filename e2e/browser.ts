@@ -67,7 +67,7 @@ export async function openPhone({
     async signIn(demo, email) {
       await page.getByRole('textbox').fill(email);
       await button('signIn.sendCode').click();
-      await page.getByLabel(say('signIn.code')).fill(await demo.codeFor(email));
+      await page.getByLabel(/6.(digit|chiffres)/).fill(await demo.codeFor(email));
     },
   };
 }

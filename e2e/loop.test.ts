@@ -44,7 +44,7 @@ test.each(Object.keys(PHONES))('the whole loop, with every screen audited: %s', 
   await button('signIn.sendCode').click();
   await text('signIn.codeTitle').waitFor();
   await look('code');
-  await page.getByLabel(say('signIn.code')).fill(await demo.codeFor(email));
+  await page.getByLabel(/6.(digit|chiffres)/).fill(await demo.codeFor(email));
 
   await text('home.topBrands').waitFor();
   await look('home');

@@ -17,6 +17,10 @@ export interface Context {
   keys: Keys;
   jobs: Jobs;
   mailer: Mailer;
+  /** Logs what the operator must know. */
+  warn: (message: string) => void;
+  /** Logs a failure that no request is waiting to hear of. */
+  report: (what: string, error: unknown) => void;
   operatorToken: string;
   /** Only the demo takes http links, and only on loopback. */
   allowLoopbackLinks: boolean;

@@ -45,7 +45,8 @@ export function describeFailure(error: unknown): string {
  */
 export function loggable(error: unknown) {
   const cause = rootCause(error);
-  if (!(cause instanceof Error)) return { type: typeof cause };
+  if (!(cause instanceof Error))
+    return { type: typeof cause, code: (cause as { code?: unknown } | null)?.code };
   const { code, constraint, command, responseCode } = cause as unknown as Record<string, unknown>;
   const stack = cause.stack?.slice(cause.stack.indexOf(cause.message) + cause.message.length);
   return { type: cause.name, code, constraint, command, responseCode, stack };

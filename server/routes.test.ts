@@ -11,7 +11,6 @@ const OPEN = [
   'POST /auth/refresh',
   'POST /auth/revoke',
 ];
-const OPERATOR = 'POST /operator/imports/{kind}';
 
 test("every route needs its token and shows nothing of another's, and no log holds a secret", async () => {
   const { launch, mailbox } = await deployment();
@@ -51,7 +50,8 @@ test("every route needs its token and shows nothing of another's, and no log hol
     'GET /giftcard-products/{id}': [`/giftcard-products/${product.id}`],
     'POST /giftcard-orders': ['/giftcard-orders', order, { 'idempotency-key': 'shared-key' }],
     'GET /giftcard-orders': [],
-    [OPERATOR]: ['/operator/imports/orders'],
+    'POST /operator/imports/{kind}': ['/operator/imports/orders'],
+    'POST /operator/stock/release': [],
     'POST /me/deletion-request': [],
     'POST /auth/sign-out': [],
   };
@@ -80,7 +80,7 @@ test("every route needs its token and shows nothing of another's, and no log hol
   for (const [route, probe] of Object.entries(probes)) {
     const [method, template] = route.split(' ');
     const [path = template, body, headers] = probe;
-    const wrongKind = route === OPERATOR ? asha.accessToken : OPERATOR_TOKEN;
+    const wrongKind = route.includes('/operator/') ? asha.accessToken : OPERATOR_TOKEN;
     for (const token of [undefined, 'junk', wrongKind]) {
       expect((await server.call(method, path, { token, body, headers })).status, route).toBe(401);
     }

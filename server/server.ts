@@ -1,14 +1,20 @@
-import { HOUR_MS } from '../contract/calendar';
 import { buildApp } from './app';
 import type { App, Context } from './context';
 import { openDatabase, type Storage } from './db/open';
 import { CommandError, describeFailure, loggable } from './errors';
-import { WORKERS } from './features';
-import { keepHouse } from './housekeeping';
+import { UPGRADES, WORKERS } from './features';
 import { createJobs } from './jobs/queue';
 import { deriveKeys } from './keys';
+import { noticeRestore } from './restore/restore';
+import { upgradeData } from './upgrade/upgrade';
 
-export interface ServerOptions extends Omit<Context, 'database' | 'keys' | 'jobs'> {
+/** At a stop, a request has this long to finish. A client may have sent half of one, and gone quiet. */
+const DRAIN_MS = 8000;
+
+export interface ServerOptions extends Omit<
+  Context,
+  'database' | 'keys' | 'jobs' | 'warn' | 'report'
+> {
   host: string;
   port: number;
   trustProxy: string[];
@@ -28,24 +34,29 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const keys = deriveKeys(secret);
   const database = await openDatabase(storage, keys);
   const jobs = createJobs(database);
-  const context = { ...rest, database, keys, jobs };
+  const context: Context = {
+    ...rest,
+    database,
+    keys,
+    jobs,
+    warn: message => app.log.warn(message),
+    report: (what, error) => app.log.error({ cause: loggable(error) }, what),
+  };
   const app = await buildApp(context, trustProxy);
   addRoutes?.(app, context);
 
-  const report = (what: string, error: unknown) => app.log.error({ cause: loggable(error) }, what);
+  await upgradeData(context, UPGRADES);
+  await noticeRestore(context);
   await jobs.start(
     WORKERS.map(worker => worker(context)),
-    report,
+    context.report,
   );
 
-  const tidy = () =>
-    keepHouse(database).catch((error: unknown) => report('housekeeping failed', error));
-  await tidy();
-  const hourly = setInterval(() => void tidy(), HOUR_MS);
   const close = async () => {
-    clearInterval(hourly);
-    await app.close();
-    await jobs.stop();
+    const cut = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+    await Promise.all([app.close(), jobs.stop()]);
+    clearTimeout(cut);
+    context.mailer.close?.();
     await database.close();
   };
 

@@ -5,8 +5,8 @@ export function codeKey(code: string): string {
   return nameKey(code).replace(/^0+(?=\d+$)/, '');
 }
 
-/** What search compares: no case, no accents, and one kind of space and apostrophe. */
-export function searchable(text: string): string {
+/** No case, no accents, and one kind of space and apostrophe. */
+export function unaccented(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -19,12 +19,7 @@ export function searchable(text: string): string {
     .trim();
 }
 
-/** A code under two spellings of its brand would be issued twice, so accents and marks do not count. */
+/** A gift card's brand matches whatever its accents and marks. */
 export function brandKey(brand: string): string {
-  return nameKey(searchable(brand)).replace(/[.,'®-]/g, '') || brand;
-}
-
-/** A search matches a text that holds each of these words. */
-export function searchWords(query = ''): string[] {
-  return [...new Set(searchable(query).split(' '))].filter(Boolean);
+  return nameKey(unaccented(brand)).replace(/[.,'®-]/g, '') || brand;
 }

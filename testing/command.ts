@@ -4,11 +4,11 @@ import { resolve } from 'node:path';
 import { OPERATOR_TOKEN, SECRET } from './storage';
 
 const COMMAND = resolve('dist/perks.mjs');
-const CLOCK = resolve('testing/clock.cjs');
+const IN_SERVER = resolve('testing/inServer.cjs');
 
 /** Runs the built `perks` command with only the given variables. */
 export function perks(args, env = {}) {
-  const child = spawn(process.execPath, ['--require', CLOCK, COMMAND, ...args], {
+  const child = spawn(process.execPath, ['--require', IN_SERVER, COMMAND, ...args], {
     env: { PATH: process.env.PATH, ...env },
     stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
   });
@@ -20,15 +20,14 @@ export function perks(args, env = {}) {
     });
   }
   const ended = once(child, 'close').then(([status]) => ({ status, output }));
+  const order = (...message) => (child.send(message), once(child, 'message'));
 
   return {
     pid: child.pid,
     ended,
     output: () => output,
-    async moveClock(ms) {
-      child.send(ms);
-      await once(child, 'message');
-    },
+    moveClock: ms => order('moveClock', ms),
+    fillDisk: () => order('fillDisk'),
     printed: pattern =>
       new Promise((found, failed) => {
         const look = () => {

@@ -2,7 +2,8 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
 /** A real SMTP server on loopback that keeps what it is sent. */
-export async function startMailbox() {
+export async function startMailbox({ maxClients } = {}) {
+  const relay = { delayMs: 0, connections: 0 };
   const mails = [];
   let server;
   let port = 0;
@@ -13,6 +14,8 @@ export async function startMailbox() {
       disableReverseLookup: true,
       disabledCommands: ['STARTTLS'],
       closeTimeout: 10,
+      maxClients,
+      onConnect: (_session, done) => (relay.connections++, done()),
       onRcptTo({ address }, _session, done) {
         const refusal = Object.assign(new Error('5.1.1 No such user'), { responseCode: 550 });
         done(address.startsWith('nobody@') ? refusal : undefined);
@@ -20,7 +23,7 @@ export async function startMailbox() {
       onData(stream, { envelope }, done) {
         simpleParser(stream).then(({ subject, text }) => {
           mails.push({ to: envelope.rcptTo.map(({ address }) => address).join(), subject, text });
-          done();
+          setTimeout(done, relay.delayMs);
         }, done);
       },
     });
@@ -33,6 +36,8 @@ export async function startMailbox() {
   const to = email => mails.filter(mail => mail.to === email);
   return {
     url: `smtp://127.0.0.1:${port}`,
+    /** How long it takes to accept a mail, and how often it was connected to. */
+    relay,
     to,
     codeFor: email =>
       to(email)

@@ -1,7 +1,9 @@
+import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import pg from 'pg';
 
 export const SECRET = 'a secret that only the tests ever use';
@@ -15,6 +17,25 @@ export function embeddedStorage() {
   const dataDir = scratchFolder();
   if (process.env.TEST_TEMPLATE) fs.cpSync(process.env.TEST_TEMPLATE, dataDir, { recursive: true });
   return { dataDir, remove: async () => fs.rmSync(dataDir, { recursive: true, force: true }) };
+}
+
+/** Runs SQL on an embedded folder that no server has open, in a process of its own. */
+export function runOnEmbedded(dataDir, statements) {
+  const program = `
+    import { PGlite } from '@electric-sql/pglite';
+    import { pg_trgm } from '@electric-sql/pglite/contrib/pg_trgm';
+    const database = await PGlite.create(process.argv[1], { extensions: { pg_trgm } });
+    await database.exec(process.argv[2]);
+    await database.close();`;
+  const args = [
+    '--input-type=module',
+    '--eval',
+    program,
+    '--',
+    join(dataDir, 'postgres'),
+    statements,
+  ];
+  return promisify(execFile)(process.execPath, args);
 }
 
 export async function queryOnce(connectionString, text) {

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../contract/calendar';
 import { keepHouse } from '../housekeeping';
+import { addEntry } from '../ledger/entries';
 import { advanceClock, setClock, startBackend } from '../testing/backend';
 
 const backend = await startBackend();
@@ -34,7 +35,7 @@ test('a request ends every session, and 14 days later only unlinked money record
   ]);
 
   const newcomer = await backend.signIn(email);
-  expect(await newcomer.get('/points')).toEqual({ balance: 0, pending: 0 });
+  expect(await newcomer.get('/points')).toEqual({ balance: 0, pending: 0, owed: 0 });
   expect(await newcomer.all('/giftcard-orders')).toEqual([]);
 });
 
@@ -48,7 +49,7 @@ test('signing in before then cancels the request', async () => {
   await tidyAfter(5);
   const back = await backend.signIn(asha.user.email);
   expect(back.deletionCancelled).toBe(false);
-  expect(await back.get('/points')).toEqual({ balance: 1200, pending: 0 });
+  expect(await back.get('/points')).toEqual({ balance: 1200, pending: 0, owed: 0 });
 });
 
 test("the confirmation gives the Indian day in the account's language, and waits out a mail outage", async () => {
@@ -67,4 +68,23 @@ test("the confirmation gives the Indian day in the account's language, and waits
   await expect
     .poll(() => backend.mailbox.to(asha.user.email).at(-1).subject, { timeout: 20_000 })
     .toBe('Votre compte Employee Perks sera effacé le 1 avril 2031');
+});
+
+test("erasure empties the reasons in a person's ledger, and keeps the points", async () => {
+  const asha = await backend.newEmployee();
+  const [{ wallet_id: walletId }] = await backend.query(
+    `select wallet_id from users where id = '${asha.user.id}'`,
+  );
+  await addEntry(backend.database.db, {
+    walletId,
+    type: 'award',
+    points: 777,
+    reason: 'Thanks, Asha Rao',
+  });
+  await asha.call('POST', '/me/deletion-request');
+  await tidyAfter(15);
+  expect(await backend.dump()).not.toContain('Asha Rao');
+  expect(
+    await backend.query(`select moved_points::int from wallets where id = '${walletId}'`),
+  ).toEqual([{ moved_points: 777 }]);
 });

@@ -1,10 +1,9 @@
-import { eq, lte } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { sessions } from '../auth/tables';
 import type { Context } from '../context';
-import type { Db } from '../db/types';
 import { deletionMail } from '../people/deletionMail';
 import { users } from '../people/tables';
-import { erasureDate, GRACE_MS } from '../people/users';
+import { erasureDate } from '../people/users';
 
 /** Ends every session, and returns when the account will be erased. */
 export async function requestDeletion({ database, jobs }: Context, userId: string): Promise<Date> {
@@ -15,9 +14,4 @@ export async function requestDeletion({ database, jobs }: Context, userId: strin
     await jobs.enqueue(tx, deletionMail, { userId, event: 'requested' });
   });
   return erasureDate(now);
-}
-
-/** The user's row is all that the database holds of a person, and the only link to their wallet. */
-export async function eraseDueAccounts(db: Db): Promise<void> {
-  await db.delete(users).where(lte(users.deletionRequestedAt, new Date(Date.now() - GRACE_MS)));
 }

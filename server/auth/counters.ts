@@ -3,31 +3,17 @@ import { and, eq, gt, gte, sql } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
 import { RESEND_SECONDS } from '../../contract/auth.rules';
 import { DAY_MS, MINUTE_MS } from '../../contract/calendar';
-import type { ErrorCode } from '../../contract/errors';
-import type { ErrorDetails } from '../../contract/shared';
 import { only } from '../db/helpers';
 import type { Db } from '../db/types';
-import { ApiError } from '../errors';
 import type { Keys } from '../keys';
 import { rateCounters } from './tables';
 
-const TOO_MANY = {
-  code: 'too_many_attempts',
-  message: 'Too many attempts. Try again later.',
-} as const;
-
 const LIMITS = {
-  mailsToEmail: {
-    uses: 1,
-    windowMs: RESEND_SECONDS * 1000,
-    code: 'resend_too_soon',
-    message: 'A code was sent less than a minute ago.',
-  },
-  failuresOfEmailFromAddress: { uses: 10, windowMs: DAY_MS, ...TOO_MANY },
-  failuresOfEmail: { uses: 50, windowMs: DAY_MS, ...TOO_MANY },
+  mailsToEmail: { uses: 1, windowMs: RESEND_SECONDS * 1000 },
+  wrongShortCodes: { uses: 10, windowMs: DAY_MS },
   // A whole office may be behind one address on launch day.
-  requestsFromAddress: { uses: 6000, windowMs: 10 * MINUTE_MS, ...TOO_MANY },
-} satisfies Record<string, { uses: number; windowMs: number; code: ErrorCode; message: string }>;
+  newcomersFromAddress: { uses: 20_000, windowMs: 10 * MINUTE_MS },
+};
 
 /** One IPv6 subscriber holds a whole /64. */
 export function addressKey(ip: string): string {
@@ -36,30 +22,28 @@ export function addressKey(ip: string): string {
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 
-export function counter(db: Db, keys: Keys, name: keyof typeof LIMITS, ...subject: string[]) {
+const secondsUntil = (instant: Date) =>
+  Math.max(1, Math.ceil((instant.getTime() - Date.now()) / 1000));
+
+export function counter(db: Db, keys: Keys, name: keyof typeof LIMITS, subject: string) {
   const limit = LIMITS[name];
-  const keyHash = keys.hashSignIn(JSON.stringify([name, ...subject]));
+  const keyHash = keys.hashSignIn(JSON.stringify([name, subject]));
   const isThis = eq(rateCounters.keyHash, keyHash);
-  const refusal = (until: Date, details?: ErrorDetails) =>
-    new ApiError(limit.code, limit.message, {
-      ...details,
-      retryAfterSeconds: Math.ceil((until.getTime() - Date.now()) / 1000),
-    });
 
   return {
-    /** Throws when the limit is used up. */
-    async check(): Promise<void> {
+    /** The seconds until the limit opens again, if it is used up. */
+    async wait(): Promise<number | undefined> {
       const [full] = await db
         .select()
         .from(rateCounters)
         .where(
           and(isThis, gte(rateCounters.uses, limit.uses), gt(rateCounters.expiresAt, new Date())),
         );
-      if (full) throw refusal(full.expiresAt);
+      return full && secondsUntil(full.expiresAt);
     },
 
-    /** Counts one use, and throws when that is one too many. A window opens with its first use. */
-    async use(explain?: () => Promise<ErrorDetails>): Promise<void> {
+    /** Counts one use, and gives the seconds to wait if that is one too many. A window opens with its first use. */
+    async use(): Promise<number | undefined> {
       const isOpen = gt(rateCounters.expiresAt, new Date());
       const { uses, expiresAt } = only(
         await db
@@ -74,7 +58,7 @@ export function counter(db: Db, keys: Keys, name: keyof typeof LIMITS, ...subjec
           })
           .returning(),
       );
-      if (uses > limit.uses) throw refusal(expiresAt, await explain?.());
+      return uses > limit.uses ? secondsUntil(expiresAt) : undefined;
     },
 
     async reset(): Promise<void> {

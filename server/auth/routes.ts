@@ -10,11 +10,8 @@ export function serveAuth(app: App, context: Context): void {
   const signIn = createSignIn(context, sessions);
 
   addRoutes(app, authRoutes, {
-    async 'POST /auth/start'({ body, ip }) {
-      await signIn.start(body, addressKey(ip));
-      return { ok: true };
-    },
-    'POST /auth/verify': ({ body, ip }) => signIn.verify(body, addressKey(ip)),
+    'POST /auth/start': ({ body, ip }) => signIn.start(body, addressKey(ip)),
+    'POST /auth/verify': ({ body }) => signIn.verify(body),
     'POST /auth/refresh': ({ body }) => sessions.refresh(body.refreshToken),
     async 'POST /auth/sign-out'({ caller }) {
       await sessions.end(caller.sessionId);

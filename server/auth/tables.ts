@@ -20,8 +20,8 @@ export const sessions = pgTable(
 
 export const signInCodes = pgTable('sign_in_codes', {
   emailHash: text('email_hash').primaryKey(),
-  codeHash: text('code_hash').notNull(),
-  triesLeft: integer('tries_left').notNull(),
+  /** Encrypted, so that it can be mailed again. */
+  sealed: text('sealed').notNull(),
   expiresAt: instant('expires_at').notNull(),
 });
 

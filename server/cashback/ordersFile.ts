@@ -1,197 +1,30 @@
-import { eq, isNotNull, sql } from 'drizzle-orm';
-import { createHash } from 'node:crypto';
-import { nameKey } from '../../contract/names';
-import { cashbackPoints } from '../../contract/points';
-import { inBatches, isAnyOf, upsertMany } from '../db/helpers';
-import type { Db } from '../db/types';
 import { foreignCurrency, money } from '../imports/cells/numbers';
 import { code, oneOf, text } from '../imports/cells/text';
-import { mayBeEmpty, optional, required, type Row } from '../imports/columns';
-import { defineKind, type Job } from '../imports/kind';
-import { quote } from '../imports/refusal';
-import { ledgerEntries as entries } from '../ledger/tables';
-import { codeKey } from '../text';
-import { settleOrder, type Settlement } from './settlement';
-import { appliedReports, clicks } from './tables';
+import { mayBeEmpty, optional, required } from '../imports/columns';
+import { defineKind } from '../imports/kind';
+import { ledgerEntries } from '../ledger/tables';
+import { saveReport } from './saveReport';
 
-const [orderId, clickRef] = [code(100), text(200)];
-
-const columns = {
-  order_id: required(cell => codeKey(orderId(cell))),
-  click_ref: mayBeEmpty(cell => nameKey(clickRef(cell))),
-  amount: required(money),
-  status: required(
-    oneOf({
-      pending: 'pending',
-      confirmed: 'confirmed',
-      approved: 'confirmed',
-      validated: 'confirmed',
-      rejected: 'rejected',
-      declined: 'rejected',
-      cancelled: 'rejected',
-      canceled: 'rejected',
-      reversed: 'rejected',
-    } as const),
-  ),
-  currency: optional(foreignCurrency),
-};
-
-type Line = Row<typeof columns>;
-
-interface Order {
-  orderKey: string;
-  click: Omit<typeof clicks.$inferSelect, 'createdAt' | 'idempotencyKey'>;
-  lines: Line[];
-  isShared: boolean;
-}
-
-const foreignCurrencyOf = (line: Line) => line.currency ?? line.amount.foreign;
-
-const identityOf = (merchantId: string | null, orderKey: string | null) =>
-  `${merchantId} ${orderKey}`;
-
-/** A report is known by what it says, so saving it again or sorting it does not make it new. */
-async function digestOf(linesById: Line[][]): Promise<string> {
-  const fact = (line: Line) =>
-    `${line.order_id} ${line.click_ref} ${line.amount.paise} ${line.status} ${!foreignCurrencyOf(line)}\n`;
-  const hash = createHash('sha256');
-  for await (const batch of inBatches(linesById)) {
-    for (const lines of batch) hash.update(lines.map(fact).sort().join(''));
-  }
-  return hash.digest('base64url');
-}
-
-/** The lines that share an order id, in the order of the ids. */
-function groupById(lines: Line[]): Line[][] {
-  lines.sort((a, b) => Number(a.order_id > b.order_id) - Number(a.order_id < b.order_id));
-  const groups: Line[][] = [];
-  for (const line of lines) {
-    const last = groups.at(-1);
-    if (last?.[0]?.order_id === line.order_id) last.push(line);
-    else groups.push([line]);
-  }
-  return groups;
-}
-
-/** Two merchants may use one order id, so only the clicks tell which lines are one order. */
-async function ordersOf(lines: Line[], { tx, outcome }: Job): Promise<Order[]> {
-  const { ref, walletId, merchantId, rateBasisPoints } = clicks;
-  const found = await tx
-    .select({ ref, walletId, merchantId, rateBasisPoints })
-    .from(clicks)
-    .where(isAnyOf(ref, [...new Set(lines.map(line => line.click_ref))]));
-  const known = new Map<string | null, Order['click']>(found.map(click => [click.ref, click]));
-
-  const orders = new Map<string, Order>();
-  for (const line of lines) {
-    const click = known.get(line.click_ref);
-    if (!click) {
-      const reason = line.click_ref
-        ? `unknown click reference ${quote(line.click_ref)}`
-        : 'the click reference is empty';
-      outcome.skipped.push({ line: line.line, reason });
-      continue;
-    }
-    const identity = identityOf(click.merchantId, line.order_id);
-    const order = orders.get(identity) ?? {
-      orderKey: line.order_id,
-      click,
-      lines: [],
-      isShared: false,
-    };
-    order.lines.push(line);
-    order.isShared ||= order.click.walletId !== click.walletId;
-    orders.set(identity, order);
-  }
-  return [...orders.values()];
-}
-
-async function storedEntries(tx: Db, orders: Order[]) {
-  const { walletId, merchantId, orderKey, status } = entries;
-  return tx
-    .select({
-      walletId,
-      merchantId,
-      orderKey,
-      status,
-      clickRef: entries.clickRef,
-      // An earning always has these two.
-      amountPaise: sql`${entries.amountPaise}`.mapWith(Number),
-      rateBasisPoints: sql`${entries.rateBasisPoints}`.mapWith(Number),
-    })
-    .from(
-      sql`unnest(${sql.param(orders.map(order => order.click.merchantId))}::uuid[],
-        ${sql.param(orders.map(order => order.orderKey))}::text[]) as wanted(merchant, key)`,
-    )
-    .innerJoin(entries, sql`${merchantId} = wanted.merchant and ${orderKey} = wanted.key`);
-}
-
-type Entry = Awaited<ReturnType<typeof storedEntries>>[number];
-
-function settle({ click, lines, isShared }: Order, stored: Entry | undefined): Settlement {
-  const foreign = lines.map(foreignCurrencyOf).find(Boolean);
-  if (foreign) return { skip: `the order's currency is ${quote(foreign)}, not INR` };
-  if (isShared || (stored && stored.walletId !== click.walletId)) {
-    return { skip: "the order is also reported under another person's click" };
-  }
-  return settleOrder(
-    lines.map(({ status, amount }) => ({ status, amountPaise: amount.paise })),
-    stored,
-  );
-}
-
-async function applyOrders(orders: Order[], wasApplied: boolean, { tx, outcome }: Job) {
-  const found = await storedEntries(tx, orders);
-  const stored = new Map(found.map(entry => [identityOf(entry.merchantId, entry.orderKey), entry]));
-  const now = new Date();
-
-  const changed = [];
-  for (const order of orders) {
-    const { click, orderKey } = order;
-    const before = stored.get(identityOf(click.merchantId, orderKey));
-    const settlement = settle(order, before);
-    if (settlement === 'unchanged') {
-      outcome.unchanged++;
-    } else if ('skip' in settlement || wasApplied) {
-      const reason =
-        'skip' in settlement
-          ? settlement.skip
-          : 'this report was already applied, and the order has changed since';
-      for (const { line } of order.lines) outcome.skipped.push({ line, reason });
-    } else {
-      outcome[before ? 'updated' : 'added']++;
-      const { status, amountPaise } = settlement.write;
-      const { rateBasisPoints } = before ?? click;
-      changed.push({
-        walletId: click.walletId,
-        type: 'earn' as const,
-        status,
-        points: cashbackPoints(amountPaise, rateBasisPoints),
-        clickRef: before?.clickRef ?? click.ref,
-        merchantId: click.merchantId,
-        orderKey,
-        amountPaise,
-        rateBasisPoints,
-        confirmedAt: status === 'confirmed' ? now : null,
-      });
-    }
-  }
-  await upsertMany(tx, entries, changed, {
-    columns: [entries.merchantId, entries.orderKey],
-    where: isNotNull(entries.orderKey),
-  });
-}
-
-export const ordersFile = defineKind(entries, columns, async (lines, job) => {
-  const { tx, outcome } = job;
-  const linesById = groupById(lines);
-  const digest = await digestOf(linesById);
-  const wasApplied = (await tx.$count(appliedReports, eq(appliedReports.digest, digest))) > 0;
-
-  for await (const batch of inBatches(linesById)) {
-    await applyOrders(await ordersOf(batch.flat(), job), wasApplied, job);
-  }
-  if (outcome.added + outcome.updated + outcome.unchanged > 0) {
-    await tx.insert(appliedReports).values({ digest }).onConflictDoNothing();
-  }
-});
+export const ordersFile = defineKind(
+  ledgerEntries,
+  {
+    orderId: required(code(100)),
+    clickRef: mayBeEmpty(text(200)),
+    amount: required(money),
+    status: required(
+      oneOf({
+        pending: 'pending',
+        confirmed: 'confirmed',
+        approved: 'confirmed',
+        validated: 'confirmed',
+        rejected: 'rejected',
+        declined: 'rejected',
+        cancelled: 'rejected',
+        canceled: 'rejected',
+        reversed: 'rejected',
+      } as const),
+    ),
+    currency: optional(foreignCurrency),
+  },
+  saveReport,
+);

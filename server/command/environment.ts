@@ -1,6 +1,6 @@
+import ipaddr from 'ipaddr.js';
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
-import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { CommandError } from '../errors';
 
@@ -43,7 +43,7 @@ export const serveVariables = {
   PERKS_OPERATOR_TOKEN: operatorToken,
 };
 
-export const importVariables = {
+export const operatorVariables = {
   PERKS_URL: url(/^https?:\/\//, 'https://perks.example.com').default('http://127.0.0.1:3000'),
   PERKS_OPERATOR_TOKEN: operatorToken,
 };

@@ -3,6 +3,7 @@ import { Argument, Option, program } from 'commander';
 import { dateOrder, importKind } from '../../contract/imports';
 import { version } from '../../package.json';
 import { CommandError } from '../errors';
+import { releaseStock } from './releaseStock';
 import { sendFile } from './sendFile';
 
 program.name('perks').description('The Employee Perks backend').version(version);
@@ -31,6 +32,11 @@ program
     ),
   )
   .action(sendFile);
+
+program
+  .command('release-stock')
+  .description('after a restore, put the held gift cards back on sale (needs PERKS_OPERATOR_TOKEN)')
+  .action(releaseStock);
 
 try {
   await program.parseAsync();

@@ -37,3 +37,17 @@ test('a first start that was cut short does not spoil the folder', async () => {
   expect(await database.db.$count(wallets)).toBe(0);
   await database.close();
 });
+
+test('a full disk ends the server, which then starts again with nothing lost', async () => {
+  const { launch } = await deployment();
+  const server = await launch();
+  const asha = await server.newEmployee();
+  await asha.earn(5000);
+  await server.fillDisk();
+  await asha.call('PATCH', '/me', { locale: 'fr' }).catch(() => undefined);
+  expect(await server.ended).toEqual({
+    status: 1,
+    output: expect.stringContaining('disk is full'),
+  });
+  expect((await (await launch()).actingAs(asha).get('/points')).balance).toBe(5000);
+});

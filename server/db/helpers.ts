@@ -1,9 +1,9 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Db } from './types';
 
-const BATCH_SIZE = 2000;
+export const BATCH_SIZE = 2000;
 
 /** The row of a statement that always returns one. */
 export function only<Row>([row]: Row[]): Row {
@@ -38,21 +38,23 @@ export async function lookUp<Key, Row>(
 }
 
 /**
- * Inserts rows that all have the same fields, and overwrites those that match on `identity`.
+ * Inserts rows that all have the same fields, and overwrites those that match on `identity`: in
+ * all their other fields, or only in `overwrite`.
  * A batch travels as one JSON parameter, which is many times quicker than a VALUES list.
  */
 export async function upsertMany<Table extends PgTable>(
   tx: Db,
   table: Table,
   rows: readonly Table['$inferInsert'][],
-  identity: { columns: Column[]; where?: SQL },
+  identity: { columns: Column[]; where?: SQL; overwrite?: Column[] },
 ): Promise<void> {
   const [first] = rows;
   if (!first) return;
   const fields = Object.entries(getTableColumns(table)).filter(([field]) => field in first);
   const list = (parts: string[]) => sql.raw(parts.join(', '));
   const written = fields.map(([, column]) => column);
-  const changed = written.filter(column => !identity.columns.includes(column));
+  const changed =
+    identity.overwrite ?? written.filter(column => !identity.columns.includes(column));
 
   for await (const batch of inBatches(rows)) {
     await tx.execute(sql`
@@ -63,4 +65,14 @@ export async function upsertMany<Table extends PgTable>(
         ${identity.where && sql`where ${identity.where}`}
       do update set ${list(changed.map(({ name }) => `${name} = excluded.${name}`))}`);
   }
+}
+
+/** Returns a function that runs tasks one after another. */
+export function inTurn() {
+  let last: Promise<unknown> = Promise.resolve();
+  return <Result>(task: () => Promise<Result>): Promise<Result> => {
+    const result = last.then(task);
+    last = result.catch(() => undefined);
+    return result;
+  };
 }

@@ -5,12 +5,24 @@ import pg from 'pg';
 import { CommandError, describeFailure } from '../errors';
 import { MIGRATIONS_DIR } from '../paths';
 import { databaseUnavailable } from './errors';
+import { inTurn, only } from './helpers';
 import type { Database } from './types';
 
 const EXCLUSIVE_LOCK = 0x7065726b;
-// Both end before the app's 10 s timeout, so that it gets a 503 rather than silence.
+// These end before the app's 10 s timeout, so that it gets a 503 rather than silence.
 const CONNECT_TIMEOUT_MS = 4000;
-const QUERY_TIMEOUT_MS = 5000;
+/** PostgreSQL cancels the statement, so a write that was answered 503 does not commit later. */
+const TIMED: pg.PoolConfig = {
+  statement_timeout: 4000,
+  idle_in_transaction_session_timeout: 10_000,
+  // This one only stops waiting, which is all that can be done when the network is silent.
+  query_timeout: 5500,
+};
+
+/** A dump keeps none of these, and a restore in place makes the table anew. */
+const PLACE = `
+  select format('%s/%s/%s', system_identifier, oid, 'instance'::regclass::oid) as place
+  from pg_control_system(), pg_database where datname = current_database()`;
 
 function createPool(config: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({
@@ -42,12 +54,16 @@ async function withConnection<Result>(
 }
 
 export async function openPostgres(connectionString: string): Promise<Database> {
-  const requests = createPool({ connectionString, max: 10, query_timeout: QUERY_TIMEOUT_MS });
-  const redemptions = createPool({ connectionString, max: 10, query_timeout: QUERY_TIMEOUT_MS });
-  const longJobs = createPool({ connectionString, max: 4 });
+  // 24 connections in all, as the manual says.
+  const requests = createPool({ connectionString, max: 8, ...TIMED });
+  const redemptions = createPool({ connectionString, max: 8, ...TIMED });
+  const searches = createPool({ connectionString, max: 4, ...TIMED });
+  const queue = createPool({ connectionString, max: 3, query_timeout: 60_000 });
+  const longJobs = createPool({ connectionString, max: 1 });
   const close = async () => {
-    await Promise.all([requests, redemptions, longJobs].map(pool => pool.end()));
+    await Promise.all([requests, redemptions, searches, queue, longJobs].map(pool => pool.end()));
   };
+  const takeTurn = inTurn();
 
   try {
     await withConnection(longJobs, async db => {
@@ -63,15 +79,20 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   return {
     db: drizzle(requests),
     redemptions: drizzle(redemptions),
+    searches: drizzle(searches),
     transaction: work => withConnection(requests, db => db.transaction(work)),
-    exclusively: work =>
-      withConnection(longJobs, db =>
-        db.transaction(async tx => {
-          await tx.execute(sql`select pg_advisory_xact_lock(${EXCLUSIVE_LOCK})`);
-          return work(tx);
-        }),
+    exclusively: (work, prepare) =>
+      takeTurn(() =>
+        withConnection(longJobs, db =>
+          db.transaction(async tx => {
+            await tx.execute(sql`select pg_advisory_xact_lock(${EXCLUSIVE_LOCK})`);
+            await prepare?.(tx);
+            return work(tx);
+          }),
+        ),
       ),
-    queue: { db: { executeSql: (text, values) => longJobs.query(text, values) } },
+    place: async () => only((await requests.query<{ place: string }>(PLACE)).rows).place,
+    queue: { db: { executeSql: (text, values) => queue.query(text, values) } },
     close,
   };
 }

@@ -27,7 +27,7 @@ test('50 simultaneous ₹500 redemptions of 5,000 points issue one card', async 
   const answers = await atOnce(50, server => server.actingAs(asha).redeem(id, 500));
   expect(tally(answers)).toEqual({ 201: 1, not_enough_points: 49 });
   expect(await asha.all('/giftcard-orders')).toHaveLength(1);
-  expect(await asha.get('/points')).toEqual({ balance: 0, pending: 0 });
+  expect(await asha.get('/points')).toEqual({ balance: 0, pending: 0, owed: 0 });
 });
 
 test('sign-in limits hold across both', async () => {
@@ -39,8 +39,7 @@ test('sign-in limits hold across both', async () => {
   });
   const wrong = mailbox.codeFor(email) === '000000' ? '000001' : '000000';
   expect(tally(await atOnce(30, server => server.verify(email, wrong)))).toEqual({
-    wrong_code: 5,
-    code_expired: 5,
+    wrong_code: 10,
     too_many_attempts: 20,
   });
 });
@@ -69,24 +68,50 @@ test("an import or a sign-out on one server shows at once in the other's cached 
   expect((await elsewhere.call('GET', '/offers')).status).toBe(401);
 });
 
-test('reads are answered while redemptions wait for a wallet that an import has locked', async () => {
+/** A server, a buyer, and a transaction of the test's own that holds some locks. */
+async function withLocks(statement) {
   const { launch, storage } = await deployment();
   const server = await launch();
   const asha = await server.newEmployee();
   await asha.earn(5000);
   const [{ brand }] = await server.cards(2);
   const { id } = await asha.product(brand);
+  const holder = new pg.Client(storage.databaseUrl);
+  await holder.connect();
+  await holder.query(`begin; ${statement}`);
+  const sessions = condition =>
+    queryOnce(
+      storage.databaseUrl,
+      `select from pg_stat_activity where datname = current_database() and ${condition}`,
+    );
+  return { server, asha, id, holder, sessions };
+}
 
-  const importer = new pg.Client(storage.databaseUrl);
-  await importer.connect();
-  await importer.query('begin; select from wallets for no key update');
-  const waiting = Promise.all(Array.from({ length: 20 }, () => asha.redeem(id, 500)));
-  const blocked =
-    "select from pg_stat_activity where wait_event_type = 'Lock' and datname = current_database()";
+test('a redemption that waits too long is cancelled, starves no read, and never commits later', async () => {
+  const { asha, id, holder, sessions } = await withLocks('select from wallets for no key update');
+  const waiting = Promise.all(Array.from({ length: 30 }, () => asha.redeem(id, 500)));
+  await expect.poll(() => sessions("wait_event_type = 'Lock'"), { timeout: 3000 }).toHaveLength(8);
+  expect(await asha.get('/points')).toEqual({ balance: 5000, pending: 0, owed: 0 });
+  expect(tally(await waiting)).toEqual({ database_unavailable: 30 });
+  expect(await sessions("wait_event_type = 'Lock'")).toEqual([]);
+  await holder.end();
+  expect(await asha.all('/giftcard-orders')).toEqual([]);
+});
+
+test("a report that is half written does not hold up its own people's redemptions", async () => {
+  // The report's last write waits on this lock, so all its entries are written and not committed.
+  const { server, asha, id, holder, sessions } = await withLocks(
+    'lock applied_reports in share mode',
+  );
+  const click_ref = await asha.click(await server.merchant());
+  const report = [{ order_id: 'A', click_ref, amount: 2000, status: 'confirmed' }];
+  const imports = Promise.all([1, 2, 3, 4, 5, 6].map(() => server.load('orders', report)));
   await expect
-    .poll(() => queryOnce(storage.databaseUrl, blocked), { timeout: 4000 })
-    .toHaveLength(10);
-  expect(await asha.get('/points')).toEqual({ balance: 5000, pending: 0 });
-  await importer.end();
-  expect(tally(await waiting)).toEqual({ 201: 1, not_enough_points: 19 });
+    .poll(() => sessions("wait_event_type = 'Lock'"), { timeout: 10_000 })
+    .toHaveLength(1);
+  expect((await asha.redeem(id, 500)).status).toBe(201);
+  expect(await server.load('orders', report, '?dryRun=true')).toMatchObject({ added: 1 });
+  await holder.end();
+  await imports;
+  expect((await asha.get('/points')).balance).toBe(1000);
 });

@@ -14,11 +14,20 @@ type Transact = <Result>(work: (tx: Db) => Promise<Result>) => Promise<Result>;
 export interface Database {
   /** Never use it inside a transaction: the embedded database would wait for ever. */
   db: Db;
-  /** Connections of their own, so that redemptions that wait on an import's locks cannot starve reads. */
+  /** Each has connections of its own, so that neither can starve other requests. */
   redemptions: Db;
+  searches: Db;
   transaction: Transact;
-  /** A transaction with no time limit. One runs at a time, across all server processes. */
-  exclusively: Transact;
+  /**
+   * A transaction with no time limit. One runs at a time, across all server processes. `prepare` reads
+   * first, in the same turn, and on the embedded database other requests go on meanwhile.
+   */
+  exclusively: <Result>(
+    work: (tx: Db) => Promise<Result>,
+    prepare?: (db: Db) => Promise<void>,
+  ) => Promise<Result>;
+  /** Names the place where the data lies. A copy of the data is in another. */
+  place: () => Promise<string>;
   /** How the job queue reaches the database. */
   queue: Pick<ConstructorOptions, 'db' | 'backend'>;
   /** Upkeep that the database does not do by itself. */

@@ -34,7 +34,7 @@ test('a redemption debits the points and issues a card, stored only encrypted', 
     pin: '0042719',
     expiresOn: expires_on,
   });
-  expect(await employee.get('/points')).toEqual({ balance: 0, pending: 0 });
+  expect(await employee.get('/points')).toEqual({ balance: 0, pending: 0, owed: 0 });
   expect(await employee.all('/giftcard-orders')).toEqual([body]);
   expect((await employee.all('/points/ledger'))[0]).toMatchObject({
     type: 'redeem',
@@ -45,11 +45,18 @@ test('a redemption debits the points and issues a card, stored only encrypted', 
 });
 
 test('cards go earliest expiry first, among those with 30 days left', async () => {
-  const days = [400, 29, 30, 90];
-  const { employee, id, redeem } = await buyer(
+  const days = [400, 30, 30, 90];
+  const { employee, id, cards, redeem } = await buyer(
     50_000,
     days.map(n => ({ expires_on: daysFromToday(n) })),
   );
+  const shortened = await backend.load('giftcards', [
+    { ...cards[1], expires_on: daysFromToday(29) },
+  ]);
+  expect(shortened).toMatchObject({
+    updated: 1,
+    notes: [{ line: 2, reason: expect.stringContaining('cannot be sold') }],
+  });
   for (const n of [30, 90, 400]) expect((await redeem()).body.expiresOn).toBe(daysFromToday(n));
   expect(await redeem()).toMatchObject(refusal(409, 'out_of_stock'));
   expect((await employee.get(`/giftcard-products/${id}`)).denominations).toEqual([

@@ -8,13 +8,13 @@ import type { Page, PageQuery } from '../../contract/shared';
 import type { Db } from '../db/types';
 import { ApiError } from '../errors';
 import { readCursor, rowsToFetch, toPage } from '../http/paging';
-import { giftCardProducts as products } from './tables';
+import { ON_SALE, giftCardProducts as products } from './tables';
 
 /** The next card to issue, if any. Its placeholder takes `stockParams()`. */
 export const nextCardInStock = (productId: SQLWrapper, denomination: SQLWrapper): SQL => sql`
   select stock.id from gift_cards stock
   where stock.product_id = ${productId} and stock.denomination = ${denomination}
-    and not stock.issued and stock.expires_on >= ${sql.placeholder('earliestExpiry')}
+    and ${sql.raw(ON_SALE)} and stock.expires_on >= ${sql.placeholder('earliestExpiry')}
   order by stock.expires_on, stock.id limit 1`;
 
 export const stockParams = () => ({ earliestExpiry: daysFromToday(MIN_CARD_DAYS) });

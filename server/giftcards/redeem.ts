@@ -6,7 +6,8 @@ import { only } from '../db/helpers';
 import type { Db } from '../db/types';
 import { ApiError, invalidField, keyReused } from '../errors';
 import type { Keys } from '../keys';
-import { wallets } from '../ledger/tables';
+import { selectTotals } from '../ledger/entries';
+import { netPoints, wallets } from '../ledger/tables';
 import { selectOrders, toOrder, type Orders } from './orders';
 import { nextCardInStock, stockParams, type Products } from './products';
 
@@ -23,7 +24,7 @@ export function redemptionStatement(db: Db, busyCards: 'skip' | 'wait') {
 
   const payer = step(
     'payer',
-    sql`select id from wallets where id = ${walletId} and balance_points >= ${points}
+    sql`select id from wallets where id = ${walletId} and ${netPoints} >= ${points}
       and not exists (
         select from gift_card_orders where wallet_id = ${walletId} and idempotency_key = ${key})
       for no key update`,
@@ -79,8 +80,8 @@ export function createRedeem(db: Db, keys: Keys, products: Products, orders: Ord
     if (!product.denominations.some(({ value }) => value === denomination)) {
       throw invalidField('denomination', 'This brand has no card of that value');
     }
-    const wallet = only(await db.select().from(wallets).where(eq(wallets.id, walletId)));
-    throw wallet.balancePoints < points
+    const wallet = only(await selectTotals(db).where(eq(wallets.id, walletId)));
+    throw wallet.balance < points
       ? new ApiError('not_enough_points', 'Not enough points.')
       : new ApiError('out_of_stock', 'This card is out of stock.');
   };

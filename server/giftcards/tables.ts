@@ -12,6 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { count, createdAt, id } from '../db/columns';
 import { ledgerEntries, walletId } from '../ledger/tables';
+import { isWithdrawer, withdrawnBy } from '../records/withdrawal';
 
 export const giftCardProducts = pgTable('gift_card_products', {
   id: id(),
@@ -21,6 +22,9 @@ export const giftCardProducts = pgTable('gift_card_products', {
   denominations: integer('denominations').array().notNull(),
 });
 
+/** Of a card, whatever its expiry. */
+export const ON_SALE = 'not issued and not held and withdrawn_by is null and code_hash is not null';
+
 export const giftCards = pgTable(
   'gift_cards',
   {
@@ -28,18 +32,26 @@ export const giftCards = pgTable(
     productId: uuid('product_id')
       .notNull()
       .references(() => giftCardProducts.id),
-    codeHash: text('code_hash').notNull(),
+    /** Null only for a twin that 0.1.0 let in, which is never sold. */
+    codeHash: text('code_hash').unique(),
     /** The code and the PIN, encrypted. */
     sealed: text('sealed').notNull(),
     denomination: integer('denomination').notNull(),
     expiresOn: date('expires_on').notNull(),
     issued: boolean('issued').notNull().default(false),
+    withdrawnBy: withdrawnBy(),
+    /** Off sale since a backup was restored, until the operator releases it. */
+    held: boolean('held').notNull().default(false),
   },
   t => [
-    unique('gift_cards_code').on(t.productId, t.codeHash),
+    index('gift_cards_by_product').on(t.productId, t.denomination),
+    index('gift_cards_held')
+      .on(t.id)
+      .where(sql`${t.held}`),
+    isWithdrawer('gift_cards_withdrawer', t.withdrawnBy),
     index('gift_cards_in_stock')
       .on(t.productId, t.denomination, t.expiresOn, t.id)
-      .where(sql`not ${t.issued}`),
+      .where(sql.raw(ON_SALE)),
     check('gift_cards_have_value', sql`${t.denomination} > 0`),
   ],
 );

@@ -1,9 +1,11 @@
 /** An import declares its columns, and gets typed rows or a refusal that names line and column. */
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { DateOrder } from '../../contract/imports';
-import { inBatches } from '../db/helpers';
+import { BATCH_SIZE, inBatches } from '../db/helpers';
+import { quote } from '../records/change';
 import { dateOrderShownBy, readDate } from './cells/dates';
 import { readCsv, type CsvRow } from './csv';
-import { BadCell, quote, refuse } from './refusal';
+import { BadCell, refuse } from './refusal';
 
 export interface FileSettings {
   dateOrder: DateOrder | undefined;
@@ -13,6 +15,7 @@ export interface FileSettings {
 export type Reader<Value> = (cell: string, settings: FileSettings) => Value;
 
 interface Column<Value> {
+  header?: string;
   mustExist: boolean;
   reader: Reader<unknown>;
   read: (cell: string | undefined, settings: FileSettings) => Value;
@@ -47,16 +50,17 @@ export const optional = <Value>(reader: Reader<Value>): Column<Value | null | un
   read: (cell, settings) => (cell === undefined ? cell : mayBeEmpty(reader).read(cell, settings)),
 });
 
-export function orStored<Value>(given: Value | null | undefined, stored: Value | null | undefined) {
-  return given === undefined ? (stored ?? null) : given;
-}
+/** A field such as `expiresOn` has the column `expires_on`, unless it names another. */
+export const headerOf = (columns: Columns, field: string) =>
+  columns[field]?.header ?? field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 
 /** One date such as 31/03/2027 settles day and month for the whole file. */
-function settleDateOrder(rows: CsvRow[], columns: [string, Column<unknown>][]) {
+async function settleDateOrder(rows: CsvRow[], columns: (Column<unknown> & { name: string })[]) {
   let first: { order: DateOrder; cell: string; line: number } | undefined;
-  for (const [index, [name, column]] of columns.entries()) {
-    if (column.reader !== readDate) continue;
-    for (const { line, cells } of rows) {
+  for (const [index, { name, reader }] of columns.entries()) {
+    if (reader !== readDate) continue;
+    for (const [count, { line, cells }] of rows.entries()) {
+      if (count % BATCH_SIZE === 0) await nextTurn();
       const cell = cells[index] ?? '';
       const order = dateOrderShownBy(cell);
       if (!order) continue;
@@ -80,24 +84,28 @@ export async function readRows<Of extends Columns>(
   declared: Of,
   given: FileSettings,
 ): Promise<Row<Of>[]> {
-  const columns = Object.entries(declared);
-  const csvRows = readCsv(
-    bytes,
-    columns.map(([name, { mustExist }]) => ({ name, mustExist })),
-  );
-  const settings = { ...given, dateOrder: given.dateOrder ?? settleDateOrder(csvRows, columns) };
+  const columns = Object.entries(declared).map(([field, column]) => ({
+    ...column,
+    field,
+    name: headerOf(declared, field),
+  }));
+  const csvRows = await readCsv(bytes, columns);
+  const settings = {
+    ...given,
+    dateOrder: given.dateOrder ?? (await settleDateOrder(csvRows, columns)),
+  };
 
   const rows: Row<Of>[] = [];
   for await (const batch of inBatches(csvRows)) {
     for (const { line, cells } of batch) {
       const row: Record<string, unknown> = { line };
-      for (const [index, [name, column]] of columns.entries()) {
+      for (const [index, { field, name, read }] of columns.entries()) {
         const cell = cells[index];
         try {
           if (cell && NOT_TEXT.test(cell)) {
             throw new BadCell('the cell holds a control character or damaged text');
           }
-          row[name] = column.read(cell, settings);
+          row[field] = read(cell, settings);
         } catch (error) {
           throw error instanceof BadCell ? refuse(line, name, error.message) : error;
         }

@@ -1,6 +1,8 @@
 /** From a file's bytes to the cells of the columns that an import knows. */
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
+import { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import Papa from 'papaparse';
 import { ApiError } from '../errors';
 import { MAX_FILE_ROWS } from '../limits';
@@ -9,7 +11,8 @@ import { refuse } from './refusal';
 const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'windows-1252'];
 const HEADER_WITHIN_LINES = 50;
 const HEADER_WITHIN_CHARS = 65_536;
-const MAX_LINE_CHARS = 200_000;
+const MAX_ROW_CHARS = 200_000;
+const SLICE_CHARS = 65_536;
 /** A spreadsheet may save every one of its empty rows. */
 const MAX_EMPTY_ROWS = 1_048_576;
 
@@ -35,20 +38,10 @@ function decode(bytes: Buffer): string {
       'This is not a CSV file. If it is an Excel workbook, save it as CSV (File, Save As, CSV UTF-8) and import that.',
     );
   }
-  return iconv.decode(bytes, encoding.replace(/-sig$/i, '')).replace(/\r\n?/g, '\n');
+  return iconv.decode(bytes, encoding.replace(/-sig$/i, ''));
 }
 
-/** The parser builds a whole row before it reports on it, so an endless one must be caught first. */
-function refuseLongLines(text: string): void {
-  for (let from = 0; text.length - from > MAX_LINE_CHARS;) {
-    const lastBreak = text.lastIndexOf('\n', from + MAX_LINE_CHARS);
-    if (lastBreak < from) {
-      const line = text.slice(0, from).replace(/[^\n]+/g, '').length + 1;
-      throw refuse(line, undefined, 'the line is longer than 200,000 characters');
-    }
-    from = lastBreak + 1;
-  }
-}
+const withPlainBreaks = (text: string) => text.replace(/\r\n?/g, '\n');
 
 const headerKey = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 
@@ -57,13 +50,15 @@ function findHeader(text: string, wanted: WantedColumn[]) {
   const keys = wanted.map(({ name }) => headerKey(name));
   let best = { named: 0, line: 1, offset: 0, delimiter: ',' };
   let offset = 0;
-  const lines = text.slice(0, HEADER_WITHIN_CHARS).split('\n', HEADER_WITHIN_LINES);
+  const lines = text.slice(0, HEADER_WITHIN_CHARS).split(/(?<=\n|\r(?!\n))/, HEADER_WITHIN_LINES);
   for (const [index, line] of lines.entries()) {
-    const { data, meta } = Papa.parse<string[]>(line, { skipEmptyLines: 'greedy' });
+    const { data, meta } = Papa.parse<string[]>(line.replace(/[\r\n]/g, ''), {
+      skipEmptyLines: 'greedy',
+    });
     const found = new Set(data[0]?.map(headerKey));
     const named = keys.filter(key => found.has(key)).length;
     if (named > best.named) best = { named, line: index + 1, offset, delimiter: meta.delimiter };
-    offset += line.length + 1;
+    offset += line.length;
   }
   return best;
 }
@@ -108,42 +103,61 @@ function rowReader(header: string[], headerLine: number, wanted: WantedColumn[])
   };
 }
 
-export function readCsv(bytes: Buffer, wanted: WantedColumn[]): CsvRow[] {
+const UNCLOSED = 'a quoted value is not closed. Write a quote inside one as ""';
+const TOO_LONG = 'the line is longer than 200,000 characters, or a quoted value is not closed';
+
+/** Reads a slice at a time, so that requests are answered meanwhile and a bad file is refused early. */
+export async function readCsv(bytes: Buffer, wanted: WantedColumn[]): Promise<CsvRow[]> {
   const text = decode(bytes);
-  refuseLongLines(text);
   const { line: headerLine, offset, delimiter } = findHeader(text, wanted);
-  const body = text.slice(offset);
-  if (body.trim() === '') throw refuse(1, undefined, 'the file is empty, with no header row');
 
   const rows: CsvRow[] = [];
   let header: string[] = [];
   let readRow: ReturnType<typeof rowReader> | undefined;
   let emptyRows = 0;
-  let nextLine = headerLine;
-  let nextBreak = body.indexOf('\n');
+  let line = headerLine;
+  let parsedChars = 0;
 
-  Papa.parse<string[]>(body, {
-    delimiter,
-    newline: '\n',
-    fastMode: false,
-    step({ data: cells, errors, meta }) {
-      const line = nextLine;
-      for (; nextBreak >= 0 && nextBreak < meta.cursor; nextLine++) {
-        nextBreak = body.indexOf('\n', nextBreak + 1);
-      }
-      if (errors.length > 0) {
-        const column = header[cells.length - 1]?.trim();
-        throw refuse(line, column, 'a quoted value is not closed. Write a quote inside one as ""');
-      }
+  async function* slices() {
+    for (let from = offset, fedChars = 0; from < text.length;) {
+      // The parser builds a whole row before it reports on it, so an endless one is caught here.
+      if (fedChars - parsedChars > MAX_ROW_CHARS + SLICE_CHARS)
+        throw refuse(line, undefined, TOO_LONG);
+      const to = from + SLICE_CHARS + Number(text.startsWith('\r\n', from + SLICE_CHARS - 1));
+      const slice = withPlainBreaks(text.slice(from, to));
+      [from, fedChars] = [to, fedChars + slice.length];
+      yield slice;
+      await nextTurn();
+    }
+  }
 
-      if (cells.every(cell => cell.trim() === '')) emptyRows++;
-      else if (readRow) rows.push(readRow(cells, line));
-      else readRow = rowReader((header = cells), line, wanted);
+  function step({ data: cells, errors, meta }: Papa.ParseStepResult<string[]>): void {
+    if (meta.cursor - parsedChars > MAX_ROW_CHARS + 1) throw refuse(line, undefined, TOO_LONG);
+    if (errors.length > 0) throw refuse(line, header[cells.length - 1]?.trim(), UNCLOSED);
 
-      if (rows.length > MAX_FILE_ROWS || emptyRows > MAX_EMPTY_ROWS) {
-        throw refuse(line, undefined, 'the file has more than 200,000 rows. Split it');
-      }
-    },
-  });
+    if (cells.every(cell => cell.trim() === '')) emptyRows++;
+    else if (readRow) rows.push(readRow(cells, line));
+    else readRow = rowReader((header = cells), line, wanted);
+
+    if (rows.length > MAX_FILE_ROWS || emptyRows > MAX_EMPTY_ROWS) {
+      throw refuse(line, undefined, 'the file has more than 200,000 rows. Split it');
+    }
+    parsedChars = meta.cursor;
+    for (const cell of cells) if (cell.includes('\n')) line += cell.split('\n').length - 1;
+    line++;
+  }
+
+  const input = Readable.from(slices(), { highWaterMark: 1 });
+  await new Promise((complete, error) => {
+    Papa.parse<string[]>(input, {
+      delimiter,
+      newline: '\n',
+      fastMode: false,
+      step,
+      complete,
+      error,
+    });
+  }).finally(() => input.destroy());
+  if (!readRow) throw refuse(1, undefined, 'the file is empty, with no header row');
   return rows;
 }

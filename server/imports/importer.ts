@@ -1,28 +1,22 @@
-import { sql, TransactionRollbackError } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { DateOrder, ImportOutcome } from '../../contract/imports';
 import type { Context } from '../context';
+import { applyChange } from '../records/change';
 import type { Kind } from './kind';
 
 const LARGE_IMPORT_ROWS = 1000;
 
-/** Applies a file in one transaction, so a refusal at any line changes nothing. */
 export async function importFile(
-  { database, keys, allowLoopbackLinks }: Context,
+  context: Context,
   { table, read }: Kind,
   bytes: Buffer,
-  { dryRun = false, dates }: { dryRun?: boolean; dates?: DateOrder } = {},
+  { dryRun, dates }: { dryRun?: boolean; dates?: DateOrder } = {},
 ): Promise<ImportOutcome> {
-  const apply = await read(bytes, { dateOrder: dates, allowLoopbackLinks });
-  const outcome: ImportOutcome = { added: 0, updated: 0, unchanged: 0, skipped: [] };
-  try {
-    await database.exclusively(async tx => {
-      await apply({ tx, keys, outcome });
-      if (dryRun) throw new TransactionRollbackError();
-      if (outcome.added >= LARGE_IMPORT_ROWS) await tx.execute(sql`analyze ${table}`);
-    });
-  } catch (error) {
-    if (!(error instanceof TransactionRollbackError)) throw error;
+  const { database, allowLoopbackLinks } = context;
+  const save = await read(bytes, { dateOrder: dates, allowLoopbackLinks });
+  const outcome = await applyChange(context, { source: 'file', dryRun }, save);
+  if (!dryRun && outcome.added >= LARGE_IMPORT_ROWS) {
+    await database.exclusively(tx => tx.execute(sql`analyze ${table}`));
   }
-  outcome.skipped.sort((a, b) => a.line - b.line);
   return outcome;
 }

@@ -12,9 +12,3 @@ export function refuse(line: number, column: string | undefined, cause: string):
     fields: column ? { [column]: cause } : undefined,
   });
 }
-
-/** A file's text inside a message: short, on one line, and with no terminal escapes. */
-export function quote(cell: string): string {
-  const shown = cell.length > 60 ? `${cell.slice(0, 60)}…` : cell;
-  return `"${shown.replace(/\p{Cc}/gu, ' ')}"`;
-}

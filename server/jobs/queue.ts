@@ -19,9 +19,14 @@ const DEFAULTS: QueueOptions = {
   deleteAfterSeconds: 7 * DAY_S,
 };
 
+interface Options extends QueueOptions {
+  /** For a job that nothing queues: it runs on this schedule, in UTC, and when a server starts. */
+  cron?: string;
+}
+
 export interface Worker {
   name: string;
-  options: QueueOptions;
+  options: Options;
   run: (data: never) => Promise<void>;
 }
 
@@ -31,14 +36,14 @@ export interface Job<Data> {
 }
 
 /** A kind of job. Its name and its data are a stored format. The data holds ids, never personal text. */
-export function defineJob<Data extends object>(name: string, options?: QueueOptions): Job<Data> {
+export function defineJob<Data extends object>(name: string, options?: Options): Job<Data> {
   return { name, worker: run => ({ name, options: { ...DEFAULTS, ...options }, run }) };
 }
 
 export type Jobs = ReturnType<typeof createJobs>;
 
 export function createJobs(database: Database) {
-  const boss = new PgBoss({ ...database.queue, schedule: false, registerInstance: false });
+  const boss = new PgBoss({ ...database.queue, registerInstance: false });
 
   return {
     /** The job exists if and only if the transaction commits. */
@@ -50,8 +55,17 @@ export function createJobs(database: Database) {
       boss.on('error', error => report('the job queue failed', error));
       // Of two servers that make the queue's tables at once, one fails and finds them on its next try.
       await boss.start({ attempts: 3 });
-      for (const { name, options, run } of workers) {
-        await boss.createQueue(name, options);
+      for (const {
+        name,
+        options: { cron, ...options },
+        run,
+      } of workers) {
+        // Of a scheduled job, one runs and at most one waits.
+        await boss.createQueue(name, { ...options, policy: cron ? 'stately' : 'standard' });
+        if (cron) {
+          await boss.schedule(name, cron);
+          await boss.send(name);
+        }
         await boss.work<never>(name, { burstWhenReadyExceeds: 1 }, async jobs => {
           try {
             for (const { data } of jobs) await run(data);

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   check,
   index,
@@ -8,38 +8,45 @@ import {
   text,
   uniqueIndex,
   uuid,
+  type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
-import { LEDGER_STATUSES } from '../../contract/rewards.rules';
+import { LEDGER_STATUSES, LEDGER_TYPES, type LedgerType } from '../../contract/rewards.rules';
 import { count, createdAt, id, instant, keyOf } from '../db/columns';
 
-export const entryType = pgEnum('entry_type', ['earn', 'redeem']);
 export const entryStatus = pgEnum('entry_status', LEDGER_STATUSES);
 
 /**
  * Money records hang from a wallet, and only the user's row points to it, so deleting that row
- * unlinks them all. A trigger on the ledger keeps both totals: nothing else writes them.
+ * unlinks them all. Triggers on the ledger keep the totals here and in `earnings`: nothing else writes them.
  */
-export const wallets = pgTable(
-  'wallets',
-  {
-    id: id(),
-    balancePoints: count('balance_points').notNull().default(0),
-    pendingPoints: count('pending_points').notNull().default(0),
-  },
-  t => [check('wallets_not_overdrawn', sql`${t.balancePoints} >= 0 and ${t.pendingPoints} >= 0`)],
-);
+export const wallets = pgTable('wallets', {
+  id: id(),
+  /** The sum of all entries but earnings. */
+  movedPoints: count('moved_points').notNull().default(0),
+});
 
 export const walletId = () =>
   uuid('wallet_id')
     .notNull()
     .references(() => wallets.id);
 
+/** Kept apart from the wallet's row, so that a long report locks nothing that a redemption needs. */
+export const earnings = pgTable('earnings', {
+  walletId: walletId().primaryKey(),
+  confirmedPoints: count('confirmed_points').notNull(),
+  pendingPoints: count('pending_points').notNull(),
+});
+
+/** The sum of a wallet's confirmed entries: its balance above zero, and what it owes below. */
+export const netPoints = sql`(wallets.moved_points
+  + coalesce((select confirmed_points from earnings where wallet_id = wallets.id), 0))`;
+
 export const ledgerEntries = pgTable(
   'ledger_entries',
   {
     id: count('id').primaryKey().generatedAlwaysAsIdentity(),
     walletId: walletId(),
-    type: entryType('type').notNull(),
+    type: text('type', { enum: LEDGER_TYPES }).notNull(),
     status: entryStatus('status').notNull(),
     points: count('points').notNull(),
     clickRef: text('click_ref').references(keyOf('clicks', text('ref'))),
@@ -48,21 +55,41 @@ export const ledgerEntries = pgTable(
     amountPaise: count('amount_paise'),
     rateBasisPoints: integer('rate_basis_points'),
     productId: uuid('product_id').references(keyOf('gift_card_products', id())),
+    /** A trigger keeps an entry's reversals within its wallet and its points. */
+    reversesId: count('reverses_id').references((): AnyPgColumn => ledgerEntries.id),
+    /** The user sees it. Erasure empties it, which is the one change that a final entry takes. */
+    reason: text('reason'),
     createdAt: createdAt(),
     confirmedAt: instant('confirmed_at'),
   },
-  t => [
-    uniqueIndex('ledger_one_entry_per_order')
-      .on(t.merchantId, t.orderKey)
-      .where(sql`${t.orderKey} is not null`),
-    index('ledger_by_wallet').on(t.walletId, t.id),
-    index('ledger_by_status').on(t.walletId, t.status, t.id),
-    check(
-      'ledger_entry_is_whole',
-      sql`case ${t.type}
-        when 'earn' then ${t.points} >= 0
-          and num_nulls(${t.clickRef}, ${t.merchantId}, ${t.orderKey}, ${t.amountPaise}, ${t.rateBasisPoints}) = 0
-        else ${t.points} < 0 and ${t.status} = 'confirmed' and ${t.productId} is not null end`,
-    ),
-  ],
+  t => {
+    const order = sql`${t.clickRef}, ${t.orderKey}, ${t.amountPaise}, ${t.rateBasisPoints}`;
+    const final = sql`${t.status} = 'confirmed' and num_nonnulls(${order}) = 0`;
+    const byHand = sql`${final} and ${t.reason} is not null and num_nonnulls(${t.merchantId}, ${t.productId}, ${t.reversesId}) = 0`;
+    const rules: Record<LedgerType, SQL> = {
+      earn: sql`${t.points} >= 0 and num_nulls(${order}, ${t.merchantId}) = 0 and num_nonnulls(${t.productId}, ${t.reversesId}) = 0`,
+      redeem: sql`${t.points} < 0 and ${final} and ${t.productId} is not null and ${t.reversesId} is null`,
+      reversal: sql`${t.points} <> 0 and ${final} and ${t.reversesId} is not null`,
+      adjustment: sql`${t.points} <> 0 and ${byHand}`,
+      award: sql`${t.points} > 0 and ${byHand}`,
+    };
+    const named = (type: string) => sql.raw(`'${type}'`);
+    return [
+      uniqueIndex('ledger_one_entry_per_order')
+        .on(t.merchantId, t.orderKey)
+        .where(sql`${t.orderKey} is not null`),
+      index('ledger_by_wallet').on(t.walletId, t.id),
+      index('ledger_by_status').on(t.walletId, t.status, t.id),
+      index('ledger_reversals')
+        .on(t.reversesId)
+        .where(sql`${t.reversesId} is not null`),
+      check(
+        'ledger_type_is_known',
+        sql`${t.type} in (${sql.join(LEDGER_TYPES.map(named), sql`, `)})`,
+      ),
+      ...LEDGER_TYPES.map(type =>
+        check(`ledger_${type}_is_whole`, sql`${t.type} <> ${named(type)} or (${rules[type]})`),
+      ),
+    ];
+  },
 );

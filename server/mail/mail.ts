@@ -1,3 +1,5 @@
+import { ApiError } from '../errors';
+
 export interface Wording {
   subject: string;
   text: string;
@@ -11,4 +13,8 @@ export interface Mail extends Wording {
 
 export interface Mailer {
   send: (mail: Mail) => Promise<void>;
+  close?: () => void;
 }
+
+export const mailUnavailable = (cause: unknown) =>
+  new ApiError('mail_unavailable', 'The code could not be mailed. Try again soon.', { cause });

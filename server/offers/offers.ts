@@ -1,18 +1,19 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { endOfDay, startOfDay } from '../../contract/calendar';
 import { nameKey } from '../../contract/names';
 import type { Offer, OffersQuery, OfferSummary } from '../../contract/offers';
 import { PAGE_SIZE } from '../../contract/rules';
 import type { Page } from '../../contract/shared';
-import type { Db } from '../db/types';
+import type { Database, Db } from '../db/types';
 import { ApiError } from '../errors';
 import { readCursor, rowsToFetch, toPage } from '../http/paging';
+import { searchRows } from '../search/rows';
+import { searchWords } from '../search/words';
 import { merchantColumns, toMerchant, type MerchantRow } from './merchants';
-import { matchesSearch } from './search';
 import { merchants, offers } from './tables';
 import { tracksOffers } from './trackingLink';
-import { hasStarted, isLive, isOpenTo, type Viewpoint } from './visibility';
+import { canBeOpened, isLive, isOpenTo, isPrivateTo, isPublic, type Viewpoint } from './visibility';
 
 const summaryColumns = {
   id: offers.id,
@@ -45,41 +46,70 @@ function toSummary(row: SummaryRow & { merchant: MerchantRow }): OfferSummary {
 const sortKey = z.tuple([z.iso.date().regex(/^[1-9]/), z.int()]);
 const BEFORE_ALL = ['9999-12-31', Number.MAX_SAFE_INTEGER];
 
-export function createOfferList(db: Db) {
-  const { placeholder } = sql;
-  const newest = (filters: (SQL | undefined)[], limit: number) =>
-    db
-      .select({ ...summaryColumns, listedOn: offers.listedOn, seq: offers.seq })
-      .from(offers)
-      .innerJoin(merchants, eq(merchants.id, offers.merchantId))
-      .where(
-        and(
-          isOpenTo(placeholder('companyId')),
-          isLive(placeholder('today')),
-          sql`(${offers.listedOn}, ${offers.seq}) < (${placeholder('listedOn')}, ${placeholder('seq')})`,
-          ...filters,
-        ),
-      )
-      .orderBy(desc(offers.listedOn), desc(offers.seq))
-      .limit(rowsToFetch(limit));
-  // Only this one is prepared. A filtered list's best plan depends on how common its values are.
-  const unfiltered = newest([], PAGE_SIZE).prepare('offers');
+const NEWEST_FIRST = sql`${offers.listedOn} desc, ${offers.seq} desc`;
 
-  return async (
+const isAfter = (listedOn: unknown, seq: unknown) =>
+  sql`(${offers.listedOn}, ${offers.seq}) < (${listedOn}, ${seq})`;
+
+const selectOffers = (source: Pick<ReturnType<Db['with']>, 'select'>) =>
+  source
+    .select({ ...summaryColumns, listedOn: offers.listedOn, seq: offers.seq })
+    .from(offers)
+    .innerJoin(merchants, eq(merchants.id, offers.merchantId))
+    .orderBy(NEWEST_FIRST);
+
+export function createOfferList({ db, searches }: Database) {
+  const { placeholder } = sql;
+  // Only this one is prepared. A filtered list's best plan depends on how common its values are.
+  const unfiltered = selectOffers(db)
+    .where(
+      and(
+        isOpenTo(placeholder('companyId')),
+        isLive(placeholder('today')),
+        isAfter(placeholder('listedOn'), placeholder('seq')),
+      ),
+    )
+    .limit(rowsToFetch(PAGE_SIZE))
+    .prepare('offers');
+
+  function find(
     { companyId, today }: Viewpoint,
     { q, category, merchantId, cursor, limit }: OffersQuery,
-  ): Promise<Page<OfferSummary>> => {
+  ) {
     const [listedOn, seq] = readCursor(cursor, sortKey) ?? BEFORE_ALL;
-    const filters = [
+    const words = searchWords(q);
+    if (words.length === 0 && !category && !merchantId && limit === PAGE_SIZE) {
+      return unfiltered.execute({ companyId, today, listedOn, seq });
+    }
+
+    const rows = rowsToFetch(limit);
+    const range = and(
+      isAfter(listedOn, seq),
       merchantId ? eq(offers.merchantId, merchantId) : undefined,
-      category ? eq(merchants.categoryKey, nameKey(category)) : undefined,
-      matchesSearch(q),
-    ];
-    const query =
-      filters.some(Boolean) || limit !== PAGE_SIZE ? newest(filters, limit) : unfiltered;
-    const rows = await query.execute({ companyId, today, listedOn, seq });
-    return toPage(rows, limit, row => [row.listedOn, row.seq], toSummary);
-  };
+    );
+    const visible = and(isOpenTo(companyId), isLive(today));
+    const inCategory = category ? eq(merchants.categoryKey, nameKey(category)) : undefined;
+    if (words.length === 0)
+      return selectOffers(db)
+        .where(and(range, visible, inCategory))
+        .limit(rows);
+
+    const where = and(
+      visible,
+      inCategory &&
+        sql`${offers.merchantId} = any(array(select id from ${merchants} where ${inCategory}))`,
+    );
+    const indexed = (hasGrams: SQL) =>
+      sql`(${isPublic} and ${hasGrams}) or (${isPrivateTo(companyId)} and ${hasGrams})`;
+    return searchRows(
+      searches,
+      { table: offers, words, rows, order: NEWEST_FIRST, range, where, indexed },
+      source => selectOffers(source),
+    );
+  }
+
+  return async (viewpoint: Viewpoint, query: OffersQuery): Promise<Page<OfferSummary>> =>
+    toPage(await find(viewpoint, query), query.limit, row => [row.listedOn, row.seq], toSummary);
 }
 
 export async function findOffer(
@@ -91,7 +121,7 @@ export async function findOffer(
     .select({ ...summaryColumns, terms: offers.terms, code: offers.code, url: offers.url })
     .from(offers)
     .innerJoin(merchants, eq(merchants.id, offers.merchantId))
-    .where(and(eq(offers.id, id), isOpenTo(companyId), hasStarted(today)));
+    .where(and(eq(offers.id, id), isOpenTo(companyId), canBeOpened(today)));
   if (!row) throw new ApiError('not_found', 'No such offer.');
   const { terms, code, url, expiresOn } = row;
   const expired = expiresOn < today;

@@ -6,6 +6,11 @@ import type { Caller } from '../auth/guard';
 import type { Viewpoint } from './visibility';
 
 const MAX_BYTES = 64 * 1024 * 1024;
+/** What an entry costs besides its bytes and its key. For an empty result, that is nearly all. */
+const ENTRY_BYTES = 1024;
+
+/** A small Buffer is otherwise cut from a shared 8 KB block, all of which it then keeps alive. */
+const ownBytes = (text: string) => Buffer.alloc(Buffer.byteLength(text), text);
 
 export function viewpointOf({ companyId, catalogVersion }: Caller): Viewpoint {
   return { companyId, catalogVersion, today: istDay(Date.now()) };
@@ -22,9 +27,9 @@ type Load<Body> = (viewpoint: Viewpoint) => Promise<Body>;
 export function createPageCache() {
   const pages = new LRUCache<string, Buffer, () => Promise<string>>({
     maxSize: MAX_BYTES,
-    sizeCalculation: (bytes, key) => bytes.length + key.length,
+    sizeCalculation: (bytes, key) => bytes.length + 2 * key.length + ENTRY_BYTES,
     // Colleagues who miss together share one query.
-    fetchMethod: async (_key, _stale, { context: render }) => Buffer.from(await render()),
+    fetchMethod: async (_key, _stale, { context: render }) => ownBytes(await render()),
     ignoreFetchAbort: true,
   });
 

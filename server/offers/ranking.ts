@@ -11,7 +11,7 @@ import type { Category, MerchantsQuery, RankedMerchant } from '../../contract/of
 import type { Page, PageQuery } from '../../contract/shared';
 import type { Db } from '../db/types';
 import { readCursor, rowsToFetch, toPage } from '../http/paging';
-import { searchable, searchWords } from '../text';
+import { matches, searchText, searchWords } from '../search/words';
 import { toMerchant, type FullMerchantRow } from './merchants';
 import { merchants, offers } from './tables';
 import { isLive, isPrivateTo, isPublic, type Viewpoint } from './visibility';
@@ -62,7 +62,7 @@ export function createRanking(db: Db) {
       .map(row => ({
         row,
         key: row.nameKey,
-        searchText: searchable(row.name),
+        searchText: searchText(row.name, row.category),
         liveOffers: counts.get(row.id) ?? 0,
       }))
       .sort(byRank);
@@ -98,7 +98,7 @@ export function createRanking(db: Db) {
         isAhead(merchant) &&
         (query.cashback !== 'true' || merchant.row.rateBasisPoints !== null) &&
         (!categoryKey || merchant.row.categoryKey === categoryKey) &&
-        words.every(word => merchant.searchText.includes(word));
+        matches(merchant.searchText, words);
 
       // The page is drawn from the merchants that private offers raised, and the first of the rest.
       const { shared, privateCounts, raised } = await load(viewpoint);

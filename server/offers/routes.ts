@@ -6,9 +6,10 @@ import { createOfferList, findOffer } from './offers';
 import { createPageCache } from './pageCache';
 import { createRanking } from './ranking';
 
-export function serveOffers(app: App, { database: { db } }: Context): void {
+export function serveOffers(app: App, { database }: Context): void {
+  const { db } = database;
   const { cached, cachedPage } = createPageCache();
-  const listOffers = createOfferList(db);
+  const listOffers = createOfferList(database);
   const ranking = createRanking(db);
 
   addRoutes(app, offerRoutes, {

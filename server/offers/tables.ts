@@ -1,16 +1,8 @@
 import { sql } from 'drizzle-orm';
-import {
-  check,
-  date,
-  index,
-  integer,
-  pgEnum,
-  pgTable,
-  smallint,
-  text,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { check, date, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { count, id } from '../db/columns';
+import { isWithdrawer, withdrawnBy } from '../records/withdrawal';
+import { searchColumns } from '../search/columns';
 
 export const offerKind = pgEnum('offer_kind', ['corporate', 'coupon']);
 
@@ -60,20 +52,19 @@ export const offers = pgTable(
       .generatedAlwaysAs(sql`coalesce(starts_on, verified_on)`),
     /** Empty for an offer to all companies. */
     companyIds: uuid('company_ids').array().notNull(),
-    searchText: text('search_text').notNull(),
-    searchGrams: smallint('search_grams').array().notNull(),
+    withdrawnBy: withdrawnBy(),
+    ...searchColumns(),
   },
   t => [
     index('offers_newest').on(t.listedOn, t.seq),
     index('offers_by_merchant').on(t.merchantId, t.listedOn, t.seq),
     index('offers_by_expiry').on(t.expiresOn),
-    index('offers_by_company').using('gin', t.companyIds),
-    // A company's private offers are few, so only the public ones are indexed for search.
-    index('offers_search')
-      .using('gin', t.searchText.op('gin_trgm_ops'))
-      .where(sql`${t.companyIds} = '{}'`),
-    index('offers_short_search')
+    index('offers_private')
+      .using('gin', t.companyIds, t.searchGrams)
+      .where(sql`${t.companyIds} <> '{}'`),
+    index('offers_public_search')
       .using('gin', t.searchGrams)
       .where(sql`${t.companyIds} = '{}'`),
+    isWithdrawer('offers_withdrawer', t.withdrawnBy),
   ],
 );

@@ -13,3 +13,6 @@ export function fillTemplate(template: string, clickRef: string, destination: st
     name === 'url' ? encodeURIComponent(destination) : clickRef,
   );
 }
+
+export const sampleLink = (template: string) =>
+  fillTemplate(template, 'ref', 'https://shop.example/');

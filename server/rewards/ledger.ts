@@ -6,14 +6,13 @@ import { only } from '../db/helpers';
 import type { Db } from '../db/types';
 import { giftCardProducts } from '../giftcards/tables';
 import { readCursor, rowsToFetch, toPage } from '../http/paging';
+import { selectTotals } from '../ledger/entries';
 import { ledgerEntries as entries, wallets } from '../ledger/tables';
 import { fromHundredths } from '../offers/merchants';
 import { merchants } from '../offers/tables';
 
 export function createLedger(db: Db) {
-  const totals = db
-    .select({ balance: wallets.balancePoints, pending: wallets.pendingPoints })
-    .from(wallets)
+  const totals = selectTotals(db)
     .where(eq(wallets.id, sql.placeholder('walletId')))
     .prepare('wallet_totals');
 
@@ -26,6 +25,7 @@ export function createLedger(db: Db) {
         points: entries.points,
         amountPaise: entries.amountPaise,
         rateBasisPoints: entries.rateBasisPoints,
+        reason: entries.reason,
         createdAt: entries.createdAt,
         merchant: { id: merchants.id, name: merchants.name, logoUrl: merchants.logoUrl },
         brand: giftCardProducts.brand,

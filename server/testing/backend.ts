@@ -7,9 +7,9 @@ import { smtpMailer } from '../mail/smtp';
 import { startServer } from '../server';
 
 /** The real server for one test file. It runs in this process, so that tests can move its clock. */
-export async function startBackend() {
+export async function startBackend(given) {
   const mailbox = await startMailbox();
-  const storage = await newStorage();
+  const storage = given ?? (await newStorage());
   let app;
   const server = await startServer({
     host: '127.0.0.1',
@@ -31,11 +31,15 @@ export async function startBackend() {
 
   const { database } = server.context;
   const query = async text => (await database.db.execute(sql.raw(text))).rows;
+  // Its first housekeeping would otherwise meet a clock that a test has moved.
+  const unfinished = "select from pgboss.job where name = 'housekeeping' and state < 'completed'";
+  await vi.waitUntil(async () => (await query(unfinished)).length === 0, { timeout: 30_000 });
   return {
     ...clientOf(server, mailbox),
     app,
     mailbox,
     database,
+    context: server.context,
     query,
     /** Every row of every table, as text. */
     async dump() {

@@ -24,6 +24,7 @@ export interface PendingOrder {
 /** A sign-in code that is waiting in a mailbox. Both times are epoch milliseconds. */
 export interface SentCode {
   email: string;
+  length: number;
   resendAt: number;
   expiresAt: number;
 }

@@ -11,7 +11,7 @@ import App from '../../App';
 import { clientOf } from '../client';
 import { serve, serveEnv } from '../command';
 import { startMailbox } from '../mailbox';
-import { embeddedStorage } from '../storage';
+import { embeddedStorage, runOnEmbedded } from '../storage';
 import { device, deviceFetch } from './device';
 
 export { device };
@@ -23,9 +23,19 @@ let stopBackend;
 beforeAll(async () => {
   const mailbox = await startMailbox();
   const storage = embeddedStorage();
-  const server = await serve(serveEnv(storage, mailbox.url));
-  Object.assign(backend, clientOf(server, mailbox), { mailbox, moveClock: server.moveClock });
-  Object.assign(globalThis, { __SERVER_URL__: server.url, fetch: deviceFetch });
+  let server;
+  async function start() {
+    server = await serve(serveEnv(storage, mailbox.url));
+    Object.assign(backend, clientOf(server, mailbox), { mailbox, moveClock: server.moveClock });
+    Object.assign(globalThis, { __SERVER_URL__: server.url, fetch: deviceFetch });
+  }
+  await start();
+  /** For data that no route makes. The server stops meanwhile, and comes back at another address. */
+  backend.writeDirectly = async statements => {
+    await server.stop();
+    await runOnEmbedded(storage.dataDir, statements);
+    await start();
+  };
   stopBackend = () => Promise.all([mailbox.stop(), server.stop().then(storage.remove)]);
 });
 afterAll(() => stopBackend());

@@ -1,7 +1,8 @@
 import { istDay, type Day } from '../../../contract/calendar';
 import type { DateOrder } from '../../../contract/imports';
-import { searchable } from '../../text';
-import { BadCell, quote } from '../refusal';
+import { quote } from '../../records/change';
+import { unaccented } from '../../text';
+import { BadCell } from '../refusal';
 import { text } from './text';
 
 const short = text(60);
@@ -9,7 +10,7 @@ const short = text(60);
 const MONTH_NAMES = ['en', 'fr'].flatMap(language => {
   const format = new Intl.DateTimeFormat(language, { month: 'long', timeZone: 'UTC' });
   return Array.from({ length: 12 }, (_, index) => ({
-    name: searchable(format.format(Date.UTC(2000, index))),
+    name: unaccented(format.format(Date.UTC(2000, index))),
     month: index + 1,
   }));
 });
@@ -19,7 +20,7 @@ const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /;
 const TIME_OF_DAY = /,?[t ]\d\d?:\d\d(:\d\d(\.\d+)?)?( ?[ap]m)?$/;
 
 function partsOf(cell: string): string[] {
-  return searchable(cell.slice(0, 60))
+  return unaccented(cell.slice(0, 60))
     .replace(WEEKDAY, '')
     .replace(TIME_OF_DAY, '')
     .replace(/(?<=\d)(st|nd|rd|th|er)\b/, '')

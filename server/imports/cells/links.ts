@@ -1,5 +1,6 @@
 import { isLoopback } from '../../loopback';
-import { BadCell, quote } from '../refusal';
+import { quote } from '../../records/change';
+import { BadCell } from '../refusal';
 import { text } from './text';
 
 export interface LinkSettings {

@@ -1,7 +1,8 @@
 /** Amounts and rates as people write them, read as integer hundredths with no floating point. */
 import { nameKey } from '../../../contract/names';
 import { MAX_DENOMINATION_RUPEES, MAX_ORDER_PAISE } from '../../limits';
-import { BadCell, quote } from '../refusal';
+import { quote } from '../../records/change';
+import { BadCell } from '../refusal';
 import { text } from './text';
 
 const short = text(40);

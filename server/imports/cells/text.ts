@@ -1,6 +1,7 @@
-import { isDomain } from '../../../contract/auth.rules';
 import { nameKey } from '../../../contract/names';
-import { BadCell, quote } from '../refusal';
+import { storedDomain } from '../../domains';
+import { quote } from '../../records/change';
+import { BadCell } from '../refusal';
 
 const INVISIBLE = /[\u200b\u2060\ufeff]/g;
 
@@ -45,13 +46,21 @@ export function oneOf<Value>(meanings: Record<string, Value>) {
   };
 }
 
+export const status = oneOf({
+  active: 'active',
+  withdrawn: 'withdrawn',
+  suspended: 'withdrawn',
+  inactive: 'withdrawn',
+} as const);
+
 export function domains(cell: string): string[] {
-  const names = paragraphs(100_000)(cell)
-    .toLowerCase()
+  const typed = paragraphs(100_000)(cell)
     .split(/[\s,;]+/)
-    .filter(Boolean)
-    .map(name => name.replace(/^@/, ''));
-  const bad = names.length === 0 ? cell : names.find(name => !isDomain(name));
-  if (bad !== undefined) throw new BadCell(`${quote(bad)} is not a domain such as acme.example`);
+    .filter(Boolean);
+  const names = (typed.length > 0 ? typed : [cell]).map(name => {
+    const domain = storedDomain(name.replace(/^@/, ''));
+    if (!domain) throw new BadCell(`${quote(name)} is not a domain such as acme.example`);
+    return domain;
+  });
   return [...new Set(names)].sort();
 }

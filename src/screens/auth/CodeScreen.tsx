@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { CODE_LENGTH, CODE_LIFE_MINUTES, CODE_PATTERN } from '../../../contract/auth.rules';
+import { CODE_LENGTH, CODE_LIFE_MINUTES, normalizeCode } from '../../../contract/auth.rules';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
-import { FailureNotice } from '../../components/Notice';
+import { FailureNotice, News } from '../../components/Notice';
 import { Footnote } from '../../components/Page';
 import { Screen, Title } from '../../components/Screen';
 import { space } from '../../components/theme';
@@ -13,7 +13,7 @@ import { sentCodeChanged, signedIn } from '../../redux/auth/slice';
 import { useAppSelector } from '../../redux/hooks';
 import { toastShown } from '../../redux/toast/slice';
 import { useWrite } from '../../redux/writes/useWrite';
-import { faultsField } from '../../services/failure';
+import { faultsField, isRefusal } from '../../services/failure';
 import { emailedCodeHint } from '../../services/keyboard';
 import type { SentCode } from '../../services/storage';
 import type { ScreenProps } from '../../utils/routes';
@@ -44,7 +44,9 @@ function Resend({ email, resendAt }: SentCode) {
 }
 
 function CodeForm({ sent }: { sent: SentCode }) {
-  const { email } = sent;
+  const { email, length } = sent;
+  const isLong = length > CODE_LENGTH;
+  const longCode = useCodeRequest();
   const { t, failure: describe } = useWords();
   const dispatch = useDispatch();
   const locale = useAppSelector(state => state.session.locale);
@@ -55,20 +57,22 @@ function CodeForm({ sent }: { sent: SentCode }) {
   const verify = async (digits: string) => {
     const answer = await send({ body: { email, code: digits, locale } });
     if (answer?.data) dispatch(signedIn(answer.data));
+    else if (isRefusal(answer?.error, 'too_many_attempts')) await longCode.request(email);
   };
   const submit = (digits: string) => {
-    if (CODE_PATTERN.test(digits)) void verify(digits);
+    if (digits.length === length) void verify(digits);
     else setShort(true);
   };
   // No maxLength: it would cut a pasted "012 345" before the space is taken out.
   const change = (text: string) => {
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = normalizeCode(text).replace(/\D/g, '').slice(0, length);
     if (digits === code) return;
     setCode(digits);
     setShort(false);
     dismiss();
-    if (digits.length === CODE_LENGTH) submit(digits);
+    if (digits.length === length) submit(digits);
   };
+  const cause = longCode.failure ?? (longCode.isBusy ? undefined : failure);
   const isInvalid = isShort || faultsField(failure, 'code');
 
   return (
@@ -76,19 +80,31 @@ function CodeForm({ sent }: { sent: SentCode }) {
       <Title detail={t('signIn.codeSent', { email, minutes: CODE_LIFE_MINUTES })}>
         {t('signIn.codeTitle')}
       </Title>
+      {isLong && (
+        <News
+          tone="muted"
+          icon="shield"
+          text={t('signIn.longCode')}
+          hint={t('signIn.longCodeHint')}
+        />
+      )}
       <Field
-        label={t('signIn.code')}
-        error={isInvalid ? t('signIn.codeInvalid') : failure && describe(failure)}
+        label={t('signIn.code', { length })}
+        error={isInvalid ? t('signIn.codeInvalid', { length }) : cause && describe(cause)}
         value={code}
         onChangeText={change}
         onSubmitEditing={() => submit(code)}
         inputMode="numeric"
         autoComplete={emailedCodeHint()}
         autoFocus
-        variant="title"
-        style={styles.digits}
+        variant={isLong ? 'body' : 'title'}
+        style={!isLong && styles.digits}
       />
-      <Button label={t('signIn.submit')} onPress={() => submit(code)} isBusy={isBusy} />
+      <Button
+        label={t('signIn.submit')}
+        onPress={() => submit(code)}
+        isBusy={isBusy || longCode.isBusy}
+      />
       <Resend {...sent} />
     </Form>
   );

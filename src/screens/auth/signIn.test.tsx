@@ -147,3 +147,28 @@ test.each([
   await type('6-digit code', backend.mailbox.codeFor(email));
   expect(await screen.findByRole(role, { name: 'Home', selected: true })).toBeOnTheScreen();
 });
+
+test("after someone else's wrong codes, the owner is sent a long one and gets in", async () => {
+  const email = await backend.newEmail();
+  launch();
+  await askForCode(email);
+  await screen.findByLabelText('6-digit code');
+  const code = backend.mailbox.codeFor(email);
+  for (let i = 0; i < 10; i++) await backend.verify(email, code === '000000' ? '000001' : '000000');
+  await type('6-digit code', code);
+  await see('This code is longer than usual.');
+  await type('16-digit code', backend.mailbox.codeFor(email));
+  await see('Your perks');
+});
+
+test('a tag, a curly quote and Devanagari digits are read as meant, and the screen says where the code went', async () => {
+  const domain = await backend.company();
+  launch();
+  await askForCode(`d’souza+2@${domain}\u200b`);
+  await see(new RegExp(`^We sent a code to d'souza@${domain}`));
+  await type(
+    '6-digit code',
+    backend.mailbox.codeFor(`d'souza@${domain}`).replace(/\d/g, digit => '०१२३४५६७८९'[digit]),
+  );
+  await see('Your perks');
+});

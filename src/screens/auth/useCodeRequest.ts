@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { CODE_LIFE_MINUTES, RESEND_SECONDS } from '../../../contract/auth.rules';
+import { CODE_LENGTH, CODE_LIFE_MINUTES, RESEND_SECONDS } from '../../../contract/auth.rules';
 import { MINUTE_MS } from '../../../contract/calendar';
 import { sentCodeChanged } from '../../redux/auth/slice';
 import { useAppSelector } from '../../redux/hooks';
@@ -26,15 +26,17 @@ export function useCodeRequest() {
   const [waitUntil, setWaitUntil] = useState(0);
 
   /** Resolves to whether a new code was mailed. */
-  async function request(email: string): Promise<boolean> {
-    const answer = await send({ body: { email, locale } });
+  async function request(typed: string): Promise<boolean> {
+    const answer = await send({ body: { email: typed, locale } });
     const tooSoon = refusalOf(answer?.error, 'resend_too_soon');
     if (!answer || (answer.error && !tooSoon)) return false;
 
     const resendAt = Date.now() + (tooSoon?.retryAfterSeconds ?? RESEND_SECONDS) * 1000;
     const expiresAt = resendAt - RESEND_SECONDS * 1000 + CODE_LIFE_MINUTES * MINUTE_MS;
+    // The server may have read the address as another, and may have sent a long code.
+    const { email = typed, codeLength: length = CODE_LENGTH } = answer.data ?? tooSoon ?? {};
     if (tooSoon && !tooSoon.codeIsLive) setWaitUntil(resendAt);
-    else dispatch(sentCodeChanged({ email, resendAt, expiresAt }));
+    else dispatch(sentCodeChanged({ email, length, resendAt, expiresAt }));
     return !tooSoon;
   }
 

@@ -8,6 +8,7 @@ import { Chips } from '../../components/Chips';
 import { Group, SectionTitle } from '../../components/Group';
 import { Icon } from '../../components/Icon';
 import { PagedList } from '../../components/List';
+import { Notice } from '../../components/Notice';
 import { OrderNotice } from '../../components/OrderNotice';
 import { Panel } from '../../components/Panel';
 import { TextRow } from '../../components/Row';
@@ -54,11 +55,13 @@ function Balance({ balance, pending }: Points) {
 
 export function RewardsScreen() {
   const navigation = useNavigation();
-  const { t, number } = useWords();
+  const { t, number, points: inWords } = useWords();
   const [status, setStatus] = useState<LedgerStatus | ''>('');
   const cardCount = useAppSelector(state => state.wallet.cards?.length);
   const ledger = useLedger({ query: { status } });
   const points = usePoints({}, { follows: ledger });
+
+  const owed = points.data?.owed ?? 0;
 
   const header = (
     <>
@@ -66,6 +69,14 @@ export function RewardsScreen() {
       <Freshness queries={[points, ledger]} />
       <OrderNotice />
       {points.data ? <Balance {...points.data} /> : <Placeholder query={points} />}
+      {owed > 0 && (
+        <Notice
+          tone="waiting"
+          icon="corner-up-left"
+          text={t('rewards.owed', { points: inWords(owed) })}
+          hint={t('rewards.owedHint')}
+        />
+      )}
       <Group>
         <TextRow
           icon="gift"

@@ -61,3 +61,31 @@ test('the balance agrees with the rows after a change of filter', async () => {
   await screen.findByLabelText(/1,000 points, Confirmed$/);
   await screen.findByLabelText(/^Available points, 1,000, .* 0 points pending$/);
 });
+
+test('each type of entry has its own row, and points that are owed are explained', async () => {
+  const asha = await backend.newEmployee();
+  await asha.earn(5000);
+  const [{ brand }] = await backend.cards(1);
+  await asha.redeem((await asha.product(brand)).id, 500);
+  const wallet = `(select wallet_id from users where id = '${asha.user.id}')`;
+  await backend.writeDirectly(`
+    insert into ledger_entries (wallet_id, type, status, points, reverses_id, merchant_id, product_id, reason)
+      select wallet_id, 'reversal', status, case type when 'earn' then -5000 else 100 end, id, merchant_id, product_id,
+        case type when 'earn' then 'Order returned' end
+      from ledger_entries where wallet_id = ${wallet};
+    insert into ledger_entries (wallet_id, type, status, points, reason) values
+      (${wallet}, 'award', 'confirmed', 1500, 'Launch week'), (${wallet}, 'adjustment', 'confirmed', -20, 'Paid twice')`);
+  launchAs(asha);
+  await openTab('Rewards');
+  for (const row of [
+    /^Adjustment, Paid twice, .*, −20 points, Confirmed$/,
+    /^Award from your company, Launch week, .*, \+1,500 points/,
+    /^Shop\w+, Points taken back, Order returned, .*, −5,000 points/,
+    new RegExp(`^${brand}, Points returned, .*, \\+100 points`),
+    new RegExp(`^${brand}, ₹500 gift card, .*, −5,000 points`),
+    /^Available points, 0,/,
+  ]) {
+    await screen.findByLabelText(row);
+  }
+  await see('3,420 points owed');
+});

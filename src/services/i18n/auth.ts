@@ -51,8 +51,19 @@ export const auth = {
     en: 'We sent a code to {{email}}. It works for {{minutes}} minutes.',
     fr: 'Nous avons envoyé un code à {{email}}. Il est valable {{minutes}} minutes.',
   },
-  'signIn.code': { en: '6-digit code', fr: 'Code à 6 chiffres' },
-  'signIn.codeInvalid': { en: 'Enter all 6 digits.', fr: 'Saisissez les 6 chiffres.' },
+  'signIn.code': { en: '{{length}}-digit code', fr: 'Code à {{length}} chiffres' },
+  'signIn.codeInvalid': {
+    en: 'Enter all {{length}} digits.',
+    fr: 'Saisissez les {{length}} chiffres.',
+  },
+  'signIn.longCode': {
+    en: 'This code is longer than usual.',
+    fr: 'Ce code est plus long que d’habitude.',
+  },
+  'signIn.longCodeHint': {
+    en: 'Too many wrong codes were tried for this address today. Use the code in the latest email.',
+    fr: 'Trop de codes incorrects ont été essayés pour cette adresse aujourd’hui. Utilisez le code du dernier message.',
+  },
   'signIn.submit': { en: 'Sign in', fr: 'Se connecter' },
   'signIn.resend': { en: 'Send a new code', fr: 'Envoyer un nouveau code' },
   'signIn.resendIn': {

@@ -22,6 +22,15 @@ export const rewards = {
     fr: 'Carte cadeau de {{amount}}',
     frCA: 'Carte-cadeau de {{amount}}',
   },
+  'rewards.owed': { en: '{{points}} owed', fr: '{{points}} à rembourser' },
+  'rewards.owedHint': {
+    en: 'They were taken back after you had spent them. Your next points pay this off first.',
+    fr: 'Ils ont été repris alors que vous les aviez déjà dépensés. Vos prochains points les rembourseront d’abord.',
+  },
+  'rewards.returned': { en: 'Points returned', fr: 'Points restitués' },
+  'rewards.takenBack': { en: 'Points taken back', fr: 'Points repris' },
+  'rewards.adjustment': { en: 'Adjustment', fr: 'Ajustement' },
+  'rewards.award': { en: 'Award from your company', fr: 'Récompense de votre entreprise' },
   'rewards.empty': { en: 'No points yet', fr: 'Pas encore de points' },
   'rewards.emptyHint': {
     en: 'Activate a deal before you shop, and your order shows here within 72 hours.',

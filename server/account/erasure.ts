@@ -1,0 +1,27 @@
+import { and, lte, ne } from 'drizzle-orm';
+import { isAnyOf } from '../db/helpers';
+import { instance } from '../db/tables';
+import type { Database } from '../db/types';
+import { ledgerEntries } from '../ledger/tables';
+import { users } from '../people/tables';
+import { GRACE_MS } from '../people/users';
+
+/** The user's row is the only link to their wallet, and all else of theirs hangs from it. */
+export async function eraseDueAccounts({ exclusively }: Database): Promise<void> {
+  await exclusively(async tx => {
+    const erased = await tx
+      .delete(users)
+      .where(lte(users.deletionRequestedAt, new Date(Date.now() - GRACE_MS)))
+      .returning({ walletId: users.walletId });
+    if (erased.length === 0) return;
+    const theirs = isAnyOf(
+      ledgerEntries.walletId,
+      erased.map(({ walletId }) => walletId),
+    );
+    await tx
+      .update(ledgerEntries)
+      .set({ reason: '' })
+      .where(and(theirs, ne(ledgerEntries.reason, '')));
+    await tx.update(instance).set({ needsScrub: true });
+  });
+}

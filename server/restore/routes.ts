@@ -1,0 +1,10 @@
+import { restoreRoutes } from '../../contract/restore';
+import type { App, Context } from '../context';
+import { addRoutes } from '../http/routes';
+import { releaseStock } from './restore';
+
+export function serveRestore(app: App, context: Context): void {
+  addRoutes(app, restoreRoutes, {
+    'POST /operator/stock/release': async () => ({ released: await releaseStock(context) }),
+  });
+}
