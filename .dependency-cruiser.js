@@ -1,7 +1,7 @@
 const LAYERS = ['navigation', 'screens', 'components', 'redux', 'services', 'utils'];
 const TESTS = '\\.test\\.tsx?$|(^|/)testing/';
 const ZOD_FREE =
-  '^contract/(\\w+\\.rules|rules|calendar|errors|names|typed|points|replyShapes)\\.ts$';
+  '^contract/(\\w+\\.rules|rules|calendar|errors|access|address|format|typeset|locale|names|typed|points|replyShapes)\\.ts$';
 const rule = (name, from, to) => ({
   name,
   severity: 'error',
@@ -32,17 +32,27 @@ module.exports = {
     rule('app-never-imports-server', { path: '^(src/|web/|App)' }, { path: '^server/' }),
     rule('server-never-imports-app', { path: '^server/' }, { path: '^(src/|web/|App)' }),
     rule(
+      'console-imports-only-the-contract',
+      { path: '^console/.*\\.tsx?$' },
+      { pathNot: '^(console|contract|node_modules)/' },
+    ),
+    rule('nothing-imports-the-console', { path: '^(src|web|server)/' }, { path: '^console/' }),
+    rule(
       'contract-imports-nothing-of-ours',
       { path: '^contract/' },
       { pathNot: '^(contract|node_modules)/' },
     ),
     rule(
-      'zod-stays-off-the-phone',
-      { path: '^src/' },
+      'zod-stays-out-of-clients',
+      { path: '^(src|console)/' },
       { path: '^contract/', pathNot: ZOD_FREE, dependencyTypesNot: ['type-only'] },
     ),
     rule('rules-use-no-zod', { path: ZOD_FREE }, { pathNot: ZOD_FREE }),
-    rule('source-never-imports-tests', { path: '^(src|server|contract)/' }, { path: TESTS }),
+    rule(
+      'source-never-imports-tests',
+      { path: '^(src|console|server|contract)/' },
+      { path: TESTS },
+    ),
     rule(
       'server-needs-no-dev-package',
       { path: '^(server|contract)/', pathNot: `${TESTS}|drizzle\\.config` },

@@ -6,6 +6,13 @@ import ts from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'bench/**'];
 const forbid = (selector, message) => ({ selector, message });
+const UNTRANSLATED = [
+  forbid('JSXText[value=/\\w/]', 'Translate it.'),
+  forbid(
+    'JSXAttribute[name.name=/^(aria-)?label$|^(title|text|hint|placeholder)$/] > Literal',
+    'Translate it.',
+  ),
+];
 
 export default defineConfig(
   { ignores: ['dist', 'android', 'ios'] },
@@ -20,7 +27,14 @@ export default defineConfig(
     ignores: TESTS,
     extends: [ts.configs.strictTypeChecked],
     languageOptions: {
-      parserOptions: { project: ['tsconfig.json', 'web/tsconfig.json', 'server/tsconfig.json'] },
+      parserOptions: {
+        project: [
+          'tsconfig.json',
+          'web/tsconfig.json',
+          'console/tsconfig.json',
+          'server/tsconfig.json',
+        ],
+      },
     },
     rules: {
       '@typescript-eslint/no-confusing-void-expression': 'off',
@@ -29,7 +43,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['App.tsx', 'src/**/*.{ts,tsx}'],
+    files: ['App.tsx', '{src,console}/**/*.{ts,tsx}'],
     ignores: TESTS,
     extends: [reactHooks.configs.flat.recommended],
   },
@@ -62,17 +76,14 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['console/**/*.tsx'], rules: { 'no-restricted-syntax': ['error', ...UNTRANSLATED] } },
   {
     files: ['src/**/*.tsx'],
     ignores: TESTS,
     rules: {
       'no-restricted-syntax': [
         'error',
-        forbid('JSXText[value=/\\w/]', 'Translate it.'),
-        forbid(
-          'JSXAttribute[name.name=/^(aria-)?label$|^(title|text|hint|placeholder)$/] > Literal',
-          'Translate it.',
-        ),
+        ...UNTRANSLATED,
         forbid('Literal[value=/^#[0-9a-f]{3,8}$/i]', 'Take colours from the theme.'),
         forbid(
           'JSXOpeningElement[name.name=/^(Pressable|TextInput)$/]:not(:has(JSXAttribute[name.name="aria-label"]))',

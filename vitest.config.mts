@@ -14,7 +14,7 @@ const server = (engine, only, not) => ({
 export default defineConfig({
   test: {
     projects: [
-      server('embedded', ['contract/*.test.ts'], 'postgres'),
+      server('embedded', ['contract/*.test.ts', 'console/**/*.test.ts'], 'postgres'),
       ...(process.env.TEST_DATABASE_URL ? [server('postgres', [], 'embedded')] : []),
       { test: { ...shared, name: 'browser', include: ['e2e/*.test.ts'], testTimeout: 180_000 } },
     ],

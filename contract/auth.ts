@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { user } from './account';
+import { consoleUser } from './admin';
 import {
   CODE_PATTERN,
   isEmail,
@@ -7,7 +8,7 @@ import {
   normalizeCode,
   normalizeEmail,
 } from './auth.rules';
-import { locale, ok, type RouteTable } from './shared';
+import { instant, locale, ok, type RouteTable } from './shared';
 
 const email = z
   .string()
@@ -19,6 +20,7 @@ const token = z.string().max(1000);
 const startRequest = z.object({
   email,
   locale: locale.optional().describe('The language of someone who has no account yet'),
+  console: z.boolean().optional().describe('For staff and admins: a session of the console'),
 });
 export type StartRequest = z.infer<typeof startRequest>;
 
@@ -46,6 +48,13 @@ const credentials = tokens.extend({
 });
 export type Credentials = z.infer<typeof credentials>;
 
+const consoleCredentials = z.object({
+  accessToken: z.string(),
+  expiresAt: instant,
+  user: consoleUser,
+});
+export type ConsoleCredentials = z.infer<typeof consoleCredentials>;
+
 export const authRoutes = {
   'POST /auth/start': {
     access: 'open',
@@ -57,7 +66,7 @@ export const authRoutes = {
     access: 'open',
     summary: 'Trade a sign-in code for tokens',
     body: verifyRequest,
-    reply: credentials,
+    reply: z.union([credentials, consoleCredentials]),
   },
   'POST /auth/refresh': {
     access: 'open',
@@ -65,7 +74,7 @@ export const authRoutes = {
     body: z.object({ refreshToken: token }),
     reply: tokens,
   },
-  'POST /auth/sign-out': { access: 'employee', summary: 'End this session', reply: ok },
+  'POST /auth/sign-out': { access: 'account', summary: 'End this session', reply: ok },
   'POST /auth/revoke': {
     access: 'open',
     summary: 'End the session of a revoke token or a refresh token, if it has one',

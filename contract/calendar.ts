@@ -12,9 +12,15 @@ export function istDay(epochMs: number): Day {
   return new Date(epochMs + IST_OFFSET_MS).toISOString().slice(0, 10);
 }
 
+/** As HH:MM. */
+export const istTime = (epochMs: number) =>
+  new Date(epochMs + IST_OFFSET_MS).toISOString().slice(11, 16);
+
 export function daysFromToday(days: number): Day {
   return istDay(Date.now() + days * DAY_MS);
 }
+
+export const addDays = (day: Day, days: number): Day => istDay(Date.parse(day) + days * DAY_MS);
 
 export function startOfDay(day: Day): Date {
   return new Date(Date.parse(day) - IST_OFFSET_MS);

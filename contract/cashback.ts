@@ -13,7 +13,7 @@ export type Click = z.infer<typeof click>;
 
 export const cashbackRoutes = {
   'POST /cashback-clicks': {
-    access: 'employee',
+    access: 'participant',
     summary: 'Record a visit to a merchant, and get its tracking link',
     key: 'optional',
     body: clickRequest,

@@ -32,19 +32,19 @@ export type GiftCardOrder = z.infer<typeof giftCardOrder>;
 
 export const giftCardRoutes = {
   'GET /giftcard-products': {
-    access: 'employee',
+    access: 'account',
     summary: 'The gift card catalog, by brand',
     query: pageQuery,
     reply: pageOf(giftCardProduct),
   },
   'GET /giftcard-products/:id': {
-    access: 'employee',
+    access: 'account',
     summary: "One brand's gift cards",
     params: byId,
     reply: giftCardProduct,
   },
   'POST /giftcard-orders': {
-    access: 'employee',
+    access: 'account',
     summary: 'Spend points on a gift card. The same key returns the same order',
     key: 'required',
     body: redeemRequest,
@@ -52,7 +52,7 @@ export const giftCardRoutes = {
     reply: giftCardOrder,
   },
   'GET /giftcard-orders': {
-    access: 'employee',
+    access: 'account',
     summary: "The user's own cards, newest first",
     query: pageQuery,
     reply: pageOf(giftCardOrder),

@@ -1,10 +1,6 @@
 import { z } from 'zod';
-import type { RouteTable } from './shared';
-
-export const MAX_FILE_BYTES = 20 * 1024 * 1024;
-
-export const importKind = z.enum(['companies', 'merchants', 'offers', 'giftcards', 'orders']);
-export type ImportKind = z.infer<typeof importKind>;
+import { IMPORT_KINDS, IMPORT_TOTALS, MAX_FILE_BYTES } from './imports.rules';
+import { typedText, type ErrorBody, type RouteTable } from './shared';
 
 export const dateOrder = z.enum(['dmy', 'mdy']);
 export type DateOrder = z.infer<typeof dateOrder>;
@@ -17,20 +13,52 @@ export const importOutcome = z.object({
   unchanged: z.int(),
   skipped: remarks,
   notes: remarks.optional().describe('On rows that did apply'),
+  rupees: z
+    .partialRecord(z.enum(IMPORT_TOTALS), z.number())
+    .optional()
+    .describe('How each total changes'),
 });
 export type ImportOutcome = z.infer<typeof importOutcome>;
 
+export interface Progress {
+  phase: 'reading' | 'checking' | 'writing';
+  /** From 0 to 1, where it is known. */
+  share?: number;
+}
+
+/** A line of the reply to `?progress=true`. The last is the outcome or the error. */
+export type ImportEvent = { progress: Progress } | { outcome: ImportOutcome } | ErrorBody;
+
+const flag = z.enum(['true', 'false']).optional();
+
 export const importRoutes = {
+  'GET /admin/file-kinds': {
+    access: 'console',
+    summary: 'The kinds of file that the caller may import, with their columns',
+    reply: z.object({
+      items: z.array(
+        z.object({
+          kind: z.enum(IMPORT_KINDS),
+          columns: z.array(z.object({ name: z.string(), isNeeded: z.boolean() })),
+        }),
+      ),
+    }),
+  },
   'POST /operator/imports/:kind': {
-    access: 'operator',
-    summary: 'Import a CSV file, sent as the body',
-    params: z.object({ kind: importKind }),
+    access: 'console',
+    summary: 'Import a CSV file or an Excel workbook, sent as the body',
+    params: z.object({ kind: z.enum(IMPORT_KINDS) }),
     // Strict, so that a misspelt dryRun cannot apply a file.
     query: z.strictObject({
-      dryRun: z.enum(['true', 'false']).optional(),
+      dryRun: flag,
       dates: dateOrder.optional(),
+      name: typedText(255).optional().describe("The file's, for the history"),
+      progress: flag.describe('Answer with a line of JSON for each step'),
     }),
-    upload: { types: ['text/csv'], maxBytes: MAX_FILE_BYTES },
+    upload: {
+      types: ['text/csv', 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'],
+      maxBytes: MAX_FILE_BYTES,
+    },
     reply: importOutcome,
   },
 } satisfies RouteTable;

@@ -6,7 +6,7 @@ export const merchant = z.object({
   id,
   name: z.string(),
   category: z.string(),
-  logoUrl: z.string().nullable(),
+  logoUrl: z.string().nullable().describe('A link, or a path on this server'),
   cashbackRatePct: z.number().nullable(),
 });
 export type Merchant = z.infer<typeof merchant>;
@@ -24,6 +24,8 @@ const offerSummary = z.object({
   discountText: z.string(),
   expiresAt: instant,
   verifiedAt: instant,
+  featured: z.boolean(),
+  imageUrl: z.string().nullable(),
   earnsCashback: z.boolean(),
   merchant,
 });

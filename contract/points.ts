@@ -13,3 +13,5 @@ export function giftCardPoints(denominationRupees: number): number {
 export function pointsInRupees(points: number): number {
   return points / POINTS_PER_RUPEE;
 }
+
+export const pointsInPaise = (points: number): number => (points * 100) / POINTS_PER_RUPEE;

@@ -3,7 +3,7 @@ import { merchant } from './offers';
 import { LEDGER_STATUSES, LEDGER_TYPES } from './rewards.rules';
 import { instant, pageOf, pageQuery, type RouteTable } from './shared';
 
-const points = z.object({
+export const points = z.object({
   balance: z.int(),
   pending: z.int(),
   owed: z.int().describe('Taken back after they were spent'),
@@ -13,7 +13,7 @@ export type Points = z.infer<typeof points>;
 const ledgerQuery = pageQuery.extend({ status: z.enum([...LEDGER_STATUSES, '']).optional() });
 export type LedgerQuery = z.infer<typeof ledgerQuery>;
 
-const ledgerEntry = z.object({
+export const ledgerEntry = z.object({
   id: z.string(),
   type: z.enum(LEDGER_TYPES),
   status: z.enum(LEDGER_STATUSES),
@@ -31,9 +31,9 @@ const ledgerEntry = z.object({
 export type LedgerEntry = z.infer<typeof ledgerEntry>;
 
 export const rewardRoutes = {
-  'GET /points': { access: 'employee', summary: 'Spendable and pending points', reply: points },
+  'GET /points': { access: 'account', summary: 'Spendable and pending points', reply: points },
   'GET /points/ledger': {
-    access: 'employee',
+    access: 'account',
     summary: 'Points earned and spent, newest first',
     query: ledgerQuery,
     reply: pageOf(ledgerEntry),

@@ -1,15 +1,25 @@
 /** Every route. The server registers them from here, and clients take only their types. */
 import type { z } from 'zod';
+import type { Access } from './access';
 import { accountRoutes } from './account';
+import { lookUpRoutes } from './account.admin';
+import { consoleRoutes } from './admin';
+import { auditRoutes } from './audit';
 import { authRoutes } from './auth';
 import { cashbackRoutes } from './cashback';
+import { companyRoutes } from './companies';
 import { giftCardRoutes } from './giftcards';
+import { stockRoutes } from './giftcards.admin';
 import { healthRoutes } from './health';
 import { importRoutes } from './imports';
+import { jobRoutes } from './jobs';
+import { logoRoutes } from './logos';
 import { offerRoutes } from './offers';
+import { curationRoutes } from './offers.admin';
+import { peopleRoutes } from './people';
 import { restoreRoutes } from './restore';
 import { rewardRoutes } from './rewards';
-import type { Access } from './shared';
+import { staffRoutes } from './staff';
 
 export const ROUTES = {
   ...healthRoutes,
@@ -21,6 +31,16 @@ export const ROUTES = {
   ...giftCardRoutes,
   ...importRoutes,
   ...restoreRoutes,
+  ...consoleRoutes,
+  ...peopleRoutes,
+  ...staffRoutes,
+  ...companyRoutes,
+  ...curationRoutes,
+  ...lookUpRoutes,
+  ...stockRoutes,
+  ...auditRoutes,
+  ...jobRoutes,
+  ...logoRoutes,
 };
 
 type Routes = typeof ROUTES;

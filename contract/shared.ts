@@ -1,9 +1,8 @@
 /** What a route is, and the schemas that features build theirs from. */
 import { z } from 'zod';
+import type { Access } from './access';
 import { ERROR_STATUS, type ErrorCode } from './errors';
 import { LOCALES, MAX_PAGE_SIZE, PAGE_SIZE } from './rules';
-
-export type Access = 'open' | 'employee' | 'operator';
 
 export interface Route {
   access: Access;
@@ -67,6 +66,10 @@ export const errorBody = z.object({
   fields: z.record(z.string(), z.string()).optional(),
   line: z.int().optional(),
   column: z.string().optional(),
+  faults: z
+    .array(z.object({ line: z.int(), column: z.string().optional(), cause: z.string() }))
+    .optional()
+    .describe("A file's, up to 100"),
   retryAfterSeconds: z.int().optional(),
   codeIsLive: z.boolean().optional().describe('Whether the code that was last mailed still works'),
   codeLength: z.int().optional().describe('The digits in the code that must be typed'),

@@ -50,14 +50,17 @@ function layoutFaults() {
   return faults;
 }
 
-/** Axe's violations, targets under 44 px, and text that is cut off or broken mid-word. */
-export async function audit(page) {
+export async function axeFaults(page) {
   await page.evaluate(`window.axe || (() => { ${axe.source} })()`);
   const { violations } = await page.evaluate('document.fonts.ready.then(() => axe.run())');
-  return [
-    ...violations.map(
-      ({ id, nodes }) => `${id}: ${nodes[0].html.replace(/class="[^"]*"/g, '').slice(0, 200)}`,
-    ),
-    ...new Set(await page.evaluate(layoutFaults)),
-  ];
+  return violations.map(
+    ({ id, nodes }) =>
+      `${id}: ${nodes[0].html.replace(/(class|style)="[^"]*"/g, '').slice(0, 200)}`,
+  );
 }
+
+/** Axe's violations, targets under 44 px, and text that is cut off or broken mid-word. */
+export const audit = async page => [
+  ...(await axeFaults(page)),
+  ...new Set(await page.evaluate(layoutFaults)),
+];

@@ -20,7 +20,8 @@ export async function startDemo() {
   const demo = perks(['demo'], { PORT: '0' });
   afterAll(() => demo.stop());
   const [, url] = await demo.printed(/Open +(\S+)/);
-  const codeFor = async email => (await demo.printed(new RegExp(`code for ${email}: (\\d{6})`)))[1];
+  const codeFor = async email =>
+    (await demo.printed(new RegExp(`^[^]*code for ${email}: (\\d{6})`)))[1];
   return { url, codeFor };
 }
 

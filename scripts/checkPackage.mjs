@@ -1,7 +1,7 @@
 // Installs the package outside the checkout, from a tarball and from a git URL, and uses all three commands.
 // The git URL is this repository's HEAD, so commit first.
 import assert from 'node:assert/strict';
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import { join } from 'node:path';
@@ -60,6 +60,8 @@ async function check(name, source) {
   await whileRunning(perks, 'demo', env, async url => {
     const [script] = /\/app\/assets\/[\w-]+\.js/.exec(await (await fetch(url)).text());
     assert.equal((await fetch(url + script)).status, 200);
+    const page = await (await fetch(`${url}/console/offers`)).text();
+    assert.equal((await fetch(url + /\/console\/assets\/[\w-]+\.js/.exec(page)[0])).status, 200);
   });
   await whileRunning(perks, 'serve', env, url => {
     const file = join(folder, 'node_modules/employee-perks/docs/examples/companies.csv');
@@ -67,6 +69,12 @@ async function check(name, source) {
       env: { ...env, PERKS_URL: url },
     });
     assert.match(String(printed), /2 added/);
+    // Only the workbook reader's thread can give this answer.
+    fs.writeFileSync(file, 'PK\x03\x04');
+    const { stderr } = spawnSync(perks, ['import', 'companies', file], {
+      env: { ...env, PERKS_URL: url },
+    });
+    assert.match(String(stderr), /not an Excel workbook/);
   });
   console.log(`Installed from a ${name}: demo, serve and import work, with no React Native`);
 }

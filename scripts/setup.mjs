@@ -87,21 +87,22 @@ export async function bundle(entry, outfile) {
   }
 }
 
-export const buildCommand = () => bundle('server/command/main.ts', COMMAND);
+export async function buildCommand() {
+  await bundle('server/imports/workbookWorker.ts', join(ROOT, 'dist/perks-workbook.mjs'));
+  await bundle('server/command/main.ts', COMMAND);
+}
+
+function buildSite(folder, name, inputs) {
+  once(`dist/${folder}/.stamp`, [folder, 'contract', 'package-lock.json', ...inputs], () => {
+    console.error(`Building the ${name}…`);
+    run(
+      `node node_modules/vite/bin/vite.js build --config ${folder}/vite.config.mts --logLevel error`,
+      { env: { NODE_ENV: 'production' }, stdio: TO_STDERR },
+    );
+  });
+}
 
 export function buildWeb() {
-  once(
-    'dist/web/.stamp',
-    ['App.tsx', 'app.json', 'src', 'contract', 'web', 'package-lock.json'],
-    () => {
-      console.error('Building the browser app…');
-      run(
-        'node node_modules/vite/bin/vite.js build --config web/vite.config.mts --logLevel error',
-        {
-          env: { NODE_ENV: 'production' },
-          stdio: TO_STDERR,
-        },
-      );
-    },
-  );
+  buildSite('web', 'browser app', ['App.tsx', 'app.json', 'src']);
+  buildSite('console', 'console', []);
 }

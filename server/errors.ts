@@ -51,3 +51,7 @@ export function loggable(error: unknown) {
   const stack = cause.stack?.slice(cause.stack.indexOf(cause.message) + cause.message.length);
   return { type: cause.name, code, constraint, command, responseCode, stack };
 }
+
+export const notFound = (what: string) => new ApiError('not_found', `No such ${what}.`);
+
+export const forbidden = () => new ApiError('forbidden', 'Your role does not allow this.');

@@ -1,5 +1,21 @@
 /** What each feature adds to the server. */
-import type { ImportKind } from '../contract/imports';
+import { serveLookUp } from './account/lookUpRoutes';
+import { serveCompanies } from './companies/routes';
+import { indexCompanies } from './companies/saveCompanies';
+import { indexBrands } from './giftcards/brands';
+import { serveStock } from './giftcards/stockRoutes';
+import { serveLogos } from './logos/routes';
+import { indexMerchants } from './offers/catalog';
+import { serveCuration } from './offers/curationRoutes';
+import { serveOperations } from './operations/routes';
+import { mailAboutNewEmail } from './people/newEmailMail';
+import { peopleFile } from './people/peopleFile';
+import { servePeople } from './people/routes';
+import { nameEveryone } from './people/users';
+import { serveStaff } from './staff/routes';
+import { staffFile } from './staff/staffFile';
+
+import type { ImportKind } from '../contract/imports.rules';
 import { serveAccount } from './account/routes';
 import { serveAuth } from './auth/routes';
 import { ordersFile } from './cashback/ordersFile';
@@ -25,6 +41,8 @@ import type { Upgrade } from './upgrade/upgrade';
 
 export const FILES: Record<ImportKind, Kind> = {
   companies: companiesFile,
+  people: peopleFile,
+  staff: staffFile,
   merchants: merchantsFile,
   offers: offersFile,
   giftcards: cardsFile,
@@ -40,12 +58,28 @@ export const SERVICES: ((app: App, context: Context) => void)[] = [
   serveRewards,
   serveGiftCards,
   serveRestore,
+  servePeople,
+  serveStaff,
+  serveCompanies,
+  serveCuration,
+  serveLookUp,
+  serveStock,
+  serveOperations,
+  serveLogos,
   (app, context) => serveImports(app, context, FILES),
 ];
 
-export const WORKERS: ((context: Context) => Worker)[] = [doHousekeeping, mailAboutDeletion];
+export const WORKERS: ((context: Context) => Worker)[] = [
+  doHousekeeping,
+  mailAboutDeletion,
+  mailAboutNewEmail,
+];
 
 export const UPGRADES: Record<string, Upgrade> = {
   'card-twins': findTwins,
   'offer-search-2': tx => indexOffersAgain(tx),
+  names: nameEveryone,
+  'company-search': indexCompanies,
+  'merchant-search': indexMerchants,
+  'brand-search': indexBrands,
 };

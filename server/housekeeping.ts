@@ -4,6 +4,7 @@ import { rateCounters, sessions, signInCodes } from './auth/tables';
 import type { Context } from './context';
 import type { Database } from './db/types';
 import { defineJob } from './jobs/queue';
+import { dropUnusedLogos } from './logos/logos';
 import { remindOfHeldStock } from './restore/restore';
 
 /** Safe to run at any time, and from several processes at once. */
@@ -12,6 +13,7 @@ export async function keepHouse(database: Database): Promise<void> {
   for (const table of [sessions, signInCodes, rateCounters]) {
     await database.db.delete(table).where(lte(table.expiresAt, new Date()));
   }
+  await dropUnusedLogos(database.db);
   await database.maintain?.();
 }
 

@@ -28,6 +28,8 @@ export function deriveKeys(secret: string) {
     fingerprint: derive('fingerprint').toString('base64url'),
     accessTokenKey: derive('access-token'),
     signRefreshToken: hasher('refresh-token'),
+    signConsoleToken: hasher('console-token'),
+    hashRequest: hasher('request'),
     hashSignIn: hasher('sign-in'),
     hashCardCode: hasher('gift-card-lookup'),
 

@@ -5,3 +5,5 @@ const inPackage = (path: string) => fileURLToPath(new URL(`../${path}`, import.m
 
 export const MIGRATIONS_DIR = inPackage('server/db/migrations');
 export const WEB_DIR = inPackage('dist/web');
+export const CONSOLE_DIR = inPackage('dist/console');
+export const WORKBOOK_WORKER = inPackage('dist/perks-workbook.mjs');

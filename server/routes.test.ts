@@ -1,18 +1,11 @@
 import { expect, test } from 'vitest';
+import { APP_ACCESS } from '../contract/access';
 import { ROUTES } from '../contract/routes';
 import { offerRow } from '../testing/client';
 import { OPERATOR_TOKEN } from '../testing/storage';
 import { deployment } from './testing/processes';
 
-const OPEN = [
-  'GET /health',
-  'POST /auth/start',
-  'POST /auth/verify',
-  'POST /auth/refresh',
-  'POST /auth/revoke',
-];
-
-test("every route needs its token and shows nothing of another's, and no log holds a secret", async () => {
+test("no route of the app's shows anything of another's, and no log holds a secret", async () => {
   const { launch, mailbox } = await deployment();
   const server = await launch();
   const asha = await server.newEmployee();
@@ -50,8 +43,6 @@ test("every route needs its token and shows nothing of another's, and no log hol
     'GET /giftcard-products/{id}': [`/giftcard-products/${product.id}`],
     'POST /giftcard-orders': ['/giftcard-orders', order, { 'idempotency-key': 'shared-key' }],
     'GET /giftcard-orders': [],
-    'POST /operator/imports/{kind}': ['/operator/imports/orders'],
-    'POST /operator/stock/release': [],
     'POST /me/deletion-request': [],
     'POST /auth/sign-out': [],
   };
@@ -59,11 +50,11 @@ test("every route needs its token and shows nothing of another's, and no log hol
   const routes = Object.entries(paths).flatMap(([path, methods]) =>
     Object.keys(methods).map(method => `${method.toUpperCase()} ${path}`),
   );
-  expect(routes.sort()).toEqual([...OPEN, ...Object.keys(probes)].sort());
-  expect(routes).toEqual(
-    Object.keys(ROUTES)
-      .map(name => name.replace(/:(\w+)/g, '{$1}'))
-      .sort(),
+  const names = Object.keys(ROUTES);
+  const documented = some => some.map(name => name.replace(/:(\w+)/g, '{$1}')).sort();
+  expect(routes.sort()).toEqual(documented(names));
+  expect(Object.keys(probes).sort()).toEqual(
+    documented(names.filter(name => APP_ACCESS.includes(ROUTES[name].access))),
   );
 
   const personal = [
@@ -80,8 +71,7 @@ test("every route needs its token and shows nothing of another's, and no log hol
   for (const [route, probe] of Object.entries(probes)) {
     const [method, template] = route.split(' ');
     const [path = template, body, headers] = probe;
-    const wrongKind = route.includes('/operator/') ? asha.accessToken : OPERATOR_TOKEN;
-    for (const token of [undefined, 'junk', wrongKind]) {
+    for (const token of [undefined, 'junk', OPERATOR_TOKEN]) {
       expect((await server.call(method, path, { token, body, headers })).status, route).toBe(401);
     }
     const endsSession = /deletion|sign-out/.test(route);

@@ -53,6 +53,13 @@ export function clientOf(server, mailbox) {
     const employee = {
       ...credentials,
       get,
+      do: (method, path, body) => succeed(call(method, path, { token, body })),
+      send: (kind, rows) =>
+        call('POST', `/operator/imports/${kind}`, {
+          token,
+          headers: { 'content-type': 'text/csv' },
+          body: Papa.unparse(rows),
+        }),
       call: (method, path, body, headers) => call(method, path, { token, body, headers }),
       async all(path) {
         const items = [];
@@ -99,6 +106,23 @@ export function clientOf(server, mailbox) {
     async signIn(email) {
       await succeed(client.start(email));
       return actingAs(await succeed(client.verify(email, mailbox.codeFor(email))));
+    },
+    /** A console session. */
+    async openConsole(email) {
+      const body = { email, console: true };
+      await succeed(call('POST', '/auth/start', { body }));
+      const code = mailbox.codeFor(email);
+      return actingAs(await succeed(call('POST', '/auth/verify', { body: { ...body, code } })));
+    },
+    async staff(role) {
+      const email = `${unique(role)}@perks.example`;
+      await load('staff', [{ email, name: 'Sam', role }]);
+      return client.openConsole(email);
+    },
+    async admin(domain) {
+      const email = `${unique('admin')}@${domain}`;
+      await load('people', [{ email, name: 'Meera', role: 'admin' }]);
+      return client.openConsole(email);
     },
     async company() {
       const domain = `${unique('company')}.example`;

@@ -1,19 +1,7 @@
-import fs from 'node:fs';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
-
-/** The server sends these to browsers that accept gzip. */
-const precompress: Plugin = {
-  name: 'precompress',
-  writeBundle({ dir = '' }, bundle) {
-    for (const name of Object.keys(bundle).filter(file => /\.(js|ttf)$/.test(file))) {
-      const path = join(dir, name);
-      fs.writeFileSync(`${path}.gz`, gzipSync(fs.readFileSync(path), { level: 9 }));
-    }
-  },
-};
+import { precompress } from '../scripts/precompress.mjs';
 
 export default defineConfig({
   root: import.meta.dirname,

@@ -1,9 +1,13 @@
 import { eq } from 'drizzle-orm';
 import { accountRoutes } from '../../contract/account';
+import { readForm } from '../admin/form';
 import type { App, Context } from '../context';
+import { only } from '../db/helpers';
+import { invalidField } from '../errors';
 import { addRoutes } from '../http/routes';
+import { personColumns } from '../people/peopleFile';
 import { users } from '../people/tables';
-import { findUser } from '../people/users';
+import { findUser, personSearchValues } from '../people/users';
 import { requestDeletion } from './deletion';
 
 export function serveAccount(app: App, context: Context): void {
@@ -12,7 +16,18 @@ export function serveAccount(app: App, context: Context): void {
     'GET /me': ({ caller }) => findUser(db, caller.userId),
 
     async 'PATCH /me'({ caller, body }) {
-      await db.update(users).set({ locale: body.locale }).where(eq(users.id, caller.userId));
+      const isThem = eq(users.id, caller.userId);
+      const { name } = readForm(context, { name: personColumns.name }, { name: body.name });
+      const user =
+        name === undefined ? undefined : only(await db.select().from(users).where(isThem));
+      if (user?.isOnRoster && name !== user.name)
+        throw invalidField('name', "your company's roster gives your name");
+      const named = user && name && { name, ...personSearchValues({ ...user, name }) };
+      if (named || body.locale)
+        await db
+          .update(users)
+          .set({ locale: body.locale, ...named })
+          .where(isThem);
       return findUser(db, caller.userId);
     },
 

@@ -1,27 +1,37 @@
 import DataLoader from 'dataloader';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { createVerifier } from 'fast-jwt';
+import { isConsoleAccess, mayUse, type AppAccess } from '../../contract/access';
+import { daysFromToday } from '../../contract/calendar';
+import type { Actor } from '../audit/log';
 import type { App, Context } from '../context';
 import { instance } from '../db/tables';
-import { ApiError, signInAgain } from '../errors';
-import { sameSecret } from '../keys';
+import { ApiError, forbidden, signInAgain } from '../errors';
+import { noteActive } from '../people/activity';
+import { users } from '../people/tables';
+import { createConsoleSessions, type ConsoleCaller } from './consoleSessions';
 import type { Claims } from './sessions';
 import { sessions } from './tables';
 
 const VERIFIED_TOKENS_KEPT = 10_000;
 
 export interface Caller extends Claims {
-  /** Read with the session check, so a cached catalog page needs no query of its own. */
+  /** These two are read with the session check, so a cached catalog page needs no query of its own. */
   catalogVersion: number;
+  lastExpiry: string;
 }
 
 declare module 'fastify' {
   interface FastifyRequest {
+    /** On the app's routes. */
     caller: Caller;
+    /** On the console's. */
+    consoleCaller: ConsoleCaller;
+    actor: Actor;
   }
 }
 
-function createAuthenticate({ database: { db }, keys }: Context) {
+function createAuthenticate({ database: { db }, keys, report }: Context) {
   const key = keys.accessTokenKey;
   const verify = createVerifier({ key, algorithms: ['HS256'], cache: VERIFIED_TOKENS_KEPT });
 
@@ -29,49 +39,78 @@ function createAuthenticate({ database: { db }, keys }: Context) {
     .select({
       id: sessions.id,
       catalogVersion: sql<number>`(select catalog_version from ${instance})`,
+      lastExpiry:
+        sql`(select coalesce(max(expires_at), 'epoch') from offers where expires_at <= ${sql.placeholder('now')})`.mapWith(
+          value => new Date(value as string).toISOString(),
+        ),
+      status: users.status,
+      assignedRole: users.assignedRole,
+      userId: users.id,
+      lastActiveOn: users.lastActiveOn,
     })
     .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
     .where(
       sql`${sessions.id} = any(${sql.placeholder('ids')})
         and ${sessions.expiresAt} > ${sql.placeholder('now')} and ${sessions.endedAt} is null`,
     )
     .prepare('live_sessions');
 
-  // Every request checks its session, so signing out is immediate. Those that arrive together share a query.
+  // Every request checks its session, so a sign-out or a new role holds at once.
+  // Those that arrive together share a query.
   const liveSessions = new DataLoader(
     async (ids: readonly string[]) => {
       const rows = await findLive.execute({ ids, now: new Date() });
-      const versions = new Map(rows.map(row => [row.id, row.catalogVersion]));
-      return ids.map(id => versions.get(id));
+      const today = daysFromToday(0);
+      const unseen = rows.flatMap(row => ((row.lastActiveOn ?? '') < today ? row.userId : []));
+      if (unseen.length > 0)
+        await noteActive(db, unseen, today).catch((error: unknown) =>
+          report('activity was not noted', error),
+        );
+      const byId = new Map(rows.map(row => [row.id, row]));
+      return ids.map(id => byId.get(id));
     },
     { cache: false, batchScheduleFn: run => void setImmediate(run) },
   );
 
-  return async (accessToken: string): Promise<Caller> => {
+  return async (accessToken: string, access: AppAccess): Promise<Caller> => {
     let claims: Claims;
     try {
       claims = verify(accessToken) as Claims;
     } catch {
       throw signInAgain();
     }
-    const catalogVersion = await liveSessions.load(claims.sessionId);
-    if (catalogVersion === undefined) throw signInAgain();
-    return { ...claims, catalogVersion };
+    const session = await liveSessions.load(claims.sessionId);
+    if (!session) throw signInAgain();
+    if (access !== 'account' && session.status === 'left') {
+      throw new ApiError(
+        'left_company',
+        'You have left this company. Your points and gift cards are still yours.',
+      );
+    }
+    if (access === 'participant' && session.assignedRole === 'admin') {
+      throw new ApiError('read_only', 'An admin only reads in the app.');
+    }
+    return { ...claims, catalogVersion: session.catalogVersion, lastExpiry: session.lastExpiry };
   };
 }
 
 /** Checks the token before a request's body is read. */
 export function guardRoutes(app: App, context: Context): void {
   const authenticate = createAuthenticate(context);
-  app.decorateRequest('caller');
+  const consoleSessions = createConsoleSessions(context);
+  for (const name of ['caller', 'consoleCaller', 'actor']) app.decorateRequest(name);
+
   app.addHook('onRequest', async request => {
-    const { access } = request.routeOptions.config;
+    const { access = 'participant' } = request.routeOptions.config;
     if (access === 'open' || request.is404) return;
     const token = /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-    if (access !== 'operator') {
-      request.caller = await authenticate(token);
-    } else if (!sameSecret(token, context.operatorToken)) {
-      throw new ApiError('unauthorized', "The operator token is not this server's.");
+    if (!isConsoleAccess(access)) {
+      request.caller = await authenticate(token, access);
+      return;
     }
+    request.consoleCaller = await consoleSessions.authenticate(token);
+    request.actor = request.consoleCaller.actor;
+    if (!mayUse(request.actor.role, access)) throw forbidden();
   });
 }

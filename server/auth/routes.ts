@@ -1,3 +1,4 @@
+import { consoleRoutes } from '../../contract/admin';
 import { authRoutes } from '../../contract/auth';
 import type { App, Context } from '../context';
 import { addRoutes } from '../http/routes';
@@ -18,5 +19,13 @@ export function serveAuth(app: App, context: Context): void {
       return { ok: true };
     },
     'POST /auth/revoke': ({ body }) => sessions.revoke(body.token),
+  });
+
+  addRoutes(app, consoleRoutes, {
+    'GET /admin/me': ({ consoleCaller }) => Promise.resolve(consoleCaller.user),
+    async 'POST /admin/sign-out'({ consoleCaller: { sessionId } }) {
+      if (sessionId) await sessions.end(sessionId);
+      return { ok: true };
+    },
   });
 }

@@ -12,7 +12,7 @@ import { erasureDate, identityColumns, type Identity } from '../people/users';
 import { sessions } from './tables';
 
 const ACCESS_TOKEN_MS = 15 * MINUTE_MS;
-const SESSION_MS = 30 * DAY_MS;
+export const SESSION_MS = 30 * DAY_MS;
 
 export interface Claims extends Identity {
   sessionId: string;

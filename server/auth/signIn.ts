@@ -1,12 +1,19 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { CodeSent, Credentials, StartRequest, VerifyRequest } from '../../contract/auth';
+import type {
+  CodeSent,
+  ConsoleCredentials,
+  Credentials,
+  StartRequest,
+  VerifyRequest,
+} from '../../contract/auth';
 import type { Context } from '../context';
 import { ApiError } from '../errors';
 import { mailUnavailable, type Mail } from '../mail/mail';
 import { deletionMail } from '../people/deletionMail';
-import { admitUser, findUser } from '../people/users';
+import { admitUser, cancelDeletion, findUser } from '../people/users';
 import { codeMail } from './codeMail';
 import { codeExpired, codeOf } from './codes';
+import { createConsoleSessions } from './consoleSessions';
 import { counter } from './counters';
 import { findEnrolment } from './enrolment';
 import type { Sessions } from './sessions';
@@ -14,10 +21,9 @@ import type { Sessions } from './sessions';
 /** The app gives up after 10 s. A slower mail goes on its way after the reply. */
 const MAIL_PATIENCE_MS = 5000;
 
-export function createSignIn(
-  { database, keys, jobs, mailer, report }: Context,
-  sessions: Sessions,
-) {
+export function createSignIn(context: Context, sessions: Sessions) {
+  const { database, keys, jobs, mailer, report } = context;
+  const consoleSessions = createConsoleSessions(context);
   const { db } = database;
   let isMailDown = false;
 
@@ -37,13 +43,21 @@ export function createSignIn(
   }
 
   return {
-    async start({ email: typed, locale }: StartRequest, address: string): Promise<CodeSent> {
-      const enrolment = await findEnrolment(db, typed);
-      if (!enrolment) throw new ApiError('not_enrolled', 'Your company is not enrolled.');
-      const { email, account } = enrolment;
+    async start(
+      { email: typed, locale, console: forConsole }: StartRequest,
+      address: string,
+    ): Promise<CodeSent> {
+      const enrolment = await findEnrolment(db, typed, forConsole);
+      if (!enrolment)
+        throw new ApiError(
+          'not_enrolled',
+          forConsole ? 'This address has no role in the console.' : 'Your company is not enrolled.',
+        );
+      const { email } = enrolment;
+      const hasAccount = 'staffId' in enrolment || enrolment.userId !== undefined;
 
       // Accounts are exempt, or one person could use up the limit of a whole office.
-      const floodWait = account
+      const floodWait = hasAccount
         ? undefined
         : await counter(db, keys, 'newcomersFromAddress', address).use();
       if (floodWait) {
@@ -63,23 +77,33 @@ export function createSignIn(
 
       // Stored first, so that it works the moment that it arrives.
       const digits = await code.issue(codeLength);
-      await deliver(codeMail(email, digits, account?.locale ?? locale ?? 'en'), mails.reset);
+      await deliver(codeMail(email, digits, enrolment.locale ?? locale ?? 'en'), mails.reset);
       return { ok: true, email, codeLength };
     },
 
-    async verify({ email: typed, code, locale = 'en' }: VerifyRequest): Promise<Credentials> {
-      const enrolment = await findEnrolment(db, typed);
+    async verify({
+      email: typed,
+      code,
+      locale = 'en',
+      console: forConsole,
+    }: VerifyRequest): Promise<Credentials | ConsoleCredentials> {
+      const enrolment = await findEnrolment(db, typed, forConsole);
       if (!enrolment) throw codeExpired();
-      const { email, companyId } = enrolment;
 
       const outcome = await database.transaction(async tx => {
-        const refusal = await codeOf(tx, keys, email).spend(code);
+        const refusal = await codeOf(tx, keys, enrolment.email).spend(code);
         if (refusal) return refusal;
-        const { identity, deletionCancelled } = await admitUser(tx, email, companyId, locale);
-        const { userId } = identity;
+        if ('staffId' in enrolment)
+          return consoleSessions.begin(tx, { staffId: enrolment.staffId });
+
+        const { userId } = enrolment;
+        const deletionCancelled = userId !== undefined && (await cancelDeletion(tx, userId));
         if (deletionCancelled) await jobs.enqueue(tx, deletionMail, { userId, event: 'cancelled' });
+        if (forConsole) return consoleSessions.begin(tx, { userId });
+
+        const identity = await admitUser(tx, enrolment, locale);
         const tokens = await sessions.begin(tx, identity);
-        return { ...tokens, user: await findUser(tx, userId), deletionCancelled };
+        return { ...tokens, user: await findUser(tx, identity.userId), deletionCancelled };
       });
       if (outcome instanceof ApiError) throw outcome;
       return outcome;

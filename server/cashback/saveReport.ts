@@ -1,7 +1,7 @@
 import { eq, isNotNull, sql } from 'drizzle-orm';
 import { createHash } from 'node:crypto';
 import { nameKey } from '../../contract/names';
-import { cashbackPoints } from '../../contract/points';
+import { cashbackPoints, pointsInPaise } from '../../contract/points';
 import type { LedgerStatus } from '../../contract/rewards.rules';
 import { inBatches, isAnyOf, upsertMany } from '../db/helpers';
 import type { Db } from '../db/types';
@@ -123,7 +123,11 @@ function settle({ click, lines, isShared }: Order, stored: Entry | undefined): S
   );
 }
 
-async function planOrders(orders: Order[], wasApplied: boolean, { db, outcome, write }: Change) {
+async function planOrders(
+  orders: Order[],
+  wasApplied: boolean,
+  { db, outcome, write, count }: Change,
+) {
   const found = await storedEntries(db, orders);
   const stored = new Map(found.map(entry => [identityOf(entry.merchantId, entry.orderKey), entry]));
   const now = new Date();
@@ -145,6 +149,18 @@ async function planOrders(orders: Order[], wasApplied: boolean, { db, outcome, w
       outcome[before ? 'updated' : 'added']++;
       const { status, amountPaise } = settlement.write;
       const { rateBasisPoints } = before ?? click;
+      for (const [sign, standing] of [
+        [1, settlement.write],
+        [-1, before],
+      ] as const) {
+        if (!standing || standing.status === 'rejected') continue;
+        const points = cashbackPoints(standing.amountPaise, rateBasisPoints);
+        count('orders', sign * standing.amountPaise);
+        count(
+          standing.status === 'pending' ? 'cashbackPending' : 'cashbackConfirmed',
+          sign * pointsInPaise(points),
+        );
+      }
       changed.push({
         walletId: click.walletId,
         type: 'earn' as const,

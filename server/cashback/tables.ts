@@ -1,4 +1,4 @@
-import { integer, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, unique } from 'drizzle-orm/pg-core';
 import { createdAt } from '../db/columns';
 import { walletId } from '../ledger/tables';
 import { merchantId } from '../offers/tables';
@@ -13,7 +13,10 @@ export const clicks = pgTable(
     idempotencyKey: text('idempotency_key'),
     createdAt: createdAt(),
   },
-  t => [unique('clicks_key').on(t.walletId, t.idempotencyKey)],
+  t => [
+    unique('clicks_key').on(t.walletId, t.idempotencyKey),
+    index('clicks_by_wallet').on(t.walletId, t.createdAt, t.ref),
+  ],
 );
 
 export const appliedReports = pgTable('applied_reports', {

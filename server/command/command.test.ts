@@ -11,10 +11,10 @@ test("the docs' example files take a user from sign-in to a card that outlives a
   const server = await launch();
   const env = { PERKS_URL: server.url, PERKS_OPERATOR_TOKEN: OPERATOR_TOKEN };
   const send = (...args) => perks(['import', ...args], env).ended;
-  for (const kind of ['companies', 'merchants', 'offers', 'giftcards']) {
+  for (const kind of ['companies', 'people', 'staff', 'merchants', 'offers', 'giftcards']) {
     expect(await send(kind, `docs/examples/${kind}.csv`)).toEqual({
       status: 0,
-      output: expect.stringMatching(/: [1-9] added, 0 updated, 0 unchanged, 0 skipped\n$/),
+      output: expect.stringMatching(/: [1-9] added, 0 updated, 0 unchanged, 0 skipped\n/),
     });
   }
 

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Argument, Option, program } from 'commander';
-import { dateOrder, importKind } from '../../contract/imports';
+import { dateOrder } from '../../contract/imports';
+import { IMPORT_KINDS } from '../../contract/imports.rules';
 import { version } from '../../package.json';
 import { CommandError } from '../errors';
 import { releaseStock } from './releaseStock';
@@ -22,9 +23,11 @@ program
 
 program
   .command('import')
-  .description('send a CSV file to the server at PERKS_URL (needs PERKS_OPERATOR_TOKEN)')
-  .addArgument(new Argument('<kind>', 'what the file holds').choices(importKind.options))
-  .argument('<file>', 'a CSV file with a header row')
+  .description(
+    'send a CSV file or an .xlsx workbook to the server at PERKS_URL (needs PERKS_OPERATOR_TOKEN)',
+  )
+  .addArgument(new Argument('<kind>', 'what the file holds').choices(IMPORT_KINDS))
+  .argument('<file>', 'a file with a header row')
   .option('--dry-run', 'print the outcome and change nothing')
   .addOption(
     new Option('--dates <order>', 'how to read dates such as 03/04/2027').choices(

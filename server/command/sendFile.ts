@@ -1,13 +1,19 @@
 import { readFile, stat } from 'node:fs/promises';
-import {
-  importOutcome,
-  MAX_FILE_BYTES,
-  type DateOrder,
-  type ImportKind,
-} from '../../contract/imports';
+import { basename } from 'node:path';
+import { importOutcome, type DateOrder } from '../../contract/imports';
+import type { ImportTotal } from '../../contract/imports.rules';
+import { MAX_FILE_BYTES, type ImportKind } from '../../contract/imports.rules';
 import { CommandError, describeFailure } from '../errors';
 import { FILE_TOO_LARGE } from '../limits';
 import { postAsOperator } from './operator';
+
+const TOTALS: Record<ImportTotal, string> = {
+  cardsAdded: 'cards put on sale',
+  cardsRemoved: 'cards taken off sale',
+  orders: 'orders',
+  cashbackPending: 'pending cashback',
+  cashbackConfirmed: 'confirmed cashback',
+};
 
 async function readWithinLimit(file: string): Promise<Buffer<ArrayBuffer>> {
   const unreadable = (error: unknown): never => {
@@ -23,17 +29,25 @@ export async function sendFile(
   file: string,
   { dryRun, dates }: { dryRun?: boolean; dates?: DateOrder },
 ): Promise<void> {
-  const query = new URLSearchParams({ ...(dryRun && { dryRun: 'true' }), ...(dates && { dates }) });
+  const query = new URLSearchParams({
+    name: basename(file),
+    ...(dryRun && { dryRun: 'true' }),
+    ...(dates && { dates }),
+  });
   const path = `/operator/imports/${kind}?${query.toString()}`;
   const outcome = await postAsOperator(path, importOutcome, () => readWithinLimit(file));
 
-  const { added, updated, unchanged, skipped, notes = [] } = outcome;
+  const { added, updated, unchanged, skipped, notes = [], rupees = {} } = outcome;
   const totals = `${added} added, ${updated} updated, ${unchanged} unchanged, ${skipped.length} skipped`;
   console.log(
     [
       dryRun ? `${kind} (dry run, nothing was changed): ${totals}` : `${kind}: ${totals}`,
       ...skipped.map(({ line, reason }) => `  line ${line}: ${reason}`),
       ...notes.map(({ line, reason }) => `  line ${line} (applied): ${reason}`),
+      ...Object.entries(rupees).map(
+        ([total, sum]) =>
+          `  ${TOTALS[total as ImportTotal]}: ${sum < 0 ? '−' : ''}₹${Math.abs(sum).toLocaleString('en-IN')}`,
+      ),
     ].join('\n'),
   );
 }

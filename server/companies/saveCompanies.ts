@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { nameKey } from '../../contract/names';
-import { isAnyOf, upsertMany } from '../db/helpers';
+import { isAnyOf, updateMany, upsertMany } from '../db/helpers';
 import type { Db } from '../db/types';
 import {
   distinctInputs,
@@ -12,11 +12,15 @@ import {
   type Change,
   type Input,
 } from '../records/change';
+import { mergeQueuedEntries, searchValues } from '../search/columns';
 import { isPublicMailDomain } from './publicMail';
 import { companies, companyDomains } from './tables';
 
 export interface CompanyInput extends Input {
+  /** A form names its company, which may be a new one. A file's row goes by its name. */
+  id?: string;
   name: string;
+  logoUrl?: string | null;
   /** Sorted, and each in its stored form. */
   emailDomains: string[];
   country?: string | null;
@@ -35,7 +39,7 @@ async function storedCompanies(db: Db) {
 /** Someone whose domain has left their company may no longer see that company's offers. */
 const endStraySessions = sql`
   delete from sessions using users
-  where users.id = sessions.user_id and not exists (
+  where users.id = sessions.user_id and users.status = 'active' and not exists (
     select from company_domains
     where domain = split_part(users.email, '@', 2) and company_id = users.company_id)`;
 
@@ -45,27 +49,43 @@ export async function saveCompanies(change: Change, inputs: CompanyInput[]): Pro
   });
   const stored = await storedCompanies(change.db);
 
+  const byId = new Map([...stored.values()].map(company => [company.id, company]));
+  const storedAs = (key: string, { id }: CompanyInput) => (id ? byId.get(id) : stored.get(key));
+
+  const replaced = new Set([...given].map(([key, input]) => storedAs(key, input)));
   const owners = new Map<string, string>();
-  for (const [key, { name, domains }] of stored) {
-    if (!given.has(key)) for (const domain of domains) owners.set(domain, name);
+  for (const company of stored.values()) {
+    if (!replaced.has(company))
+      for (const domain of company.domains) owners.set(domain, company.name);
   }
 
   const changed: (typeof companies.$inferSelect)[] = [];
   const claims: (typeof companyDomains.$inferSelect)[] = [];
-  for (const [key, { line, name, emailDomains, country }] of given) {
+  for (const [key, input] of given) {
+    const { line, name, emailDomains } = input;
+    const before = storedAs(key, input);
+    if (stored.has(key) && stored.get(key) !== before)
+      change.fault(new RecordFault(line, 'name', 'another company has this name'));
     for (const domain of emailDomains) {
-      const fault = (cause: string) => new RecordFault(line, 'emailDomains', `${domain} ${cause}`);
+      const fault = (cause: string) =>
+        change.fault(new RecordFault(line, 'emailDomains', `${domain} ${cause}`));
       if (isPublicMailDomain(domain))
-        throw fault('is a public mail service, so anyone could sign in with it');
+        fault('is a public mail service, so anyone could sign in with it');
       const owner = owners.get(domain);
-      if (owner) throw fault(`belongs to ${quote(owner)}`);
+      if (owner) fault(`belongs to ${quote(owner)}`);
       owners.set(domain, name);
     }
-    const before = stored.get(key);
-    const id = before?.id ?? randomUUID();
-    const company = { id, nameKey: key, name, country: orStored(country, before?.country) };
-    if (!tally(change, { ...company, domains: emailDomains }, before)) continue;
-    changed.push(company);
+    const id = before?.id ?? input.id ?? randomUUID();
+    const company = {
+      id,
+      nameKey: key,
+      name,
+      country: orStored(input.country, before?.country),
+      logoUrl: orStored(input.logoUrl, before?.logoUrl),
+    };
+    const record = { ...company, domains: emailDomains };
+    if (!tally<typeof record>(change, record, before)) continue;
+    changed.push({ ...company, ...searchValues(name, ...emailDomains) });
     for (const domain of emailDomains) claims.push({ domain, companyId: id });
   }
 
@@ -78,6 +98,15 @@ export async function saveCompanies(change: Change, inputs: CompanyInput[]): Pro
       ),
     );
     await upsertMany(tx, companyDomains, claims, { columns: [companyDomains.domain] });
+    await mergeQueuedEntries(tx, 'companies_search');
     if (change.outcome.updated > 0) await tx.execute(endStraySessions);
   });
+}
+
+export async function indexCompanies(tx: Db): Promise<void> {
+  const stored = [...(await storedCompanies(tx)).values()];
+  await updateMany(tx, companies, stored, ({ id, name, domains }) => ({
+    id,
+    ...searchValues(name, ...domains),
+  }));
 }

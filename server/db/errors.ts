@@ -28,3 +28,6 @@ export function isOutage(error: unknown): boolean {
 export function violates(error: unknown, constraint: string): boolean {
   return reportOf(error)?.constraint === constraint;
 }
+
+/** A parameter that does not fit its type. */
+export const isBadValue = (error: unknown) => reportOf(error)?.code?.startsWith('22') === true;

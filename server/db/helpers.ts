@@ -37,10 +37,38 @@ export async function lookUp<Key, Row>(
   return found;
 }
 
+const list = (parts: string[]) => sql.raw(parts.join(', '));
+
+const fieldsOf = (table: PgTable, row: object) =>
+  Object.entries(getTableColumns(table)).filter(([field]) => field in row);
+
+/** A batch travels as one JSON parameter, which is many times quicker than a VALUES list. */
+const recordsOf = (rows: unknown[], fields: [string, Column][]) =>
+  sql`json_to_recordset(${JSON.stringify(rows)}::text::json)
+    as batch(${list(fields.map(([field, column]) => `"${field}" ${column.getSQLType()}`))})`;
+
+/** Sets, in each row that `change` names by its id, the other fields that it gives. */
+export async function updateMany<Table extends PgTable & { id: Column }, Item>(
+  tx: Db,
+  table: Table,
+  items: readonly Item[],
+  change: (item: Item) => Partial<Table['$inferInsert']> & { id: unknown },
+): Promise<void> {
+  for await (const batch of inBatches(items)) {
+    const rows = batch.map(change);
+    const fields = fieldsOf(table, only(rows));
+    const set = fields.flatMap(([field, { name }]) =>
+      field === 'id' ? [] : `${name} = batch."${field}"`,
+    );
+    await tx.execute(
+      sql`update ${table} set ${list(set)} from ${recordsOf(rows, fields)} where ${table.id} = batch.id`,
+    );
+  }
+}
+
 /**
  * Inserts rows that all have the same fields, and overwrites those that match on `identity`: in
  * all their other fields, or only in `overwrite`.
- * A batch travels as one JSON parameter, which is many times quicker than a VALUES list.
  */
 export async function upsertMany<Table extends PgTable>(
   tx: Db,
@@ -50,8 +78,7 @@ export async function upsertMany<Table extends PgTable>(
 ): Promise<void> {
   const [first] = rows;
   if (!first) return;
-  const fields = Object.entries(getTableColumns(table)).filter(([field]) => field in first);
-  const list = (parts: string[]) => sql.raw(parts.join(', '));
+  const fields = fieldsOf(table, first);
   const written = fields.map(([, column]) => column);
   const changed =
     identity.overwrite ?? written.filter(column => !identity.columns.includes(column));
@@ -59,8 +86,7 @@ export async function upsertMany<Table extends PgTable>(
   for await (const batch of inBatches(rows)) {
     await tx.execute(sql`
       insert into ${table} (${list(written.map(({ name }) => name))})
-      select * from json_to_recordset(${JSON.stringify(batch)}::text::json)
-        as batch(${list(fields.map(([field, column]) => `"${field}" ${column.getSQLType()}`))})
+      select * from ${recordsOf(batch, fields)}
       on conflict (${list(identity.columns.map(({ name }) => name))})
         ${identity.where && sql`where ${identity.where}`}
       do update set ${list(changed.map(({ name }) => `${name} = excluded.${name}`))}`);

@@ -2,9 +2,10 @@
 import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { nameKey } from '../../contract/names';
-import { inBatches, isAnyOf, lookUp, upsertMany } from '../db/helpers';
+import { inBatches, isAnyOf, lookUp, updateMany, upsertMany } from '../db/helpers';
 import type { Db } from '../db/types';
-import { RecordFault, type Input } from '../records/change';
+import { RecordFault, type Change, type Input } from '../records/change';
+import { searchValues } from '../search/columns';
 import { brandKey } from '../text';
 import { giftCardProducts as products } from './tables';
 
@@ -19,17 +20,22 @@ export interface Brand {
 }
 
 /** Finds or plans each brand's product, by its key. A brand keeps the spelling that it first came with. */
-export async function planBrands(db: Db, inputs: Named[]): Promise<Map<string, Brand>> {
+export async function planBrands(
+  { db, fault }: Change,
+  inputs: Named[],
+): Promise<Map<string, Brand>> {
   const firsts = new Map<string, Named>();
   for await (const batch of inBatches(inputs)) {
     for (const input of batch) {
       const key = brandKey(input.brand);
       const first = firsts.get(key) ?? input;
       if (nameKey(input.category) !== nameKey(first.category)) {
-        throw new RecordFault(
-          input.line,
-          'category',
-          `line ${first.line} gives this brand another category`,
+        fault(
+          new RecordFault(
+            input.line,
+            'category',
+            `line ${first.line} gives this brand another category`,
+          ),
         );
       }
       firsts.set(key, first);
@@ -50,6 +56,7 @@ export async function planBrands(db: Db, inputs: Named[]): Promise<Map<string, B
         denominations: [],
         ...before,
         category,
+        ...searchValues(before?.brand ?? brand, category),
       };
       return [
         key,
@@ -62,13 +69,16 @@ export async function planBrands(db: Db, inputs: Named[]): Promise<Map<string, B
   );
 }
 
-/** Only the category is overwritten. Writing a key would wait for, and deadlock with, every redemption. */
+/** Only the category and its search words are overwritten. Writing a key would wait for, and deadlock with, every redemption. */
 export const writeBrands = (tx: Db, brands: Iterable<Brand>) =>
   upsertMany(
     tx,
     products,
     [...brands].map(({ product }) => product),
-    { columns: [products.id], overwrite: [products.category] },
+    {
+      columns: [products.id],
+      overwrite: [products.category, products.searchText, products.searchGrams],
+    },
   );
 
 export async function listDenominations(tx: Db, productIds: string[]): Promise<void> {
@@ -79,4 +89,11 @@ export async function listDenominations(tx: Db, productIds: string[]): Promise<v
         where product_id = gift_card_products.id order by 1)`,
     })
     .where(isAnyOf(products.id, productIds));
+}
+
+export async function indexBrands(tx: Db): Promise<void> {
+  await updateMany(tx, products, await tx.select().from(products), ({ id, brand, category }) => ({
+    id,
+    ...searchValues(brand, category),
+  }));
 }

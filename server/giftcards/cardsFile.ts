@@ -4,13 +4,13 @@ import { wholeRupees } from '../imports/cells/numbers';
 import { code, status, text } from '../imports/cells/text';
 import { optional, required } from '../imports/columns';
 import { defineKind } from '../imports/kind';
-import { RecordFault } from '../records/change';
+import { RecordFault, type Change } from '../records/change';
 import { brandKey } from '../text';
 import { saveCards, type CardInput } from './saveCards';
 import { giftCards } from './tables';
 
 /** A spreadsheet keeps 15 digits of a number and zeroes the rest. Ten such codes are no accident. */
-function refuseRoundedCodes(rows: CardInput[]): void {
+function refuseRoundedCodes({ fault }: Change, rows: CardInput[]): void {
   const long = rows.filter(row => /^\d{16,}$/.test(row.code));
   const byBrand = new Map<string, CardInput[]>();
   for (const row of long) {
@@ -22,7 +22,7 @@ function refuseRoundedCodes(rows: CardInput[]): void {
     const [first] = group;
     if (first && group.length >= 10 && group.every(row => /^\d{15}0+$/.test(row.code))) {
       const cause = `a spreadsheet has damaged these codes: all ${group.length} long ones end in 0, as it keeps only 15 digits. Use the original file`;
-      throw new RecordFault(first.line, 'code', cause);
+      return fault(new RecordFault(first.line, 'code', cause));
     }
   }
 }
@@ -39,7 +39,7 @@ export const cardsFile = defineKind(
     status: optional(status),
   },
   async (change, rows) => {
-    refuseRoundedCodes(rows);
+    refuseRoundedCodes(change, rows);
     await saveCards(change, rows);
   },
 );

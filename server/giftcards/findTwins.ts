@@ -1,6 +1,6 @@
 import { desc, sql } from 'drizzle-orm';
 import { daysFromToday } from '../../contract/calendar';
-import { inBatches } from '../db/helpers';
+import { updateMany } from '../db/helpers';
 import type { Db } from '../db/types';
 import type { Keys } from '../keys';
 import { hashCode, unsealCard } from './secrets';
@@ -23,19 +23,13 @@ export async function findTwins(tx: Db, keys: Keys): Promise<string | undefined>
 
   const holders = new Map<string, number>();
   const twins: string[] = [];
-  for await (const batch of inBatches(cards)) {
-    const hashes = batch.map(card => {
-      const hash = hashCode(keys, unsealCard(keys, card.sealed).code);
-      const holder = holders.get(hash);
-      if (holder === undefined) holders.set(hash, card.id);
-      else twins.push(`${card.id} (of ${holder}${card.issued ? ', and both were issued' : ''})`);
-      return holder === undefined ? hash : null;
-    });
-    await tx.execute(sql`
-      update ${giftCards} set code_hash = batch.hash
-      from unnest(${sql.param(batch.map(card => card.id))}::bigint[], ${sql.param(hashes)}::text[]) as batch(id, hash)
-      where ${id} = batch.id`);
-  }
+  await updateMany(tx, giftCards, cards, card => {
+    const hash = hashCode(keys, unsealCard(keys, card.sealed).code);
+    const holder = holders.get(hash);
+    if (holder === undefined) holders.set(hash, card.id);
+    else twins.push(`${card.id} (of ${holder}${card.issued ? ', and both were issued' : ''})`);
+    return { id: card.id, codeHash: holder === undefined ? hash : null };
+  });
   if (twins.length === 0) return undefined;
   return `${twins.length} gift cards have the code of another, and will not be sold. Their ids: ${twins.join(', ')}`;
 }

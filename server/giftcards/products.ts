@@ -27,7 +27,13 @@ export function createProducts(db: Db) {
   const withStock = (filter: SQL) =>
     db
       .select({
-        product: products,
+        product: {
+          id: products.id,
+          brand: products.brand,
+          brandKey: products.brandKey,
+          category: products.category,
+          denominations: products.denominations,
+        },
         stocked: sql<number[]>`array(
           select value from unnest(denominations) value
           where (${nextCardInStock(sql`gift_card_products.id`, sql`value`)}) is not null)`,

@@ -102,14 +102,21 @@ function decideCard(
   };
 }
 
+const valueOf = ({ denomination, expiresOn, withdrawnBy }: Fields, soonest: Day) =>
+  withdrawnBy || expiresOn < soonest ? 0 : denomination * 100;
+
+const totalOf = (paise: number) => (paise < 0 ? 'cardsRemoved' : 'cardsAdded');
+
 interface Planned {
   line: number;
   storedId: number | undefined;
+  /** What it adds to the stock's value. */
+  paise: number;
   card: Fields & { codeHash: string };
 }
 
 /** A card may have been issued since it was read, so those that change are locked and looked at again. */
-async function writeCards(tx: Db, { outcome }: Change, planned: Planned[]): Promise<void> {
+async function writeCards(tx: Db, { outcome, count }: Change, planned: Planned[]): Promise<void> {
   const unissued = await tx
     .select({ id: giftCards.id })
     .from(giftCards)
@@ -126,11 +133,12 @@ async function writeCards(tx: Db, { outcome }: Change, planned: Planned[]): Prom
   const editable = new Set(unissued.map(({ id }) => id));
 
   const cards = [];
-  for (const { line, storedId, card } of planned) {
+  for (const { line, storedId, paise, card } of planned) {
     if (storedId === undefined || editable.has(storedId)) {
       cards.push(card);
     } else {
       outcome.updated--;
+      count(totalOf(paise), -Math.abs(paise));
       outcome.skipped.push({ line, reason: ISSUED });
     }
   }
@@ -141,7 +149,7 @@ async function writeCards(tx: Db, { outcome }: Change, planned: Planned[]): Prom
 export async function saveCards(change: Change, inputs: CardInput[]): Promise<void> {
   const { db, keys, outcome } = change;
   const days = { today: daysFromToday(0), soonest: daysFromToday(MIN_CARD_DAYS) };
-  const brands = await planBrands(db, inputs);
+  const brands = await planBrands(change, inputs);
   const given = await distinctInputs(
     change,
     inputs,
@@ -187,7 +195,11 @@ export async function saveCards(change: Change, inputs: CardInput[]): Promise<vo
       if (decision === 'unchanged') continue;
 
       const { productId, sealed, denomination, expiresOn, withdrawnBy } = decision.write;
+      const paise =
+        valueOf(decision.write, days.soonest) - (before ? valueOf(before, days.soonest) : 0);
+      change.count(totalOf(paise), Math.abs(paise));
       planned.push({
+        paise,
         line,
         storedId: before?.id,
         card: { codeHash, productId, sealed, denomination, expiresOn, withdrawnBy },

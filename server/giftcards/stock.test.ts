@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { daysFromToday } from '../../contract/calendar';
 import { cardRow, unique } from '../../testing/client';
+import { OPERATOR } from '../audit/log';
 import { applyChange } from '../records/change';
 import { startBackend } from '../testing/backend';
 import { saveCards } from './saveCards';
@@ -60,7 +61,7 @@ test.each([
 test('what a form withdraws, through the same rules, no file restores', async () => {
   const [card] = await backend.cards(1);
   const byForm = status =>
-    applyChange(backend.context, { source: 'console' }, change =>
+    applyChange(backend.context, { actor: OPERATOR, source: 'console' }, change =>
       saveCards(change, [{ ...card, line: 0, expiresOn: card.expires_on, status }]),
     );
   await byForm('withdrawn');

@@ -13,14 +13,20 @@ import {
 import { count, createdAt, id } from '../db/columns';
 import { ledgerEntries, walletId } from '../ledger/tables';
 import { isWithdrawer, withdrawnBy } from '../records/withdrawal';
+import { searchColumns, searchIndex } from '../search/columns';
 
-export const giftCardProducts = pgTable('gift_card_products', {
-  id: id(),
-  brandKey: text('brand_key').notNull().unique(),
-  brand: text('brand').notNull(),
-  category: text('category').notNull(),
-  denominations: integer('denominations').array().notNull(),
-});
+export const giftCardProducts = pgTable(
+  'gift_card_products',
+  {
+    id: id(),
+    brandKey: text('brand_key').notNull().unique(),
+    brand: text('brand').notNull(),
+    category: text('category').notNull(),
+    denominations: integer('denominations').array().notNull(),
+    ...searchColumns(),
+  },
+  t => [searchIndex('gift_card_products_search', t)],
+);
 
 /** Of a card, whatever its expiry. */
 export const ON_SALE = 'not issued and not held and withdrawn_by is null and code_hash is not null';

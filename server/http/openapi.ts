@@ -1,10 +1,16 @@
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { isConsoleAccess, type Access } from '../../contract/access';
 import { errorBody } from '../../contract/shared';
 import { version } from '../../package.json';
 import type { App } from '../context';
 
-const SECURITY = { open: [], employee: [{ accessToken: [] }], operator: [{ operatorToken: [] }] };
+function securityOf(access: Access = 'participant'): Record<string, string[]>[] {
+  if (access === 'open') return [];
+  return isConsoleAccess(access)
+    ? [{ consoleToken: [] }, { operatorToken: [] }]
+    : [{ accessToken: [] }];
+}
 
 /** Call it before any route is added. */
 export async function publishOpenApi(app: App): Promise<void> {
@@ -15,6 +21,7 @@ export async function publishOpenApi(app: App): Promise<void> {
       components: {
         securitySchemes: {
           accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' },
+          consoleToken: { type: 'http', scheme: 'bearer' },
           operatorToken: { type: 'http', scheme: 'bearer' },
         },
       },
@@ -25,7 +32,7 @@ export async function publishOpenApi(app: App): Promise<void> {
         ...route,
         schema: {
           ...schema,
-          security: SECURITY[route.route.config?.access ?? 'employee'],
+          security: securityOf(route.route.config?.access),
           response: { ...(schema.response as object), default: errorBody },
         },
       });

@@ -19,11 +19,13 @@ export function toPage<Row, Item>(
   };
 }
 
+export const badCursor = () => invalidField('cursor', 'Not a cursor of this list');
+
 export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>): Key | undefined {
   if (!cursor) return undefined;
   try {
     return key.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw invalidField('cursor', 'Not a cursor of this list');
+    throw badCursor();
   }
 }

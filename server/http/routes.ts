@@ -1,11 +1,12 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import type { Access, Route, RouteTable } from '../../contract/shared';
+import type { Access } from '../../contract/access';
+import type { Route, RouteTable } from '../../contract/shared';
 import type { App } from '../context';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    /** A route that says nothing needs an employee's token. */
+    /** A route that says nothing is for `participant`s. */
     access?: Access;
   }
 }

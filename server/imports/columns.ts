@@ -1,22 +1,26 @@
 /** An import declares its columns, and gets typed rows or a refusal that names line and column. */
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { DateOrder } from '../../contract/imports';
+import type { DateOrder, ImportOutcome, Progress } from '../../contract/imports';
 import { BATCH_SIZE, inBatches } from '../db/helpers';
-import { quote } from '../records/change';
-import { dateOrderShownBy, readDate } from './cells/dates';
+import { collectFaults, quote, RecordFault } from '../records/change';
+import { dateOrderShownBy, readDate, readExpiry } from './cells/dates';
 import { readCsv, type CsvRow } from './csv';
-import { BadCell, refuse } from './refusal';
+import { BadCell, IgnoredCell, refuse } from './refusal';
 
 export interface FileSettings {
   dateOrder: DateOrder | undefined;
   allowLoopbackLinks: boolean;
+  onProgress?: (progress: Progress) => void;
 }
 
 export type Reader<Value> = (cell: string, settings: FileSettings) => Value;
 
 interface Column<Value> {
   header?: string;
+  /** Its name in a form, if that is not its field's. */
+  formField?: string;
   mustExist: boolean;
+  mustBeFilled?: boolean;
   reader: Reader<unknown>;
   read: (cell: string | undefined, settings: FileSettings) => Value;
 }
@@ -29,6 +33,7 @@ export type Row<Of extends Columns> = { line: number } & {
 
 export const required = <Value>(reader: Reader<Value>): Column<Value> => ({
   mustExist: true,
+  mustBeFilled: true,
   reader,
   read(cell, settings) {
     if (!cell) throw new BadCell('the cell is empty');
@@ -58,7 +63,7 @@ export const headerOf = (columns: Columns, field: string) =>
 async function settleDateOrder(rows: CsvRow[], columns: (Column<unknown> & { name: string })[]) {
   let first: { order: DateOrder; cell: string; line: number } | undefined;
   for (const [index, { name, reader }] of columns.entries()) {
-    if (reader !== readDate) continue;
+    if (reader !== readDate && reader !== readExpiry) continue;
     for (const [count, { line, cells }] of rows.entries()) {
       if (count % BATCH_SIZE === 0) await nextTurn();
       const cell = cells[index] ?? '';
@@ -79,39 +84,54 @@ async function settleDateOrder(rows: CsvRow[], columns: (Column<unknown> & { nam
 
 const NOT_TEXT = /[^\P{Cc}\t\n]|\p{Cs}|\ufffd/u;
 
+export function readCell(
+  { read }: Column<unknown>,
+  cell: string | undefined,
+  settings: FileSettings,
+): unknown {
+  if (cell && NOT_TEXT.test(cell))
+    throw new BadCell('the cell holds a control character or damaged text');
+  return read(cell, settings);
+}
+
 export async function readRows<Of extends Columns>(
   bytes: Buffer,
   declared: Of,
   given: FileSettings,
-): Promise<Row<Of>[]> {
+) {
   const columns = Object.entries(declared).map(([field, column]) => ({
     ...column,
     field,
     name: headerOf(declared, field),
   }));
-  const csvRows = await readCsv(bytes, columns);
+  given.onProgress?.({ phase: 'reading' });
+  const { rows: csvRows, totals } = await readCsv(bytes, columns);
   const settings = {
     ...given,
     dateOrder: given.dateOrder ?? (await settleDateOrder(csvRows, columns)),
   };
 
   const rows: Row<Of>[] = [];
+  const notes: ImportOutcome['skipped'] = [];
+  const faults = collectFaults();
   for await (const batch of inBatches(csvRows)) {
+    given.onProgress?.({ phase: 'reading', share: rows.length / csvRows.length });
     for (const { line, cells } of batch) {
       const row: Record<string, unknown> = { line };
-      for (const [index, { field, name, read }] of columns.entries()) {
-        const cell = cells[index];
+      for (const [index, column] of columns.entries()) {
         try {
-          if (cell && NOT_TEXT.test(cell)) {
-            throw new BadCell('the cell holds a control character or damaged text');
-          }
-          row[field] = read(cell, settings);
+          row[column.field] = readCell(column, cells[index], settings);
         } catch (error) {
-          throw error instanceof BadCell ? refuse(line, name, error.message) : error;
+          if (error instanceof IgnoredCell)
+            notes.push({ line, reason: `${column.name} was left out: ${error.message}` });
+          else if (error instanceof BadCell)
+            faults.add(new RecordFault(line, column.field, error.message));
+          else throw error;
         }
       }
       rows.push(row as Row<Of>);
     }
   }
-  return rows;
+  faults.throwAny();
+  return { rows, notes, skipped: totals.map(line => ({ line, reason: 'this row is a total' })) };
 }

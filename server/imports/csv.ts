@@ -7,6 +7,7 @@ import Papa from 'papaparse';
 import { ApiError } from '../errors';
 import { MAX_FILE_ROWS } from '../limits';
 import { refuse } from './refusal';
+import { isWorkbook, workbookAsCsv } from './workbook';
 
 const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'windows-1252'];
 const HEADER_WITHIN_LINES = 50;
@@ -19,6 +20,7 @@ const MAX_EMPTY_ROWS = 1_048_576;
 export interface WantedColumn {
   name: string;
   mustExist: boolean;
+  mustBeFilled?: boolean;
 }
 
 export interface CsvRow {
@@ -35,7 +37,7 @@ function decode(bytes: Buffer): string {
   if (!encoding) {
     throw new ApiError(
       'invalid_file',
-      'This is not a CSV file. If it is an Excel workbook, save it as CSV (File, Save As, CSV UTF-8) and import that.',
+      'This is neither a CSV file nor an .xlsx workbook. If it is an old or a protected Excel file, save it as CSV UTF-8 and import that.',
     );
   }
   return iconv.decode(bytes, encoding.replace(/-sig$/i, ''));
@@ -78,10 +80,20 @@ function locateColumns(header: string[], line: number, wanted: WantedColumn[]): 
   });
 }
 
+const TOTAL = /^(grand |sub|sub-|sous-)?totals?( général)? ?:?$/i;
+
 function rowReader(header: string[], headerLine: number, wanted: WantedColumn[]) {
   const positions = locateColumns(header, headerLine, wanted);
   const width = header.findLastIndex(name => name.trim() !== '') + 1;
-  return (cells: string[], line: number): CsvRow => {
+  // A brand may be called Total, but its row is then whole.
+  const isTotal = (cells: string[]) =>
+    TOTAL.test(cells.find(cell => cell.trim() !== '')?.trim() ?? '') &&
+    wanted.some(
+      ({ mustBeFilled }, index) => mustBeFilled && !cells[positions[index] ?? -1]?.trim(),
+    );
+
+  return (cells: string[], line: number): CsvRow | 'total' => {
+    if (isTotal(cells)) return 'total';
     if (cells.length > width && cells.slice(width).some(cell => cell.trim() !== '')) {
       throw refuse(
         line,
@@ -107,11 +119,13 @@ const UNCLOSED = 'a quoted value is not closed. Write a quote inside one as ""';
 const TOO_LONG = 'the line is longer than 200,000 characters, or a quoted value is not closed';
 
 /** Reads a slice at a time, so that requests are answered meanwhile and a bad file is refused early. */
-export async function readCsv(bytes: Buffer, wanted: WantedColumn[]): Promise<CsvRow[]> {
-  const text = decode(bytes);
+export async function readCsv(bytes: Buffer, wanted: WantedColumn[]) {
+  const isSheet = isWorkbook(bytes);
+  const text = isSheet ? await workbookAsCsv(bytes) : decode(bytes);
   const { line: headerLine, offset, delimiter } = findHeader(text, wanted);
 
   const rows: CsvRow[] = [];
+  const totals: number[] = [];
   let header: string[] = [];
   let readRow: ReturnType<typeof rowReader> | undefined;
   let emptyRows = 0;
@@ -136,14 +150,20 @@ export async function readCsv(bytes: Buffer, wanted: WantedColumn[]): Promise<Cs
     if (errors.length > 0) throw refuse(line, header[cells.length - 1]?.trim(), UNCLOSED);
 
     if (cells.every(cell => cell.trim() === '')) emptyRows++;
-    else if (readRow) rows.push(readRow(cells, line));
-    else readRow = rowReader((header = cells), line, wanted);
+    else if (!readRow) readRow = rowReader((header = cells), line, wanted);
+    else {
+      const row = readRow(cells, line);
+      if (row === 'total') totals.push(line);
+      else rows.push(row);
+    }
 
-    if (rows.length > MAX_FILE_ROWS || emptyRows > MAX_EMPTY_ROWS) {
+    if (rows.length + totals.length > MAX_FILE_ROWS || emptyRows > MAX_EMPTY_ROWS) {
       throw refuse(line, undefined, 'the file has more than 200,000 rows. Split it');
     }
     parsedChars = meta.cursor;
-    for (const cell of cells) if (cell.includes('\n')) line += cell.split('\n').length - 1;
+    // A sheet's rows are numbered whatever their cells hold.
+    for (const cell of isSheet ? [] : cells)
+      if (cell.includes('\n')) line += cell.split('\n').length - 1;
     line++;
   }
 
@@ -159,5 +179,5 @@ export async function readCsv(bytes: Buffer, wanted: WantedColumn[]): Promise<Cs
     });
   }).finally(() => input.destroy());
   if (!readRow) throw refuse(1, undefined, 'the file is empty, with no header row');
-  return rows;
+  return { rows, totals };
 }

@@ -150,7 +150,7 @@ test.each([
       Buffer.alloc(16),
       Buffer.from('\x0f\0\0\0xl/workbook.xml'),
     ]),
-    /Excel.*save it as CSV/,
+    /not an Excel workbook that can be read/,
   ],
   [
     'offers',

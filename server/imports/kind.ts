@@ -1,11 +1,12 @@
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { RecordFault, type Change } from '../records/change';
+import type { Change } from '../records/change';
 import { headerOf, readRows, type Columns, type FileSettings, type Row } from './columns';
-import { refuse } from './refusal';
 
 export interface Kind {
   /** The table that grows, whose statistics a large import outdates. */
   table: PgTable;
+  headerOf: (field: string) => string;
+  columns: { name: string; isNeeded: boolean }[];
   /** Reads the whole file, and returns the step that saves it. */
   read: (bytes: Buffer, settings: FileSettings) => Promise<(change: Change) => Promise<void>>;
 }
@@ -18,14 +19,17 @@ export function defineKind<Of extends Columns>(
 ): Kind {
   return {
     table,
+    headerOf: field => headerOf(columns, field),
+    columns: Object.entries(columns).map(([field, { mustExist }]) => ({
+      name: headerOf(columns, field),
+      isNeeded: mustExist,
+    })),
     async read(bytes, settings) {
-      const rows = await readRows(bytes, columns, settings);
-      return change =>
-        save(change, rows).catch((error: unknown) => {
-          throw error instanceof RecordFault
-            ? refuse(error.line, headerOf(columns, error.field), error.message)
-            : error;
-        });
+      const { rows, skipped, notes } = await readRows(bytes, columns, settings);
+      return change => {
+        Object.assign(change.outcome, { skipped, notes });
+        return save(change, rows);
+      };
     },
   };
 }

@@ -1,15 +1,54 @@
-import { importRoutes, type ImportKind } from '../../contract/imports';
+import { PassThrough } from 'node:stream';
+import {
+  importRoutes,
+  type ImportEvent,
+  type ImportOutcome,
+  type Progress,
+} from '../../contract/imports';
+import { kindsFor, type ImportKind } from '../../contract/imports.rules';
 import type { App, Context } from '../context';
+import { forbidden } from '../errors';
+import { describeError } from '../http/errorHandler';
 import { addRoutes } from '../http/routes';
 import { importFile } from './importer';
 import type { Kind } from './kind';
 
 export function serveImports(app: App, context: Context, kinds: Record<ImportKind, Kind>): void {
   addRoutes(app, importRoutes, {
-    'POST /operator/imports/:kind': ({ params, query, body }) =>
-      importFile(context, kinds[params.kind], body ?? Buffer.alloc(0), {
-        dryRun: query.dryRun === 'true',
-        dates: query.dates,
+    'GET /admin/file-kinds': ({ actor }) =>
+      Promise.resolve({
+        items: kindsFor(actor.role).map(kind => ({ kind, columns: kinds[kind].columns })),
       }),
+
+    async 'POST /operator/imports/:kind'(request, reply) {
+      const {
+        actor,
+        params: { kind },
+        query: { dryRun, dates, name, progress },
+        body,
+      } = request;
+      if (!kindsFor(actor.role).includes(kind)) throw forbidden();
+      const run = (onProgress?: (progress: Progress) => void) =>
+        importFile(context, [kind, kinds[kind]], body ?? Buffer.alloc(0), {
+          actor,
+          dryRun: dryRun === 'true',
+          dates,
+          name,
+          onProgress,
+        });
+      if (progress !== 'true') return run();
+
+      // The import goes on if the listener leaves, and its lines then go nowhere.
+      const lines = new PassThrough().on('error', () => undefined);
+      const tell = (event: ImportEvent) => lines.write(`${JSON.stringify(event)}\n`);
+      void run(step => tell({ progress: step }))
+        .then(
+          outcome => tell({ outcome }),
+          (error: unknown) => tell(describeError(error, request)),
+        )
+        .finally(() => lines.end());
+      reply.type('application/x-ndjson').header('x-accel-buffering', 'no');
+      return lines as unknown as ImportOutcome;
+    },
   });
 }

@@ -51,6 +51,10 @@ export function createJobs(database: Database) {
       await boss.send(job.name, data, { db: fromDrizzle(tx, sql) });
     },
 
+    async retry(tx: Db, name: string, id: string): Promise<void> {
+      await boss.retry(name, id, { db: fromDrizzle(tx, sql) });
+    },
+
     async start(workers: Worker[], report: (what: string, error: unknown) => void): Promise<void> {
       boss.on('error', error => report('the job queue failed', error));
       // Of two servers that make the queue's tables at once, one fails and finds them on its next try.

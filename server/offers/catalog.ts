@@ -1,9 +1,9 @@
 /** What must follow a change to merchants or offers. */
 import { eq, sql, type SQL } from 'drizzle-orm';
-import { inBatches } from '../db/helpers';
+import { updateMany } from '../db/helpers';
 import { instance } from '../db/tables';
 import type { Db } from '../db/types';
-import { searchValues } from '../search/columns';
+import { mergeQueuedEntries, searchValues } from '../search/columns';
 import { merchants, offers } from './tables';
 
 export async function retireCachedCatalog(tx: Db): Promise<void> {
@@ -16,12 +16,8 @@ export const offerSearchValues = (
   offer: { title: string; discountText: string },
 ) => searchValues(merchant.name, merchant.category, offer.title, offer.discountText);
 
-/** GIN indexes queue new entries, which suits an import, but every search would then scan the queue. */
-export async function mergeQueuedIndexEntries(tx: Db): Promise<void> {
-  await tx.execute(sql`
-    select gin_clean_pending_list(name::regclass)
-    from unnest(array['offers_private', 'offers_public_search']) name`);
-}
+export const mergeQueuedIndexEntries = (tx: Db) =>
+  mergeQueuedEntries(tx, 'offers_private', 'offers_public_search');
 
 export async function indexOffersAgain(tx: Db, which?: SQL): Promise<void> {
   const rows = await tx
@@ -34,13 +30,16 @@ export async function indexOffersAgain(tx: Db, which?: SQL): Promise<void> {
     .from(offers)
     .innerJoin(merchants, eq(merchants.id, offers.merchantId))
     .where(which);
-  for await (const batch of inBatches(rows)) {
-    const values = batch.map(row => ({ id: row.id, ...offerSearchValues(row.merchant, row) }));
-    await tx.execute(sql`
-      update ${offers} set search_text = "searchText", search_grams = "searchGrams"
-      from json_to_recordset(${JSON.stringify(values)}::text::json)
-        as batch(id uuid, "searchText" text, "searchGrams" smallint[])
-      where ${offers.id} = batch.id`);
-  }
+  await updateMany(tx, offers, rows, row => ({
+    id: row.id,
+    ...offerSearchValues(row.merchant, row),
+  }));
   await mergeQueuedIndexEntries(tx);
+}
+
+export async function indexMerchants(tx: Db): Promise<void> {
+  await updateMany(tx, merchants, await tx.select().from(merchants), ({ id, name, category }) => ({
+    id,
+    ...searchValues(name, category),
+  }));
 }

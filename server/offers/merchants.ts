@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Merchant } from '../../contract/offers';
 import type { Db } from '../db/types';
-import { ApiError } from '../errors';
+import { notFound } from '../errors';
 import { merchants } from './tables';
 
 /** What a list needs of a merchant. */
@@ -14,7 +14,7 @@ export const merchantColumns = {
   trackingUrlTemplate: merchants.trackingUrlTemplate,
 };
 
-export type FullMerchantRow = typeof merchants.$inferSelect;
+type FullMerchantRow = typeof merchants.$inferSelect;
 export type MerchantRow = Pick<FullMerchantRow, keyof typeof merchantColumns>;
 
 /** Paise to rupees, and basis points to percent. */
@@ -27,6 +27,6 @@ export function toMerchant(row: MerchantRow): Merchant {
 
 export async function findMerchant(db: Db, id: string): Promise<FullMerchantRow> {
   const [row] = await db.select().from(merchants).where(eq(merchants.id, id));
-  if (!row) throw new ApiError('not_found', 'No such merchant.');
+  if (!row || row.retired) throw notFound('merchant');
   return row;
 }

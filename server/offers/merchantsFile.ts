@@ -1,7 +1,14 @@
 import { MAX_CATEGORY_LENGTH } from '../../contract/rules';
-import { link, linkText, openable, parseLink, type LinkSettings } from '../imports/cells/links';
+import {
+  link,
+  linkText,
+  openable,
+  parseLink,
+  picture,
+  type LinkSettings,
+} from '../imports/cells/links';
 import { rate } from '../imports/cells/numbers';
-import { text } from '../imports/cells/text';
+import { prose, text } from '../imports/cells/text';
 import { optional, required } from '../imports/columns';
 import { defineKind } from '../imports/kind';
 import { saveMerchants } from './saveMerchants';
@@ -14,15 +21,13 @@ function trackingTemplate(cell: string, settings: LinkSettings): string {
   return openable(template);
 }
 
-export const merchantsFile = defineKind(
-  merchants,
-  {
-    name: required(text(120)),
-    category: required(text(MAX_CATEGORY_LENGTH)),
-    url: optional(link),
-    logoUrl: optional(link),
-    rateBasisPoints: { ...optional(rate), header: 'cashback_rate_pct' },
-    trackingUrlTemplate: optional(trackingTemplate),
-  },
-  saveMerchants,
-);
+export const merchantColumns = {
+  name: required(prose(text(120))),
+  category: required(prose(text(MAX_CATEGORY_LENGTH))),
+  url: optional(link),
+  logoUrl: optional(picture),
+  rateBasisPoints: { ...optional(rate), header: 'cashback_rate_pct', formField: 'cashbackRatePct' },
+  trackingUrlTemplate: optional(trackingTemplate),
+};
+
+export const merchantsFile = defineKind(merchants, merchantColumns, saveMerchants);

@@ -13,14 +13,25 @@ import { searchWords } from '../search/words';
 import { merchantColumns, toMerchant, type MerchantRow } from './merchants';
 import { merchants, offers } from './tables';
 import { tracksOffers } from './trackingLink';
-import { canBeOpened, isLive, isOpenTo, isPrivateTo, isPublic, type Viewpoint } from './visibility';
+import {
+  canBeOpened,
+  hasEnded,
+  isLive,
+  isOpenTo,
+  isPrivateTo,
+  isPublic,
+  type Viewpoint,
+} from './visibility';
 
 const summaryColumns = {
   id: offers.id,
   kind: offers.kind,
   title: offers.title,
   discountText: offers.discountText,
+  featured: offers.featured,
+  imageUrl: offers.imageUrl,
   expiresOn: offers.expiresOn,
+  expiresAt: offers.expiresAt,
   verifiedOn: offers.verifiedOn,
   merchant: merchantColumns,
 };
@@ -36,8 +47,11 @@ function toSummary(row: SummaryRow & { merchant: MerchantRow }): OfferSummary {
     kind: row.kind,
     title: row.title,
     discountText: row.discountText,
-    expiresAt: endOfDay(row.expiresOn).toISOString(),
-    verifiedAt: startOfDay(row.verifiedOn).toISOString(),
+    featured: row.featured,
+    imageUrl: row.imageUrl,
+    // Only verified offers are shown, and those have both days.
+    expiresAt: (row.expiresAt ?? endOfDay(row.expiresOn ?? '')).toISOString(),
+    verifiedAt: startOfDay(row.verifiedOn ?? '').toISOString(),
     earnsCashback: tracksOffers(row.merchant),
     merchant: toMerchant(row.merchant),
   };
@@ -65,21 +79,19 @@ export function createOfferList({ db, searches }: Database) {
     .where(
       and(
         isOpenTo(placeholder('companyId')),
-        isLive(placeholder('today')),
+        isLive({ today: placeholder('today'), lastExpiry: placeholder('lastExpiry') }),
         isAfter(placeholder('listedOn'), placeholder('seq')),
       ),
     )
     .limit(rowsToFetch(PAGE_SIZE))
     .prepare('offers');
 
-  function find(
-    { companyId, today }: Viewpoint,
-    { q, category, merchantId, cursor, limit }: OffersQuery,
-  ) {
+  function find(viewpoint: Viewpoint, { q, category, merchantId, cursor, limit }: OffersQuery) {
     const [listedOn, seq] = readCursor(cursor, sortKey) ?? BEFORE_ALL;
+    const { companyId } = viewpoint;
     const words = searchWords(q);
     if (words.length === 0 && !category && !merchantId && limit === PAGE_SIZE) {
-      return unfiltered.execute({ companyId, today, listedOn, seq });
+      return unfiltered.execute({ ...viewpoint, listedOn, seq });
     }
 
     const rows = rowsToFetch(limit);
@@ -87,7 +99,7 @@ export function createOfferList({ db, searches }: Database) {
       isAfter(listedOn, seq),
       merchantId ? eq(offers.merchantId, merchantId) : undefined,
     );
-    const visible = and(isOpenTo(companyId), isLive(today));
+    const visible = and(isOpenTo(companyId), isLive(viewpoint));
     const inCategory = category ? eq(merchants.categoryKey, nameKey(category)) : undefined;
     if (words.length === 0)
       return selectOffers(db)
@@ -112,18 +124,19 @@ export function createOfferList({ db, searches }: Database) {
     toPage(await find(viewpoint, query), query.limit, row => [row.listedOn, row.seq], toSummary);
 }
 
-export async function findOffer(
-  db: Db,
-  { companyId, today }: Viewpoint,
-  id: string,
-): Promise<Offer> {
+export async function findOffer(db: Db, viewpoint: Viewpoint, id: string): Promise<Offer> {
   const [row] = await db
-    .select({ ...summaryColumns, terms: offers.terms, code: offers.code, url: offers.url })
+    .select({
+      ...summaryColumns,
+      terms: offers.terms,
+      code: offers.code,
+      url: offers.url,
+      expired: hasEnded(viewpoint),
+    })
     .from(offers)
     .innerJoin(merchants, eq(merchants.id, offers.merchantId))
-    .where(and(eq(offers.id, id), isOpenTo(companyId), canBeOpened(today)));
+    .where(and(eq(offers.id, id), isOpenTo(viewpoint.companyId), canBeOpened(viewpoint)));
   if (!row) throw new ApiError('not_found', 'No such offer.');
-  const { terms, code, url, expiresOn } = row;
-  const expired = expiresOn < today;
+  const { terms, code, url, expired } = row;
   return { ...toSummary(row), terms, code: expired ? null : code, url, expired };
 }

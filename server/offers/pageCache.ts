@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { istDay } from '../../contract/calendar';
 import type { Page } from '../../contract/shared';
 import type { Caller } from '../auth/guard';
-import type { Viewpoint } from './visibility';
+import { editionOf, type Viewpoint } from './visibility';
 
 const MAX_BYTES = 64 * 1024 * 1024;
 /** What an entry costs besides its bytes and its key. For an empty result, that is nearly all. */
@@ -12,11 +12,9 @@ const ENTRY_BYTES = 1024;
 /** A small Buffer is otherwise cut from a shared 8 KB block, all of which it then keeps alive. */
 const ownBytes = (text: string) => Buffer.alloc(Buffer.byteLength(text), text);
 
-export function viewpointOf({ companyId, catalogVersion }: Caller): Viewpoint {
-  return { companyId, catalogVersion, today: istDay(Date.now()) };
+export function viewpointOf({ companyId, catalogVersion, lastExpiry }: Caller): Viewpoint {
+  return { companyId, catalogVersion, lastExpiry, today: istDay(Date.now()) };
 }
-
-const editionOf = ({ catalogVersion, today }: Viewpoint) => `${today}.${catalogVersion}`;
 
 type Load<Body> = (viewpoint: Viewpoint) => Promise<Body>;
 

@@ -1,20 +1,19 @@
 /**
  * Merchants and categories, by their number of live offers. Counting the offers open to everyone is
- * the costly part, and is the same for all companies, so it is done once per catalog version and day.
+ * the costly part, and is the same for all companies, so it is done once per edition of the catalog.
  */
-import { and, count, type SQL } from 'drizzle-orm';
+import { and, count, not, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
-import type { Day } from '../../contract/calendar';
 import { nameKey } from '../../contract/names';
 import type { Category, MerchantsQuery, RankedMerchant } from '../../contract/offers';
 import type { Page, PageQuery } from '../../contract/shared';
 import type { Db } from '../db/types';
 import { readCursor, rowsToFetch, toPage } from '../http/paging';
-import { matches, searchText, searchWords } from '../search/words';
-import { toMerchant, type FullMerchantRow } from './merchants';
+import { matches, searchWords } from '../search/words';
+import { merchantColumns, toMerchant, type MerchantRow } from './merchants';
 import { merchants, offers } from './tables';
-import { isLive, isPrivateTo, isPublic, type Viewpoint } from './visibility';
+import { editionOf, isLive, isPrivateTo, isPublic, type Viewpoint } from './visibility';
 
 interface Rank {
   liveOffers: number;
@@ -22,7 +21,7 @@ interface Rank {
 }
 
 interface RankedRow extends Rank {
-  row: FullMerchantRow;
+  row: MerchantRow & { categoryKey: string };
   searchText: string;
 }
 
@@ -44,25 +43,33 @@ function tallyCategories(tallies: Map<string, Rank & Category>, ranked: RankedRo
 }
 
 export function createRanking(db: Db) {
-  async function countOffers(audience: SQL, today: Day): Promise<Map<string, number>> {
+  async function countOffers(audience: SQL, viewpoint: Viewpoint): Promise<Map<string, number>> {
     const rows = await db
       .select({ merchantId: offers.merchantId, liveOffers: count() })
       .from(offers)
-      .where(and(audience, isLive(today)))
+      .where(and(audience, isLive(viewpoint)))
       .groupBy(offers.merchantId);
     return new Map(rows.map(row => [row.merchantId, row.liveOffers]));
   }
 
-  async function rankPublicOffers(today: Day) {
+  async function rankPublicOffers(viewpoint: Viewpoint) {
     const [rows, counts] = await Promise.all([
-      db.select().from(merchants),
-      countOffers(isPublic, today),
+      db
+        .select({
+          ...merchantColumns,
+          nameKey: merchants.nameKey,
+          categoryKey: merchants.categoryKey,
+          searchText: merchants.searchText,
+        })
+        .from(merchants)
+        .where(not(merchants.retired)),
+      countOffers(isPublic, viewpoint),
     ]);
     const ranked = rows
       .map(row => ({
         row,
         key: row.nameKey,
-        searchText: searchText(row.name, row.category),
+        searchText: row.searchText,
         liveOffers: counts.get(row.id) ?? 0,
       }))
       .sort(byRank);
@@ -71,16 +78,20 @@ export function createRanking(db: Db) {
     return { ranked, categories, byId: new Map(ranked.map(each => [each.row.id, each])) };
   }
 
-  const publicRankings = new LRUCache({
+  const publicRankings = new LRUCache<
+    string,
+    Awaited<ReturnType<typeof rankPublicOffers>>,
+    Viewpoint
+  >({
     max: 2,
     ignoreFetchAbort: true,
-    fetchMethod: (key: string) => rankPublicOffers(key.slice(0, key.indexOf(' '))),
+    fetchMethod: (_key, _stale, { context }) => rankPublicOffers(context),
   });
 
-  async function load({ companyId, today, catalogVersion }: Viewpoint) {
+  async function load(viewpoint: Viewpoint) {
     const [shared, privateCounts] = await Promise.all([
-      publicRankings.forceFetch(`${today} ${catalogVersion}`),
-      countOffers(isPrivateTo(companyId), today),
+      publicRankings.forceFetch(editionOf(viewpoint), { context: viewpoint }),
+      countOffers(isPrivateTo(viewpoint.companyId), viewpoint),
     ]);
     const raised = [...privateCounts].flatMap(([id, added]) => {
       const merchant = shared.byId.get(id);

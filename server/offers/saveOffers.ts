@@ -1,5 +1,7 @@
-import { daysFromToday, type Day } from '../../contract/calendar';
+import { randomUUID } from 'node:crypto';
+import { addDays, daysFromToday, type Day } from '../../contract/calendar';
 import { nameKey } from '../../contract/names';
+import { VERIFIED_FOR_DAYS } from '../../contract/offers.rules';
 import { companyDomains } from '../companies/tables';
 import { inBatches, isAnyOf, upsertMany } from '../db/helpers';
 import {
@@ -18,6 +20,8 @@ import { merchantsByKey } from './saveMerchants';
 import { offers } from './tables';
 
 export interface OfferInput extends Input {
+  /** For a new offer. */
+  id?: string;
   ref: string;
   merchant: string;
   kind: 'corporate' | 'coupon';
@@ -27,22 +31,58 @@ export interface OfferInput extends Input {
   code?: string | null;
   url: string;
   startsOn?: Day | null;
-  expiresOn: Day;
-  verifiedOn: Day;
+  imageUrl?: string | null;
+  featured?: boolean | null;
+  /** Null for an open-ended offer. */
+  expiresOn: { day: Day; at: Date | null } | null;
+  /** Null for one that waits for a curator. */
+  verifiedOn: Day | null;
+  /** A curator has just verified it. */
+  isChecked?: boolean;
   /** A domain of each company that may see it. Null for all companies. */
   companies: string[] | null;
   status?: Status | null;
 }
 
-type Offer = Omit<
-  typeof offers.$inferSelect,
-  'id' | 'seq' | 'listedOn' | 'searchText' | 'searchGrams'
->;
+type Offer = Omit<typeof offers.$inferSelect, 'seq' | 'listedOn' | 'searchText' | 'searchGrams'>;
 
-/** An expiry that is moved into the past withdraws an offer. One that time has passed does not. */
-function wishOf({ status, expiresOn }: OfferInput, before: Offer | undefined, today: Day) {
-  const wasOpen = before && (before.expiresOn >= today || before.withdrawnBy !== null);
-  return wasOpen && expiresOn < today ? 'withdrawn' : status;
+const hasEnded = (day: Day | null, at: Date | null, today: Day) =>
+  (day !== null && day < today) || (at !== null && at.getTime() <= Date.now());
+
+/** An expiry that a file moves into the past withdraws an offer. One that time has passed does not. */
+function wishOf(
+  { source }: Change,
+  { status, expiresOn }: OfferInput,
+  before: Offer | undefined,
+  today: Day,
+) {
+  const wasOpen =
+    before && (!hasEnded(before.expiresOn, before.expiresAt, today) || before.withdrawnBy !== null);
+  return source === 'file' && wasOpen && expiresOn && hasEnded(expiresOn.day, expiresOn.at, today)
+    ? 'withdrawn'
+    : status;
+}
+
+/** What a curator vouches for. */
+const VOUCHED = ['merchantId', 'title', 'discountText', 'terms', 'code', 'url'] as const;
+
+/** A curator's check stands until a file changes the offer, or gives a later date. */
+function verificationOf(
+  { source }: Change,
+  input: OfferInput,
+  content: Pick<Offer, (typeof VOUCHED)[number]>,
+  before: Offer | undefined,
+) {
+  const { verifiedOn } = input;
+  if (source === 'console')
+    return { verifiedOn, isChecked: input.isChecked ?? before?.isChecked ?? false };
+  const stands =
+    before?.isChecked &&
+    (verifiedOn ?? '') <= (before.verifiedOn ?? '') &&
+    VOUCHED.every(field => content[field] === before[field]);
+  return stands
+    ? { verifiedOn: before.verifiedOn, isChecked: true }
+    : { verifiedOn, isChecked: false };
 }
 
 export async function saveOffers(change: Change, inputs: OfferInput[]): Promise<void> {
@@ -60,53 +100,63 @@ export async function saveOffers(change: Change, inputs: OfferInput[]): Promise<
   const companyOf = new Map(enrolled.map(({ domain, companyId }) => [domain, companyId]));
 
   function plan(refKey: string, input: OfferInput, before: Offer | undefined) {
-    const { line, kind, title, discountText, url, expiresOn, verifiedOn } = input;
-    const merchant = merchants.get(nameKey(input.merchant));
-    if (!merchant)
-      throw new RecordFault(
-        line,
-        'merchant',
-        `${quote(input.merchant)} is not an imported merchant`,
-      );
-    const companyIds = (input.companies ?? []).map(domain => {
-      const companyId = companyOf.get(domain);
-      if (!companyId)
-        throw new RecordFault(line, 'companies', `no company has the domain ${domain}`);
-      return companyId;
+    const { line, kind, title, discountText, url, expiresOn: end } = input;
+    const fault = (field: string, cause: string) =>
+      change.fault(new RecordFault(line, field, cause));
+    const companyIds = (input.companies ?? []).flatMap(domain => {
+      if (!companyOf.has(domain)) fault('companies', `no company has the domain ${domain}`);
+      return companyOf.get(domain) ?? [];
     });
+    if (change.source === 'file' && input.verifiedOn && input.verifiedOn > today)
+      fault('verifiedOn', `${input.verifiedOn} is in the future`);
+    const merchant = merchants.get(nameKey(input.merchant));
+    if (!merchant) {
+      fault('merchant', `${quote(input.merchant)} is not an imported merchant`);
+      return [];
+    }
 
     const state = decideWithdrawal(
       before?.withdrawnBy,
-      wishOf(input, before, today),
+      wishOf(change, input, before, today),
       change.source,
     );
     if ('skip' in state) {
       outcome.skipped.push({ line, reason: state.skip });
       return [];
     }
-    const offer: Offer = {
-      refKey,
+    const content = {
       merchantId: merchant.id,
-      kind,
       title,
       discountText,
+      url,
       terms: orStored(input.terms, before?.terms),
       code: orStored(input.code, before?.code),
-      url,
-      startsOn: orStored(input.startsOn, before?.startsOn),
-      expiresOn,
-      verifiedOn,
-      companyIds: [...new Set(companyIds)].sort(),
-      ...state,
     };
-    if (!offer.withdrawnBy && offer.startsOn && offer.startsOn > expiresOn) {
-      throw new RecordFault(
-        line,
-        'expiresOn',
-        `the offer expires before it starts on ${offer.startsOn}`,
-      );
+    const { verifiedOn, isChecked } = verificationOf(change, input, content, before);
+    const offer: Offer = {
+      ...content,
+      ...state,
+      id: before?.id ?? input.id ?? randomUUID(),
+      refKey,
+      kind,
+      imageUrl: orStored(input.imageUrl, before?.imageUrl),
+      featured: orStored(input.featured, before?.featured) ?? false,
+      startsOn: orStored(input.startsOn, before?.startsOn),
+      expiresOn: end?.day ?? (verifiedOn && addDays(verifiedOn, VERIFIED_FOR_DAYS)),
+      expiresAt: end?.at ?? null,
+      isOpenEnded: !end,
+      verifiedOn,
+      isChecked,
+      companyIds: [...new Set(companyIds)].sort(),
+      merchantRetired: merchant.retired,
+    };
+    if (!offer.withdrawnBy && end && offer.startsOn && offer.startsOn > end.day) {
+      fault('expiresOn', `the offer expires before it starts on ${offer.startsOn}`);
     }
-    return tally(change, offer, before) ? [{ offer, merchant }] : [];
+    if (!tally(change, offer, before)) return [];
+    if (merchant.retired)
+      outcome.notes.push({ line, reason: 'its merchant is retired, so it shows nowhere' });
+    return [{ offer, merchant }];
   }
 
   for await (const batch of inBatches([...given])) {

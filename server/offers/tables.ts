@@ -1,8 +1,18 @@
 import { sql } from 'drizzle-orm';
-import { check, date, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { count, id } from '../db/columns';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { count, id, instant } from '../db/columns';
 import { isWithdrawer, withdrawnBy } from '../records/withdrawal';
-import { searchColumns } from '../search/columns';
+import { searchColumns, searchIndex } from '../search/columns';
 
 export const offerKind = pgEnum('offer_kind', ['corporate', 'coupon']);
 
@@ -18,9 +28,15 @@ export const merchants = pgTable(
     logoUrl: text('logo_url'),
     rateBasisPoints: integer('rate_basis_points'),
     trackingUrlTemplate: text('tracking_url_template'),
+    /** The names that it had, which files may go on using. */
+    formerKeys: text('former_keys').array().notNull().default([]),
+    retired: boolean('retired').notNull().default(false),
+    ...searchColumns(),
   },
   t => [
-    index('merchants_by_category').on(t.categoryKey),
+    index('merchants_by_category').on(t.categoryKey, t.id),
+    index('merchants_former').using('gin', t.formerKeys),
+    searchIndex('merchants_search', t),
     check(
       'merchants_rate_is_tracked',
       sql`${t.rateBasisPoints} is null or (${t.rateBasisPoints} between 1 and 10000 and ${t.trackingUrlTemplate} is not null)`,
@@ -29,6 +45,12 @@ export const merchants = pgTable(
 );
 
 export const merchantId = () => uuid('merchant_id').references(() => merchants.id);
+
+/** Where the console's sorts put an offer that lacks the date. */
+export const NOT_VERIFIED = sql.raw(`'0001-01-01'::date`);
+export const NO_END = sql.raw(`'9999-12-31'::date`);
+/** An open-ended offer has none, since a new check extends it. */
+export const OWN_END = sql`(case when is_open_ended then ${NO_END} else expires_on end)`;
 
 export const offers = pgTable(
   'offers',
@@ -44,12 +66,21 @@ export const offers = pgTable(
     code: text('code'),
     url: text('url').notNull(),
     startsOn: date('starts_on'),
-    expiresOn: date('expires_on').notNull(),
-    verifiedOn: date('verified_on').notNull(),
+    /** An open-ended offer's follows from its last verification. */
+    expiresOn: date('expires_on'),
+    /** Where it ends before that day does. */
+    expiresAt: instant('expires_at'),
+    isOpenEnded: boolean('is_open_ended').notNull().default(false),
+    /** Null while it waits for a curator. */
+    verifiedOn: date('verified_on'),
+    /** It was verified in the console, which an unchanged row in a file does not undo. */
+    isChecked: boolean('is_checked').notNull().default(false),
+    featured: boolean('featured').notNull().default(false),
+    imageUrl: text('image_url'),
+    /** A copy of the merchant's, so that no list needs a join to leave it out. */
+    merchantRetired: boolean('merchant_retired').notNull().default(false),
     /** What "newest" means. */
-    listedOn: date('listed_on')
-      .notNull()
-      .generatedAlwaysAs(sql`coalesce(starts_on, verified_on)`),
+    listedOn: date('listed_on').generatedAlwaysAs(sql`coalesce(starts_on, verified_on)`),
     /** Empty for an offer to all companies. */
     companyIds: uuid('company_ids').array().notNull(),
     withdrawnBy: withdrawnBy(),
@@ -58,7 +89,27 @@ export const offers = pgTable(
   t => [
     index('offers_newest').on(t.listedOn, t.seq),
     index('offers_by_merchant').on(t.merchantId, t.listedOn, t.seq),
-    index('offers_by_expiry').on(t.expiresOn),
+    index('offers_by_expiry').on(sql`coalesce(${t.expiresOn}, ${NO_END})`, t.seq),
+    index('offers_by_verification').on(
+      sql`coalesce(${t.verifiedOn}, ${NOT_VERIFIED})`,
+      t.seq,
+      OWN_END,
+    ),
+    index('offers_by_title').on(sql`lower(${t.title})`, t.seq),
+    index('offers_added').on(t.seq),
+    index('offers_waiting')
+      .on(t.seq)
+      .where(sql`${t.verifiedOn} is null`),
+    index('offers_withdrawn')
+      .on(t.seq)
+      .where(sql`${t.withdrawnBy} is not null or ${t.merchantRetired}`),
+    index('offers_timed')
+      .on(t.expiresAt)
+      .where(sql`${t.expiresAt} is not null`),
+    check(
+      'offers_verified_have_an_end',
+      sql`${t.verifiedOn} is null or ${t.expiresOn} is not null`,
+    ),
     index('offers_private')
       .using('gin', t.companyIds, t.searchGrams)
       .where(sql`${t.companyIds} <> '{}'`),

@@ -50,5 +50,5 @@ export const mailAboutDeletion = ({ database: { db }, mailer }: Context): Worker
     const wording = user.deletionRequestedAt
       ? requested(dates.format(erasureDate(user.deletionRequestedAt)))
       : cancelled;
-    await mailer.send({ to: user.email, ...wording });
+    await mailer.send({ to: user.personalEmail ?? user.email, ...wording });
   });

@@ -4,11 +4,12 @@
  * So a refusal changes nothing, a dry run writes nothing, and no row is locked while rules are weighed.
  */
 import { isDeepStrictEqual } from 'node:util';
-import type { ImportOutcome } from '../../contract/imports';
+import type { ImportOutcome, Progress } from '../../contract/imports';
+import type { ImportTotal } from '../../contract/imports.rules';
+import { logDeeds, type Actor, type Deed } from '../audit/log';
 import type { Context } from '../context';
 import { inBatches } from '../db/helpers';
 import type { Db } from '../db/types';
-import type { Keys } from '../keys';
 
 export type Source = 'file' | 'console';
 
@@ -17,16 +18,21 @@ export interface Input {
   line: number;
 }
 
-export interface Change {
+export interface Change extends Pick<Context, 'keys' | 'jobs'> {
   /** For reading. It does not show this change's own writes. */
   db: Db;
-  keys: Keys;
+  actor: Actor;
   source: Source;
-  outcome: Required<ImportOutcome>;
-  write: (step: (tx: Db) => Promise<unknown>) => void;
+  outcome: Required<Omit<ImportOutcome, 'rupees'>>;
+  /** Refuses the change. The rules go on, so that all its faults are told at once. */
+  fault: (fault: RecordFault) => void;
+  write: (step: (tx: Db) => unknown) => void;
+  log: (deed: Deed) => void;
+  count: (total: ImportTotal, paise: number) => void;
+  rupees: () => ImportOutcome['rupees'];
 }
 
-/** A rule that one input breaks, which refuses the whole change. */
+/** A rule that one input breaks. */
 export class RecordFault extends Error {
   constructor(
     readonly line: number,
@@ -37,27 +43,81 @@ export class RecordFault extends Error {
   }
 }
 
-/** Changes run one at a time, across all servers. */
+export const MAX_FAULTS = 100;
+
+export class Faults extends Error {
+  readonly all: RecordFault[];
+  constructor(
+    readonly first: RecordFault,
+    ...others: RecordFault[]
+  ) {
+    super(first.message);
+    this.all = [first, ...others].sort((a, b) => a.line - b.line);
+  }
+}
+
+export function collectFaults() {
+  const found: RecordFault[] = [];
+  const throwAny = () => {
+    const [first, ...others] = found;
+    if (first) throw new Faults(first, ...others);
+  };
+  return {
+    throwAny,
+    add(fault: RecordFault): void {
+      if (found.push(fault) === MAX_FAULTS) throwAny();
+    },
+  };
+}
+
+interface Options extends Pick<Change, 'actor' | 'source'> {
+  dryRun?: boolean;
+  onProgress?: (progress: Progress) => void;
+}
+
+/** Changes run one at a time, across all servers. It throws `Faults` when rules are broken. */
 export async function applyChange(
-  { database, keys }: Pick<Context, 'database' | 'keys'>,
-  { source, dryRun = false }: { source: Source; dryRun?: boolean },
+  { database, keys, jobs }: Context,
+  { actor, source, dryRun, onProgress }: Options,
   save: (change: Change) => Promise<void>,
 ): Promise<ImportOutcome> {
   const outcome: Change['outcome'] = { added: 0, updated: 0, unchanged: 0, skipped: [], notes: [] };
   const steps: Parameters<Change['write']>[0][] = [];
-  const plan = (db: Db) =>
-    save({ db, keys, source, outcome, write: step => void steps.push(step) });
-
-  if (dryRun) await plan(database.db);
-  else {
-    await database.exclusively(async tx => {
-      for (let step; (step = steps.shift());) await step(tx);
-    }, plan);
+  const deeds: Deed[] = [];
+  const faults = collectFaults();
+  const paise = new Map<ImportTotal, number>();
+  function rupees() {
+    const totals = [...paise]
+      .filter(([, sum]) => sum !== 0)
+      .map(([total, sum]) => [total, sum / 100] as const);
+    return totals.length > 0 ? Object.fromEntries(totals) : undefined;
   }
 
+  async function plan(db: Db) {
+    onProgress?.({ phase: 'checking' });
+    await save({
+      ...{ db, keys, jobs, actor, source, outcome, rupees },
+      fault: faults.add,
+      write: step => void steps.push(step),
+      log: deed => void deeds.push(deed),
+      count: (total, sum) => void paise.set(total, (paise.get(total) ?? 0) + sum),
+    });
+    faults.throwAny();
+  }
+
+  async function write(tx: Db) {
+    const count = steps.length;
+    for (let step; (step = steps.shift());) {
+      onProgress?.({ phase: 'writing', share: 1 - (steps.length + 1) / count });
+      await step(tx);
+    }
+    await logDeeds(tx, actor, deeds);
+  }
+
+  await (dryRun ? plan(database.db) : database.exclusively(write, plan));
   const { notes, ...counts } = outcome;
   for (const list of [counts.skipped, notes]) list.sort((a, b) => a.line - b.line);
-  return notes.length > 0 ? outcome : counts;
+  return { ...counts, notes: notes.length > 0 ? notes : undefined, rupees: rupees() };
 }
 
 /** An input that is undefined keeps what is stored, and null clears it. */
@@ -70,7 +130,7 @@ export function orStored<Value>(given: Value | null | undefined, stored: Value |
  * is a fault. `matchers` give the form in which a field is compared, if not as written.
  */
 export async function distinctInputs<Item extends Input>(
-  { outcome }: Change,
+  { outcome, fault }: Change,
   inputs: Item[],
   identity: (input: Item) => string,
   matchers: { [Name in keyof Item]?: (value: Item[Name]) => string },
@@ -87,11 +147,14 @@ export async function distinctInputs<Item extends Input>(
       for (const name of Object.keys(input) as (keyof Item & string)[]) {
         const comparable = (item: Item) => matchers[name]?.(item[name]) ?? item[name];
         if (name !== 'line' && !isDeepStrictEqual(comparable(input), comparable(first))) {
-          throw new RecordFault(
-            input.line,
-            name,
-            `this row repeats line ${first.line} with another value here`,
+          fault(
+            new RecordFault(
+              input.line,
+              name,
+              `this row repeats line ${first.line} with another value here`,
+            ),
           );
+          break;
         }
       }
       outcome.unchanged++;

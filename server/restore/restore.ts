@@ -3,6 +3,7 @@
  * sessions ended. So data that turns up in another place than it was last opened in is not trusted.
  */
 import { and, not, sql } from 'drizzle-orm';
+import { logDeeds, type Actor } from '../audit/log';
 import { sessions, signInCodes } from '../auth/tables';
 import type { Context } from '../context';
 import { only } from '../db/helpers';
@@ -48,12 +49,13 @@ export async function remindOfHeldStock({ database: { db }, warn }: Context): Pr
 }
 
 /** Resolves to how many cards were held. */
-export const releaseStock = ({ database }: Context) =>
+export const releaseStock = ({ database }: Context, actor: Actor) =>
   database.exclusively(async tx => {
     const released = await countHeldCards(tx);
     await tx
       .update(giftCards)
       .set({ held: false })
       .where(sql`${giftCards.held}`);
+    await logDeeds(tx, actor, [{ action: 'stock.release', subject: String(released) }]);
     return released;
   });

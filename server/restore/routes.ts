@@ -5,6 +5,8 @@ import { releaseStock } from './restore';
 
 export function serveRestore(app: App, context: Context): void {
   addRoutes(app, restoreRoutes, {
-    'POST /operator/stock/release': async () => ({ released: await releaseStock(context) }),
+    'POST /operator/stock/release': async ({ actor }) => ({
+      released: await releaseStock(context, actor),
+    }),
   });
 }

@@ -2,13 +2,25 @@
  * A searched table keeps its text, and small hashes of that text's runs of one, two and three
  * characters. A GIN index on those finds a word of any length, in any script.
  */
-import { smallint, text } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { index, smallint, text, type ExtraConfigColumn } from 'drizzle-orm/pg-core';
+import type { Db } from '../db/types';
 import { searchText } from './words';
 
 export const searchColumns = () => ({
   searchText: text('search_text').notNull(),
   searchGrams: smallint('search_grams').array().notNull(),
 });
+
+export const searchIndex = (name: string, table: { searchGrams: ExtraConfigColumn }) =>
+  index(name).using('gin', table.searchGrams);
+
+/** These indexes queue new entries, which suits an import, but every search would then scan the queue. */
+export async function mergeQueuedEntries(tx: Db, ...indexes: string[]): Promise<void> {
+  await tx.execute(
+    sql`select gin_clean_pending_list(name) from unnest(${sql.param(indexes)}::text[]::regclass[]) name`,
+  );
+}
 
 function hashOf(text: string, from: number, length: number): number {
   let hash = length;

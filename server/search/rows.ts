@@ -28,18 +28,18 @@ export interface Search {
 const unseen = (values: unknown[], type: string) =>
   sql`(select ${sql.param(values)}::${sql.raw(type)})::${sql.raw(type)}`;
 
+export function holdsWords(text: SQL | Column, words: string[]): SQL | undefined {
+  const patterns = words.map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return words.length > 0 ? sql`${text} like all(${unseen(patterns, 'text[]')})` : undefined;
+}
+
 /** `select` reads from the table as usual, and sees only the rows that were found. */
 export async function searchRows<Row>(
   db: Db,
   { table, words, rows, order, range, where, indexed = hasGrams => hasGrams }: Search,
   select: (source: ReturnType<Db['with']>) => Promise<Row[]>,
 ): Promise<Row[]> {
-  const patterns = words.map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  const isMatch = and(
-    sql`${table.searchText} like all(${unseen(patterns, 'text[]')})`,
-    range,
-    where,
-  );
+  const isMatch = and(holdsWords(table.searchText, words), range, where);
   const among = (candidates: SQL) => {
     const found = sql`select * from (select * from ${table} ${candidates}) ${table}
       where ${isMatch} order by ${order} limit ${rows}`;

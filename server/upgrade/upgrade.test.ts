@@ -29,6 +29,19 @@ const backend = await startBackend(await storedByFirstRelease());
 const [asha, tagged] = people.map(backend.actingAs);
 const onTheDay = (name, run) => test(name, () => (setClock(writtenAt), run()));
 
+onTheDay('the console finds all that 0.1.0 stored, and everyone has a name', async () => {
+  const operator = await backend.staff('operator');
+  const [acme] = await operator.all('/admin/companies?q=acme');
+  expect(await operator.all(`/admin/people?companyId=${acme.id}&q=mira`)).toMatchObject([
+    { name: 'Mira', role: 'employee', joinedOn: expect.any(String) },
+  ]);
+  expect(await operator.all('/admin/stock?q=fuelo')).not.toEqual([]);
+  const [{ name }] = await operator.all('/admin/merchants');
+  expect(await operator.all(`/admin/merchants?q=${encodeURIComponent(name)}`)).toMatchObject([
+    { name },
+  ]);
+});
+
 onTheDay('sessions go on, and every answer is what 0.1.0 gave', async () => {
   for (const person of people) {
     const renewed = backend.actingAs((await backend.refresh(person.refreshToken)).body);

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { initials } from '../utils/format';
+import { initials } from '../../contract/format';
+import { serverUrl } from '../services/serverUrl';
 import { Text } from './Text';
 import { brandColor, radius, size } from './theme';
 import { useColors } from './useTheme';
@@ -42,7 +43,7 @@ export function BrandMark({ brand: { name, logoUrl }, large, card }: Props) {
       )}
       {logoUrl && (
         <Image
-          source={{ uri: logoUrl }}
+          source={{ uri: logoUrl.startsWith('/') ? serverUrl() + logoUrl : logoUrl }}
           resizeMode="contain"
           onLoad={() => setLoadedUrl(logoUrl)}
           accessibilityIgnoresInvertColors

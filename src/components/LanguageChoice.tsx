@@ -1,17 +1,11 @@
 import { useDispatch } from 'react-redux';
-import { LOCALES, type Locale } from '../../contract/rules';
+import { LANGUAGE_NAMES } from '../../contract/locale';
+import { LOCALES } from '../../contract/rules';
 import { languageChosen } from '../redux/auth/slice';
 import { useAppSelector } from '../redux/hooks';
 import { Group } from './Group';
 import { TextRow } from './Row';
 import { useWords } from './useWords';
-
-/** Each in its own language, so that it can be found from any other. */
-const LANGUAGE_NAMES: Record<Locale, string> = {
-  en: 'English',
-  fr: 'Français (France)',
-  'fr-CA': 'Français (Canada)',
-};
 
 export function LanguageChoice() {
   const { t } = useWords();

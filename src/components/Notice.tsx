@@ -48,6 +48,14 @@ export function News(props: Props) {
   return <Notice {...props} />;
 }
 
+/** It stands in place of a control that an admin cannot use. */
+export function ReadOnlyNotice() {
+  const { t } = useWords();
+  return (
+    <Notice tone="muted" icon="eye" text={t('error.read_only')} hint={t('role.readOnlyHint')} />
+  );
+}
+
 /** Why a write failed. Being offline is left to the banner and the toast. */
 export function FailureNotice({
   failure,

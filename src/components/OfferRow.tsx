@@ -11,9 +11,10 @@ import { useWords } from './useWords';
 
 export function OfferRow({ offer }: { offer: OfferSummary }) {
   const navigation = useNavigation();
-  const { t, day, percent } = useWords();
+  const { t, deadline, percent } = useWords();
   const { id, merchant, discountText, title } = offer;
-  const ends = t('offer.ends', { date: day(offer.expiresAt) });
+  const ends = t('offer.ends', { date: deadline(offer.expiresAt) });
+  const featured = offer.featured && t('offer.featured');
   const cashback =
     offer.earnsCashback &&
     merchant.cashbackRatePct !== null &&
@@ -21,7 +22,7 @@ export function OfferRow({ offer }: { offer: OfferSummary }) {
 
   return (
     <Row
-      label={spoken(merchant.name, discountText, title, cashback, ends)}
+      label={spoken(merchant.name, discountText, title, featured, cashback, ends)}
       leading={<BrandMark brand={merchant} />}
       onPress={() => navigation.navigate('Offer', { id })}
     >
@@ -31,6 +32,7 @@ export function OfferRow({ offer }: { offer: OfferSummary }) {
       <Text variant="strong">{discountText}</Text>
       <Text variant="detail">{title}</Text>
       <View style={styles.facts}>
+        {featured && <Tag tone="waiting" text={featured} />}
         {cashback && <Tag tone="good" text={cashback} />}
         <Text variant="tag" color="muted" style={styles.ends}>
           {ends}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { formatFor } from '../../contract/format';
 import { nameKey } from '../../contract/names';
 import type { Locale } from '../../contract/rules';
 import type { Failure } from '../services/failure';
-import { formatFor } from '../utils/format';
 
 /** Translations and formats in the user's language. */
 export function useWords() {

@@ -8,7 +8,7 @@ import { PALETTES } from '../components/theme';
 import { SchemeContext } from '../components/useTheme';
 import { useAppSelector } from '../redux/hooks';
 import { rememberIncomingLinks } from '../services/links';
-import { linking, SIGNED_OUT, STACK, TABS } from './screens';
+import { MAPS, SIGNED_OUT } from './screens';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator();
@@ -33,46 +33,51 @@ const containedAs =
 const each = (screens: object) =>
   Object.entries(screens as Record<string, { component: ComponentType }>);
 
+const useStatus = () => useAppSelector(state => state.session.user?.status ?? 'active');
+
 function Tabs() {
+  const { tabs } = MAPS[useStatus()];
   return (
     <Tab.Navigator
       screenOptions={NO_HEADER}
       screenLayout={containedAs('tab')}
       tabBar={props => <TabBar {...props} />}
     >
-      {each(TABS).map(([name, { component }]) => (
+      {each(tabs).map(([name, { component }]) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}
     </Tab.Navigator>
   );
 }
 
-const SIGNED_IN = { Tabs: { component: Tabs }, ...STACK };
-
 export function Navigation() {
   const theme = THEMES[use(SchemeContext)];
   const isRestored = useAppSelector(state => state.session.isRestored);
   const userId = useAppSelector(state => state.session.user?.id);
+  const status = useStatus();
+  const { stack, linking } = MAPS[status];
   useEffect(rememberIncomingLinks, []);
   if (!isRestored) return null;
 
   // The container reads the incoming link as it mounts, which is how a link survives sign-in.
   return (
     <NavigationContainer
-      key={userId}
+      key={userId && `${userId} ${status}`}
       theme={theme}
       documentTitle={NO_TITLE}
       linking={userId ? linking : undefined}
     >
       <Stack.Navigator screenOptions={NO_HEADER}>
-        {each(userId ? SIGNED_IN : SIGNED_OUT).map(([name, { component }], index) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component}
-            layout={containedAs(index === 0 ? 'first' : 'pushed')}
-          />
-        ))}
+        {each(userId ? { Tabs: { component: Tabs }, ...stack } : SIGNED_OUT).map(
+          ([name, { component }], index) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              layout={containedAs(index === 0 ? 'first' : 'pushed')}
+            />
+          ),
+        )}
       </Stack.Navigator>
     </NavigationContainer>
   );

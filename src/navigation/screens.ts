@@ -14,7 +14,7 @@ export const SIGNED_OUT: SignedOutStack = auth.signedOut;
 /** In the order of the tab bar. */
 export const TABS: Tabs = { ...offers.tabs, ...cashback.tabs, ...rewards.tabs, ...account.tabs };
 
-export const STACK: Stack = {
+const STACK: Stack = {
   ...offers.stack,
   ...cashback.stack,
   ...giftcards.stack,
@@ -25,12 +25,21 @@ const linksOf = <Link>(screens: Record<string, { link: Link }>) =>
   Object.fromEntries(Object.entries(screens).map(([name, { link }]) => [name, link]));
 
 /** The tabs always lie under a linked screen. */
-export const linking: LinkingOptions<StackParams> = {
-  prefixes: LINK_PREFIXES,
-  getInitialURL: async () => incomingLink(),
-  config: {
-    path: LINK_BASE_PATH,
-    initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: linksOf(TABS) }, ...linksOf(STACK) },
-  },
+function mapOf(tabs: Partial<Tabs>, stack: Partial<Stack>) {
+  const linking: LinkingOptions<StackParams> = {
+    prefixes: LINK_PREFIXES,
+    getInitialURL: async () => incomingLink(),
+    config: {
+      path: LINK_BASE_PATH,
+      initialRouteName: 'Tabs',
+      screens: { Tabs: { screens: linksOf(tabs) }, ...linksOf(stack) },
+    },
+  };
+  return { tabs, stack, linking };
+}
+
+/** Someone who has left their company keeps their points, their gift cards and their account. */
+export const MAPS = {
+  active: mapOf(TABS, STACK),
+  left: mapOf({ ...rewards.tabs, ...account.tabs }, { ...giftcards.stack, ...account.stack }),
 };

@@ -3,7 +3,7 @@ import createSagaMiddleware from 'redux-saga';
 import { createHttpClient } from '../services/http';
 import { save } from '../services/storage';
 import { api } from './api';
-import { sessionEnded } from './auth/slice';
+import { accountChanged, sessionEnded } from './auth/slice';
 import { rootSaga } from './root';
 import { reducer } from './state';
 
@@ -11,6 +11,7 @@ export function createStore() {
   const http = createHttpClient({
     onRefreshed: tokens => save('tokens', tokens),
     onRefused: ({ erasesAt }) => void store.dispatch(sessionEnded({ by: 'server', erasesAt })),
+    onAccountChanged: () => void store.dispatch(accountChanged()),
   });
   const sagas = createSagaMiddleware({ context: { http } });
   const store = configureStore({

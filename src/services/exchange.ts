@@ -1,4 +1,5 @@
 /** One request to one of the contract's routes, and what came of it. */
+import { addressOf, type AddressParts } from '../../contract/address';
 import { ERROR_STATUS } from '../../contract/errors';
 import type { Input, Reply, RouteName } from '../../contract/routes';
 import type { ErrorDetails } from '../../contract/shared';
@@ -13,21 +14,9 @@ export interface SendOptions {
   timeoutMs?: number;
 }
 
-interface Parts {
-  params?: Record<string, string>;
-  query?: Record<string, string | number | undefined>;
+interface Parts extends AddressParts {
   body?: unknown;
   file?: Blob;
-}
-
-function addressOf(template: string, { params = {}, query = {} }: Parts): string {
-  const path = template.replace(/:(\w+)/g, (_, name: string) =>
-    encodeURIComponent(params[name] ?? ''),
-  );
-  const pairs = Object.entries(query).flatMap(([name, value = '']) =>
-    value === '' ? [] : [`${name}=${encodeURIComponent(value)}`],
-  );
-  return serverUrl() + path + (pairs.length > 0 ? `?${pairs.join('&')}` : '');
 }
 
 /** A proxy's or a captive portal's error is not our server's word on anything. */
@@ -62,7 +51,7 @@ export async function exchange<Name extends RouteName>(
     timeoutMs ?? (file ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS),
   );
   try {
-    const response = await fetch(addressOf(template, parts), {
+    const response = await fetch(serverUrl() + addressOf(template, parts), {
       method,
       signal: controller.signal,
       body: file ?? JSON.stringify(body),

@@ -1,4 +1,5 @@
 /** Requests in the name of a session: its token, and the one shared refresh. */
+import type { AppAccess } from '../../contract/access';
 import type { Input, Reply, RouteFor, RouteName } from '../../contract/routes';
 import { exchange, type SendOptions } from './exchange';
 import { isRefusal, refusalOf, type Refusal, type Result } from './failure';
@@ -12,7 +13,7 @@ const OPEN: Record<Extract<RouteFor<'open'>, `POST /auth/${string}`>, true> = {
   'POST /auth/revoke': true,
 };
 
-export type AppRoute = RouteFor<'employee'> | keyof typeof OPEN;
+export type AppRoute = RouteFor<AppAccess> | keyof typeof OPEN;
 
 interface Session {
   tokens: StoredTokens;
@@ -22,6 +23,8 @@ interface Session {
 export interface SessionListener {
   onRefreshed: (tokens: StoredTokens) => Promise<unknown>;
   onRefused: (refusal: Refusal) => void;
+  /** The server knows of a role or a status that the screens did not. */
+  onAccountChanged: () => void;
 }
 
 export type HttpClient = ReturnType<typeof createHttpClient>;
@@ -81,7 +84,9 @@ export function createHttpClient(listener: SessionListener) {
       const result =
         session &&
         (await sendAs(session, accessToken => exchange(route, input, { ...options, accessToken })));
-      return result && session === current ? result : { error: { kind: 'signedOut' } };
+      if (!result || session !== current) return { error: { kind: 'signedOut' } };
+      if (isRefusal(result.error, 'left_company', 'read_only')) listener.onAccountChanged();
+      return result;
     },
   };
 }

@@ -10,6 +10,9 @@ import { shelves } from './shelves';
 /** A session that began under 0.1.0 has no revoke token until its first refresh. */
 export type StoredTokens = Omit<Tokens, 'revokeToken'> & Partial<Tokens>;
 
+/** 0.1.0 kept no name, role or status. */
+type StoredUser = Partial<User> & Pick<User, 'id' | 'email' | 'locale' | 'company'>;
+
 /** A redemption that was sent, or is about to be. It is kept until its card is, or its refusal is read. */
 export interface PendingOrder {
   idempotencyKey: string;
@@ -31,7 +34,7 @@ export interface SentCode {
 
 interface Stored {
   tokens: StoredTokens;
-  user: User;
+  user: StoredUser;
   pendingOrder: PendingOrder;
   cardKey: string;
   /** Marks the keychain's session as this installation's. */

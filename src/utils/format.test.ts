@@ -1,5 +1,5 @@
-import { formatFor, initials } from './format';
-import { bestLocale } from './locale';
+import { formatFor, initials } from '../../contract/format';
+import { bestLocale } from '../../contract/locale';
 
 test.each([
   ['en', '₹1,23,456.50', '₹500', '2.3%', '31 Mar 2027'],

@@ -1,4 +1,4 @@
-import { istDay, type Day } from '../../../contract/calendar';
+import { istDay, MINUTE_MS, startOfDay, type Day } from '../../../contract/calendar';
 import type { DateOrder } from '../../../contract/imports';
 import { quote } from '../../records/change';
 import { unaccented } from '../../text';
@@ -75,4 +75,26 @@ export function readDate(cell: string, { dateOrder }: { dateOrder: DateOrder | u
     throw new BadCell(`${quote(cell)} is not a date${order}. Write it like 2027-03-31`);
   }
   return istDay(instant);
+}
+
+/** The last day of something, and the instant that it ends if that is not the day's end. */
+export interface Expiry {
+  day: Day;
+  at: Date | null;
+}
+
+/** A time with no zone is Indian. At 00:00 it is taken for none, since spreadsheets give dates one. */
+export function readExpiry(cell: string, settings: { dateOrder: DateOrder | undefined }): Expiry {
+  const day = readDate(cell, settings);
+  if (ZONED_INSTANT.test(cell)) return { day, at: new Date(cell) };
+  const [, hours = '0', minutes = '0', seconds = '0', half] =
+    /(\d\d?):(\d\d)(?::(\d\d))?[.\d]*\s?([ap])?m?$/i.exec(cell) ?? [];
+  if (Number(hours) > 23 || Number(minutes) > 59 || Number(seconds) > 59)
+    throw new BadCell(`${quote(cell)} has no real time of day`);
+  const hour = half ? (Number(hours) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);
+  const sinceMidnightMs = (hour * 60 + Number(minutes)) * MINUTE_MS + Number(seconds) * 1000;
+  return {
+    day,
+    at: sinceMidnightMs === 0 ? null : new Date(startOfDay(day).getTime() + sinceMidnightMs),
+  };
 }

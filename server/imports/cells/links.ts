@@ -1,6 +1,6 @@
 import { isLoopback } from '../../loopback';
 import { quote } from '../../records/change';
-import { BadCell } from '../refusal';
+import { BadCell, IgnoredCell } from '../refusal';
 import { text } from './text';
 
 export interface LinkSettings {
@@ -27,4 +27,15 @@ export function link(cell: string, settings: LinkSettings): string {
   const address = linkText(cell);
   parseLink(address, cell, settings);
   return openable(address);
+}
+
+/** Phones refuse an http picture, and a row is worth having without one. */
+export function picture(cell: string, settings: LinkSettings): string {
+  try {
+    return link(cell, settings);
+  } catch (error) {
+    throw error instanceof BadCell && /^http:\/\//i.test(cell)
+      ? new IgnoredCell(error.message)
+      : error;
+  }
 }

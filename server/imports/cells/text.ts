@@ -1,3 +1,4 @@
+import { emailDomain, isEmail, normalizeEmail } from '../../../contract/auth.rules';
 import { nameKey } from '../../../contract/names';
 import { storedDomain } from '../../domains';
 import { quote } from '../../records/change';
@@ -19,6 +20,19 @@ export function text(maxLength: number) {
   const read = paragraphs(maxLength);
   return (cell: string) => read(cell).replace(/\s+/g, ' ');
 }
+
+/** UTF-8 that was read as Windows-1252, or a ₹ that the file's encoding had no place for. */
+const GARBLED = /â‚[¹¬]|â€|Ã[\u00a0-\u00bf]|(^|[\s(])\?\d/;
+
+/** Text that people will read. */
+export const prose = (read: (cell: string) => string) => (cell: string) => {
+  if (GARBLED.test(cell)) {
+    throw new BadCell(
+      `${quote(cell)} holds a garbled ₹ or other character. Mend it, and save the file as "CSV UTF-8" or as .xlsx`,
+    );
+  }
+  return read(cell);
+};
 
 /** A code, PIN or reference. It is never quoted in a message, since it may be a secret. */
 export function code(maxLength: number) {
@@ -52,6 +66,35 @@ export const status = oneOf({
   suspended: 'withdrawn',
   inactive: 'withdrawn',
 } as const);
+
+export const personStatus = oneOf({
+  active: 'active',
+  left: 'left',
+  inactive: 'left',
+  terminated: 'left',
+  resigned: 'left',
+} as const);
+
+export const yesOrNo = oneOf({
+  yes: true,
+  y: true,
+  true: true,
+  1: true,
+  no: false,
+  n: false,
+  false: false,
+  0: false,
+});
+
+/** Also as a mail program copies it: `Asha <asha@acme.example>`, or with `mailto:`. */
+export function email(cell: string): string {
+  const typed = normalizeEmail(
+    text(400)(cell).replace(/^(?:mailto:|[^<>@]*<(?=.*>$))([^<>]*)>?$/i, '$1'),
+  );
+  const domain = isEmail(typed) && storedDomain(emailDomain(typed));
+  if (!domain) throw new BadCell(`${quote(cell)} is not an email address`);
+  return typed.replace(/@.*/, `@${domain}`);
+}
 
 export function domains(cell: string): string[] {
   const typed = paragraphs(100_000)(cell)

@@ -2,13 +2,14 @@
 import { isAnyOf, type Action } from '@reduxjs/toolkit';
 import { buffers } from 'redux-saga';
 import { actionChannel, put, take } from 'typed-redux-saga';
+import { bestLocale } from '../../../contract/locale';
 import type { Locale } from '../../../contract/rules';
 import { deviceLanguages } from '../../services/deviceLanguage';
 import { showLanguage } from '../../services/i18n';
 import { load, save } from '../../services/storage';
-import { bestLocale } from '../../utils/locale';
-import { languageChosen, languageFound, userKnown } from '../auth/slice';
+import { accountChanged, languageChosen, languageFound, userKnown } from '../auth/slice';
 import { contained, onEvery, selectState, send, wait } from '../effects';
+import { cacheDistrusted } from '../reads/persist';
 import { resumed } from '../sync/slice';
 
 export function* applyLanguages() {
@@ -44,12 +45,14 @@ function* exchangeAccount() {
   if (JSON.stringify(user) === JSON.stringify(session.user)) return;
   void save('user', user);
   yield* put(userKnown(user));
+  // A leaver's phone keeps none of the company's offers.
+  if (user.status !== session.user?.status) yield* put(cacheDistrusted());
 }
 
 /** Rereads the account on each return. Its requests go one at a time, so no old reply undoes a choice. */
 export function* followAccount() {
   const occasions = yield* actionChannel(
-    isAnyOf(resumed, languageChosen),
+    isAnyOf(resumed, languageChosen, accountChanged),
     buffers.sliding<Action>(1),
   );
   try {

@@ -1,6 +1,7 @@
 /** The life of a session: restore it or sign in, run its sagas, then leave nothing behind. */
 import { put, take, type SagaGenerator } from 'typed-redux-saga';
 import type { User } from '../../../contract/account';
+import { nameFromEmail } from '../../../contract/people.rules';
 import { restoreIncomingLink, takeIncomingLink, type IncomingLink } from '../../services/links';
 import { forgetUser, load, remove, save } from '../../services/storage';
 import { adoptLanguage } from '../account/language';
@@ -46,7 +47,13 @@ function* restoreSession(): SagaGenerator<User | undefined> {
 
   (yield* httpClient()).beginSession(tokens);
   yield* contained(restoreAnswers);
-  return user;
+  const {
+    name = nameFromEmail(user.email),
+    canRename = false,
+    role = 'employee',
+    status = 'active',
+  } = user;
+  return { ...user, name, canRename, role, status };
 }
 
 /** The user leaves the app to fetch the code, and the system may end it meanwhile. */

@@ -64,6 +64,8 @@ export const {
   languageFound,
 } = sessionSlice.actions;
 
+/** The account is to be read again. */
+export const accountChanged = createAction('session/accountChanged');
 export const signedIn = createAction<Credentials>('session/signedIn');
 export const sessionEnded = createAction<{ by: 'user' | 'server'; erasesAt?: string }>(
   'session/ended',

@@ -17,7 +17,7 @@ const MAX_ENTRY_CHARS = 500_000;
 /** A browser gives a tab about 2.5 million. */
 const MAX_TOTAL_CHARS = 2_000_000;
 
-/** Drops every cached answer, in case one of them is what a screen cannot draw. */
+/** Drops every cached answer, as when one may be what a screen cannot draw, or is no longer the user's to see. */
 export const cacheDistrusted = createAction('reads/distrusted');
 
 function textOf(entry: Entry): string {

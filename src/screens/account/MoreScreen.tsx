@@ -18,9 +18,21 @@ export function MoreScreen() {
     <Screen place="tab">
       <Page>
         <Title>{t('tab.More')}</Title>
-        <Group>
-          {user && <TextRow icon="user" title={user.email} detail={user.company.name} />}
-        </Group>
+        {user && (
+          <Group>
+            <TextRow
+              icon="user"
+              title={user.name}
+              detail={user.email}
+              onPress={user.canRename ? () => navigation.navigate('Name') : undefined}
+            />
+            <TextRow
+              icon="briefcase"
+              title={user.company.name}
+              detail={t(user.status === 'left' ? 'role.left' : `role.${user.role}`)}
+            />
+          </Group>
+        )}
         <LanguageChoice />
         <Group title={t('more.account')}>
           <ActionRow

@@ -56,7 +56,7 @@ function CodeForm({ sent }: { sent: SentCode }) {
 
   const verify = async (digits: string) => {
     const answer = await send({ body: { email, code: digits, locale } });
-    if (answer?.data) dispatch(signedIn(answer.data));
+    if (answer?.data && 'refreshToken' in answer.data) dispatch(signedIn(answer.data));
     else if (isRefusal(answer?.error, 'too_many_attempts')) await longCode.request(email);
   };
   const submit = (digits: string) => {

@@ -4,7 +4,7 @@ import { cashbackPoints, pointsInRupees } from '../../../contract/points';
 import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
 import { Group } from '../../components/Group';
-import { Notice } from '../../components/Notice';
+import { Notice, ReadOnlyNotice } from '../../components/Notice';
 import { OfferList } from '../../components/OfferList';
 import { Footnote } from '../../components/Page';
 import { TextRow } from '../../components/Row';
@@ -13,6 +13,7 @@ import { Freshness, MissingScreen } from '../../components/states';
 import { space } from '../../components/theme';
 import { useCashbackClick } from '../../components/useCashbackClick';
 import { useWords } from '../../components/useWords';
+import { useIsReadOnly } from '../../redux/hooks';
 import { useMerchant, useOffers } from '../../redux/offers/endpoints';
 import type { ScreenProps } from '../../utils/routes';
 
@@ -58,6 +59,7 @@ function CashbackTerms({ ratePct }: { ratePct: number }) {
 function ActivateDeal({ brand }: { brand: Merchant }) {
   const { t } = useWords();
   const click = useCashbackClick(brand);
+  if (useIsReadOnly()) return <ReadOnlyNotice />;
   return (
     <>
       {click.notice}

@@ -5,6 +5,7 @@ import { Footnote } from '../../components/Page';
 import { useCashbackClick } from '../../components/useCashbackClick';
 import { useWords } from '../../components/useWords';
 import { shopOpened } from '../../redux/device/saga';
+import { useIsReadOnly } from '../../redux/hooks';
 import { isRefusal } from '../../services/failure';
 import type { LiveOffer } from './useLiveOffer';
 
@@ -20,6 +21,7 @@ export function OfferActions({ summary, offer, live, hasExpired }: Props) {
   const { t } = useWords();
   const dispatch = useDispatch();
   const click = useCashbackClick(summary.merchant);
+  const isReadOnly = useIsReadOnly();
 
   if (hasExpired || isRefusal(click.failure, 'offer_expired')) {
     return <Button label={t('offer.expired')} disabled />;
@@ -29,7 +31,9 @@ export function OfferActions({ summary, offer, live, hasExpired }: Props) {
   const openPlainly = ({ url, code }: Offer) => dispatch(shopOpened({ url, code }));
   // Cashback that was promised is not dropped in silence: the server's refusal says why it is gone.
   const take = (latest: Offer) =>
-    offer.earnsCashback || latest.earnsCashback ? click.go(latest) : openPlainly(latest);
+    !isReadOnly && (offer.earnsCashback || latest.earnsCashback)
+      ? click.go(latest)
+      : openPlainly(latest);
   const canGoOn = click.failure && !isRefusal(click.failure, 'rate_changed');
   return (
     <>

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { BrandMark } from '../../components/BrandMark';
 import { CopyRow } from '../../components/CopyRow';
 import { Group } from '../../components/Group';
-import { Notice } from '../../components/Notice';
+import { Notice, ReadOnlyNotice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { TextRow } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { useWords } from '../../components/useWords';
 import { copyRequested } from '../../redux/device/saga';
-import { useNow } from '../../redux/hooks';
+import { useIsReadOnly, useNow } from '../../redux/hooks';
 import { useOffer } from '../../redux/offers/endpoints';
 import { offerHasExpired } from '../../utils/expiry';
 import type { ScreenProps } from '../../utils/routes';
@@ -21,8 +21,9 @@ import { useLiveOffer } from './useLiveOffer';
 
 export function OfferScreen({ navigation, route }: ScreenProps<'Offer'>) {
   const { id } = route.params;
-  const { t, day, percent } = useWords();
+  const { t, day, deadline, percent } = useWords();
   const now = useNow();
+  const isReadOnly = useIsReadOnly();
   const dispatch = useDispatch();
   const { offer: query, summary: shown } = useOffer(id);
   const live = useLiveOffer(query);
@@ -75,13 +76,13 @@ export function OfferScreen({ navigation, route }: ScreenProps<'Offer'>) {
             />
           </Group>
         )}
-        {!hasExpired && cashback}
+        {!hasExpired && (isReadOnly && summary.earnsCashback ? <ReadOnlyNotice /> : cashback)}
         <Group>
           <TextRow icon="shield" title={t('offer.verified')} value={day(summary.verifiedAt)} />
           <TextRow
             icon="calendar"
             title={t(hasExpired ? 'offer.expiredOn' : 'offer.expires')}
-            value={day(summary.expiresAt)}
+            value={deadline(summary.expiresAt)}
           />
           <TextRow
             icon="shopping-bag"

@@ -18,7 +18,7 @@ import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { useColors } from '../../components/useTheme';
 import { useWords } from '../../components/useWords';
-import { useAppSelector } from '../../redux/hooks';
+import { useAppSelector, useHasLeft, useIsReadOnly } from '../../redux/hooks';
 import { useLedger, usePoints } from '../../redux/rewards/endpoints';
 import { spoken } from '../../utils/format';
 import { LedgerRow } from './LedgerRow';
@@ -58,6 +58,7 @@ export function RewardsScreen() {
   const { t, number, points: inWords } = useWords();
   const [status, setStatus] = useState<LedgerStatus | ''>('');
   const cardCount = useAppSelector(state => state.wallet.cards?.length);
+  const [hasLeft, isReadOnly] = [useHasLeft(), useIsReadOnly()];
   const ledger = useLedger({ query: { status } });
   const points = usePoints({}, { follows: ledger });
 
@@ -67,6 +68,14 @@ export function RewardsScreen() {
     <>
       <Title>{t('tab.Rewards')}</Title>
       <Freshness queries={[points, ledger]} />
+      {hasLeft && (
+        <Notice
+          tone="waiting"
+          icon="briefcase"
+          text={t('error.left_company')}
+          hint={t('role.leftHint')}
+        />
+      )}
       <OrderNotice />
       {points.data ? <Balance {...points.data} /> : <Placeholder query={points} />}
       {owed > 0 && (
@@ -122,8 +131,8 @@ export function RewardsScreen() {
             : {
                 icon: 'star',
                 title: t('rewards.empty'),
-                hint: t('rewards.emptyHint'),
-                action: findCashback,
+                ...(!hasLeft &&
+                  !isReadOnly && { hint: t('rewards.emptyHint'), action: findCashback }),
               }
         }
       />

@@ -5,6 +5,37 @@ export const account = {
   'more.signOut': { en: 'Sign out', fr: 'Se déconnecter', frCA: 'Fermer la session' },
   'more.delete': { en: 'Delete account', fr: 'Supprimer le compte' },
 
+  'role.employee': { en: 'Employee', fr: 'Membre du personnel' },
+  'role.manager': { en: 'Manager', fr: 'Responsable d’équipe', frCA: 'Gestionnaire' },
+  'role.admin': { en: 'Admin', fr: 'Admin' },
+  'role.left': { en: 'No longer with this company', fr: 'Ne fait plus partie de cette entreprise' },
+  'error.read_only': {
+    en: 'Admins only read in the app.',
+    fr: 'Les admins ne peuvent que consulter l’appli.',
+  },
+  'role.readOnlyHint': {
+    en: 'You see what your colleagues see, and earn no cashback. You can still spend your points.',
+    fr: 'Vous voyez ce que voient vos collègues, sans gagner de cashback. Vous pouvez toujours dépenser vos points.',
+    frCA: 'Vous voyez ce que voient vos collègues, sans obtenir de remise. Vous pouvez toujours dépenser vos points.',
+  },
+  'error.left_company': {
+    en: 'You have left your company.',
+    fr: 'Vous avez quitté votre entreprise.',
+  },
+  'role.leftHint': {
+    en: 'Your points and gift cards are still yours. Your work email no longer signs in, so spend them before you sign out, or ask us to add a personal email.',
+    fr: 'Vos points et vos cartes restent à vous. Votre adresse professionnelle ne permet plus de vous connecter : dépensez-les avant de quitter la session, ou demandez-nous d’ajouter une adresse personnelle.',
+  },
+
+  'name.title': { en: 'Your name', fr: 'Votre nom' },
+  'name.label': { en: 'Name', fr: 'Nom' },
+  'name.missing': { en: 'Enter your name.', fr: 'Saisissez votre nom.' },
+  'name.save': { en: 'Save', fr: 'Enregistrer' },
+  'name.fromRoster': {
+    en: 'Your company’s admin sets your name.',
+    fr: 'L’admin de votre entreprise définit votre nom.',
+  },
+
   'deletion.lose': { en: 'What you would lose', fr: 'Ce que vous perdriez' },
   'deletion.warning': {
     en: 'Unspent points and gift card codes are lost for good.',

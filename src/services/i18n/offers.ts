@@ -33,6 +33,7 @@ export const offers = {
   },
   'offer.ends': { en: 'Ends {{date}}', fr: 'Jusqu’au {{date}}' },
   'offer.code': { en: 'Coupon code', fr: 'Code promo', frCA: 'Code promotionnel' },
+  'offer.featured': { en: 'Featured', fr: 'À la une', frCA: 'En vedette' },
   'offer.verified': { en: 'Verified on', fr: 'Vérifiée le' },
   'offer.expires': { en: 'Valid through', fr: 'Valable jusqu’au' },
   'offer.expiredOn': { en: 'Expired on', fr: 'Expirée le' },

@@ -1,4 +1,4 @@
-import type { Locale } from '../../contract/rules';
+import type { Locale } from './rules';
 
 /** The first of the device's languages that the app speaks. */
 export function bestLocale(languageTags: readonly string[]): Locale {
@@ -6,3 +6,10 @@ export function bestLocale(languageTags: readonly string[]): Locale {
   if (/^en/i.test(tag)) return 'en';
   return /-CA\b/i.test(tag) ? 'fr-CA' : 'fr';
 }
+
+/** Each in its own language, so that it can be found from any other. */
+export const LANGUAGE_NAMES: Record<Locale, string> = {
+  en: 'English',
+  fr: 'Français (France)',
+  'fr-CA': 'Français (Canada)',
+};

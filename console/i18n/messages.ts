@@ -1,0 +1,12 @@
+import { typeset } from '../../contract/typeset';
+import { common } from './common';
+import { imports } from './imports';
+import { offers } from './offers';
+import { operations } from './operations';
+import { people } from './people';
+
+const ALL = { ...common, ...offers, ...people, ...operations, ...imports };
+
+export type English = { [Key in keyof typeof ALL]: (typeof ALL)[Key]['en'] };
+
+export const MESSAGES = typeset(ALL);

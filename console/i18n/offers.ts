@@ -1,0 +1,100 @@
+export const offers = {
+  'page.verify': { en: 'To verify', fr: 'À vérifier' },
+  'hint.verify': {
+    en: 'Nobody sees these until you have tried them.',
+    fr: 'Personne ne voit ces offres avant que vous les ayez essayées.',
+  },
+  'empty.verify': { en: 'No offer is waiting.', fr: 'Aucune offre n’est en attente.' },
+  'page.stale': { en: 'To check again', fr: 'À revérifier' },
+  'hint.stale': {
+    en: 'Last verified over {{days}} days ago.',
+    fr: 'Dernière vérification il y a plus de {{days}} jours.',
+  },
+  'empty.stale': { en: 'No offer is due to be checked.', fr: 'Aucune offre n’est à revérifier.' },
+  'page.offers': { en: 'Offers', fr: 'Offres' },
+  'hint.offers': {
+    en: 'An offer with no end date shows for {{days}} days after each verification.',
+    fr: 'Une offre sans date de fin reste visible {{days}} jours après chaque vérification.',
+  },
+  'empty.offers': {
+    en: 'No offers here. Make one, or import a file.',
+    fr: 'Aucune offre ici. Créez-en une ou importez un fichier.',
+  },
+
+  'state.waiting': { en: 'Waiting', fr: 'En attente' },
+  'state.scheduled': { en: 'Scheduled', fr: 'Programmée' },
+  'state.live': { en: 'Live', fr: 'En ligne' },
+  'state.expired': { en: 'Expired', fr: 'Expirée' },
+  'state.withdrawn': { en: 'Withdrawn', fr: 'Retirée' },
+  'kind.coupon': { en: 'Coupon', fr: 'Code promo', frCA: 'Coupon' },
+  'kind.corporate': { en: 'Corporate', fr: 'Entreprise' },
+
+  'offer.add': { en: 'New offer', fr: 'Nouvelle offre' },
+  'offer.edit': { en: 'Edit offer', fr: 'Modifier l’offre' },
+  'offer.merchantHint': {
+    en: 'Its name, as under Merchants.',
+    fr: 'Son nom, tel qu’il figure sous Marchands.',
+  },
+  'offer.title': { en: 'Title', fr: 'Titre' },
+  'offer.discount': { en: 'Discount', fr: 'Réduction', frCA: 'Rabais' },
+  'offer.code': { en: 'Coupon code', fr: 'Code promo' },
+  'offer.terms': { en: 'Terms', fr: 'Conditions' },
+  'offer.image': { en: 'Picture address', fr: 'Adresse de l’image' },
+  'offer.starts': { en: 'Starts', fr: 'Début' },
+  'offer.ends': { en: 'Ends', fr: 'Fin' },
+  'offer.endsHint': {
+    en: '2027-03-31, or 2027-03-31 18:00 in Indian time. Empty for no end date.',
+    fr: '2027-03-31, ou 2027-03-31 18:00 à l’heure indienne. Vide s’il n’y a pas de date de fin.',
+  },
+  'offer.openEnded': { en: 'No end date', fr: 'Sans date de fin' },
+  'offer.companiesHint': {
+    en: 'Their email domains, with commas between. Empty for all companies.',
+    fr: 'Leurs domaines, séparés par des virgules. Vide pour toutes les entreprises.',
+  },
+  'offer.featured': { en: 'Featured', fr: 'À la une', frCA: 'En vedette' },
+  'offer.verified': { en: 'Verified', fr: 'Vérifiée le' },
+  'offer.verifiedOn': { en: 'Verified on', fr: 'Vérifiée le' },
+  'offer.validThrough': { en: 'Valid through', fr: 'Valable jusqu’au' },
+  'offer.verify': { en: 'Verify', fr: 'Vérifier' },
+  'offer.verifyTitle': { en: 'Does this offer work?', fr: 'Cette offre fonctionne-t-elle ?' },
+  'offer.works': { en: 'It works today', fr: 'Elle fonctionne aujourd’hui' },
+  'offer.preview': { en: 'As the app shows it', fr: 'Aperçu dans l’appli' },
+  'offer.try': { en: 'Try the link: {{url}}', fr: 'Essayer le lien : {{url}}' },
+  'offer.shownTo': { en: 'Shown to: {{companies}}', fr: 'Visible par : {{companies}}' },
+  'offer.everyone': { en: 'all companies', fr: 'toutes les entreprises' },
+  'offer.withdrawHint': {
+    en: 'It leaves the app at once. No file can bring it back; you can, from here.',
+    fr: 'Elle disparaît aussitôt de l’appli. Aucun fichier ne peut la rétablir : seule la console le peut.',
+  },
+  'offer.restoreHint': {
+    en: 'It returns to the app if it is verified, has not ended, and its merchant is not retired.',
+    fr: 'Elle revient dans l’appli si elle est vérifiée, en cours, et que son marchand n’est pas archivé.',
+  },
+
+  'page.merchants': { en: 'Merchants', fr: 'Marchands' },
+  'empty.merchants': {
+    en: 'No merchants yet. Add one, or import a file.',
+    fr: 'Aucun marchand. Ajoutez-en un ou importez un fichier.',
+  },
+  'merchant.add': { en: 'New merchant', fr: 'Nouveau marchand' },
+  'merchant.edit': { en: 'Edit merchant', fr: 'Modifier le marchand' },
+  'merchant.renameHint': {
+    en: 'Files that use an earlier name still find it.',
+    fr: 'Les fichiers qui utilisent un ancien nom le retrouvent.',
+  },
+  'merchant.rate': { en: 'Cashback (%)', fr: 'Cashback (%)', frCA: 'Remise (%)' },
+  'merchant.tracking': { en: 'Tracking link', fr: 'Lien de suivi' },
+  'merchant.trackingHint': {
+    en: 'A rate needs one. It holds {clickRef}, and may hold {url}.',
+    fr: 'Obligatoire avec un taux. Il contient {clickRef}, et peut contenir {url}.',
+  },
+  'merchant.retired': { en: 'Retired', fr: 'Archivé' },
+  'merchant.retireHint': {
+    en: 'It leaves the app with all its offers. Orders that were already placed still earn their points.',
+    fr: 'Il disparaît de l’appli avec toutes ses offres. Les commandes déjà passées rapportent toujours leurs points.',
+  },
+  'merchant.restoreHint': {
+    en: 'It returns to the app with its live offers.',
+    fr: 'Il revient dans l’appli avec ses offres en cours.',
+  },
+} as const;

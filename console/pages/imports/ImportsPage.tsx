@@ -1,0 +1,127 @@
+import { Button, FileButton, Group, NativeSelect, Paper, Stack, Text, Title } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { IMPORT_TOTALS, kindsFor, MAX_FILE_BYTES } from '../../../contract/imports.rules';
+import { Refusal } from '../../api/client';
+import { useRead } from '../../api/hooks';
+import { useSession } from '../../api/session';
+import { useWords } from '../../i18n/useWords';
+import { Failure } from '../../parts/Notice';
+import { Heading } from '../../parts/Page';
+import { Table, type RowOf } from '../../parts/Table';
+import { useFilters } from '../../parts/useFilters';
+import { Run } from './Run';
+
+const DATE_ORDERS = ['dmy', 'mdy'] as const;
+const COUNTS = ['added', 'updated', 'skipped'] as const;
+type Row = RowOf<'GET /admin/imports'>;
+
+/** The server tells a workbook from text by its bytes, so the type that a browser guesses is dropped. */
+async function copyOf(file: File): Promise<File> {
+  if (file.size > MAX_FILE_BYTES) throw new Refusal({ error: 'too_large', message: '' });
+  return new File([await file.arrayBuffer()], file.name, { type: 'text/csv' });
+}
+
+export function ImportsPage() {
+  const { t, options, actor } = useWords();
+  const filters = useFilters();
+  const role = useSession()?.user.role ?? 'admin';
+  const kinds = kindsFor(role);
+  const kind = filters.oneOf('kind', kinds) ?? kinds[0] ?? 'people';
+  const dates = filters.oneOf('dates', DATE_ORDERS);
+  const columns = useRead('GET /admin/file-kinds', {})
+    .data?.items.find(each => each.kind === kind)
+    ?.columns.map(({ name, isNeeded }) => (isNeeded ? name : `(${name})`))
+    .join(', ');
+  const chosen = useMutation({ mutationFn: copyOf });
+  const clearPicker = useRef<() => void>(null);
+
+  function choose(file: File | null | undefined) {
+    if (file) chosen.mutate(file);
+    // So that the same file can be chosen again once it is mended.
+    clearPicker.current?.();
+  }
+
+  return (
+    <>
+      <Heading title={t('page.imports')} hint={t('hint.imports')} />
+      <Group align="end">
+        <NativeSelect
+          label={t('import.kind')}
+          data={options('file', kinds)}
+          value={kind}
+          onChange={event => filters.set({ kind: event.target.value })}
+        />
+        {role !== 'admin' && (
+          <NativeSelect
+            label={t('import.dates')}
+            data={[{ value: '', label: t('dates.auto') }, ...options('dates', DATE_ORDERS)]}
+            value={dates ?? ''}
+            onChange={event => filters.set({ dates: event.target.value })}
+          />
+        )}
+      </Group>
+      <Paper
+        className="drop"
+        p="lg"
+        onDragOver={event => event.preventDefault()}
+        onDrop={event => {
+          event.preventDefault();
+          choose(event.dataTransfer.files[0]);
+        }}
+      >
+        <Stack align="center" ta="center" gap="xs">
+          <Text>{t('import.drop')}</Text>
+          <FileButton onChange={choose} resetRef={clearPicker} accept=".csv,.tsv,.txt,.xlsx">
+            {props => (
+              <Button {...props} variant="default">
+                {t('import.choose')}
+              </Button>
+            )}
+          </FileButton>
+          {columns && (
+            <Text size="sm" c="dimmed">
+              {t('import.columns', { columns })}
+            </Text>
+          )}
+        </Stack>
+      </Paper>
+      <Failure error={chosen.error} />
+      {chosen.data && (
+        <Run
+          key={`${chosen.submittedAt} ${kind} ${dates ?? ''}`}
+          kind={kind}
+          dates={dates}
+          file={chosen.data}
+        />
+      )}
+
+      <Title order={2} mt="md">
+        {t('import.history')}
+      </Title>
+      <Table
+        route="GET /admin/imports"
+        input={{}}
+        name={t('import.history')}
+        first={['createdAt', 'desc']}
+        empty={t('empty.history')}
+        columns={[
+          { label: t('field.when'), sort: 'createdAt', as: 'moment', value: row => row.createdAt },
+          { label: t('field.who'), value: actor },
+          { label: t('field.kind'), value: row => t(`file.${row.imported.kind}`) },
+          { label: t('import.file'), value: row => row.subject },
+          ...COUNTS.map(count => ({
+            label: t(`import.${count}`),
+            as: 'number' as const,
+            value: (row: Row) => row.imported[count],
+          })),
+          ...(role === 'admin' ? [] : IMPORT_TOTALS).map(total => ({
+            label: t(`total.${total}`),
+            isDetail: true,
+            value: (row: Row) => row.imported.rupees?.[total],
+          })),
+        ]}
+      />
+    </>
+  );
+}

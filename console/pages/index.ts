@@ -1,0 +1,41 @@
+import type { ComponentType } from 'react';
+import { CONSOLE_ACCESS, type ConsoleRole } from '../../contract/access';
+import type { MessageKey } from '../i18n';
+import { AuditPage } from './AuditPage';
+import { CompaniesPage } from './companies/CompaniesPage';
+import { CompanyPage } from './companies/CompanyPage';
+import { ImportsPage } from './imports/ImportsPage';
+import { JobsPage } from './JobsPage';
+import { MerchantsPage } from './offers/MerchantsPage';
+import { OffersPage, QueuePage, StalePage } from './offers/OffersPage';
+import { LookUpPage } from './people/LookUpPage';
+import { PeoplePage } from './people/PeoplePage';
+import { StaffPage } from './people/StaffPage';
+import { StockPage } from './StockPage';
+
+interface Entry {
+  path: string;
+  /** In the menu. */
+  name?: MessageKey;
+  roles: ConsoleRole[];
+  Page: ComponentType;
+}
+
+const { curator, operator, console: everyone } = CONSOLE_ACCESS;
+
+/** In the menu's order. A role's first page is its home. */
+export const PAGES: Entry[] = [
+  { path: '/people', name: 'page.people', roles: ['admin'], Page: PeoplePage },
+  { path: '/companies', name: 'page.companies', roles: operator, Page: CompaniesPage },
+  { path: '/companies/:id', roles: operator, Page: CompanyPage },
+  { path: '/person', name: 'page.person', roles: operator, Page: LookUpPage },
+  { path: '/verify', name: 'page.verify', roles: curator, Page: QueuePage },
+  { path: '/stale', name: 'page.stale', roles: curator, Page: StalePage },
+  { path: '/offers', name: 'page.offers', roles: curator, Page: OffersPage },
+  { path: '/merchants', name: 'page.merchants', roles: curator, Page: MerchantsPage },
+  { path: '/stock', name: 'page.stock', roles: operator, Page: StockPage },
+  { path: '/imports', name: 'page.imports', roles: everyone, Page: ImportsPage },
+  { path: '/staff', name: 'page.staff', roles: operator, Page: StaffPage },
+  { path: '/jobs', name: 'page.jobs', roles: operator, Page: JobsPage },
+  { path: '/audit', name: 'page.audit', roles: operator, Page: AuditPage },
+];

@@ -1,0 +1,45 @@
+import { Button, FileButton, Group, Image, Input } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
+import { call } from '../api/client';
+import { useWords } from '../i18n/useWords';
+
+interface Props {
+  label: string;
+  url: string;
+  onChange: (url: string) => void;
+}
+
+export function LogoField({ label, url, onChange }: Props) {
+  const { t } = useWords();
+  const upload = useMutation({
+    mutationFn: (file: File) => call('POST /admin/logos', { file }),
+    onSuccess: stored => onChange(stored.url),
+  });
+  return (
+    <Input.Wrapper
+      label={label}
+      labelElement="div"
+      description={t('logo.hint')}
+      error={upload.isError && t('logo.failed')}
+    >
+      <Group gap="xs" my={4}>
+        {url && <Image src={url} alt={label} w={48} h={48} fit="contain" bg="white" radius="md" />}
+        <FileButton
+          accept="image/png,image/jpeg,image/webp"
+          onChange={file => file && upload.mutate(file)}
+        >
+          {props => (
+            <Button {...props} variant="default" loading={upload.isPending}>
+              {t('logo.choose')}
+            </Button>
+          )}
+        </FileButton>
+        {url && (
+          <Button variant="default" onClick={() => onChange('')}>
+            {t('logo.remove')}
+          </Button>
+        )}
+      </Group>
+    </Input.Wrapper>
+  );
+}

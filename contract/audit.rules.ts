@@ -1,0 +1,25 @@
+/** These words are stored. */
+export const AUDIT_ACTIONS = [
+  'import',
+  'company.add',
+  'company.edit',
+  'person.add',
+  'person.edit',
+  'person.newEmail',
+  'person.personalEmail',
+  'person.endSessions',
+  'staff.add',
+  'staff.edit',
+  'merchant.add',
+  'merchant.edit',
+  'merchant.retire',
+  'merchant.restore',
+  'offer.add',
+  'offer.edit',
+  'offer.verify',
+  'offer.withdraw',
+  'offer.restore',
+  'stock.release',
+  'job.retry',
+] as const;
+export type AuditAction = (typeof AUDIT_ACTIONS)[number];

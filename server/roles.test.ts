@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { ROUTES } from '../contract/routes';
+import { OPERATOR_TOKEN } from '../testing/storage';
+import { advanceClock, refusal, startBackend } from './testing/backend';
+
+const backend = await startBackend();
+
+const SHOPPERS = ['employee', 'manager'];
+const READERS = [...SHOPPERS, 'adminInApp'];
+const APP = [...READERS, 'leaver'];
+const OPERATORS = ['operator', 'token'];
+const CURATORS = ['curator', ...OPERATORS];
+const ADMINS = ['admin', 'otherAdmin', ...OPERATORS];
+const CONSOLE = [...ADMINS, 'curator'];
+
+/** Who gets past each route's guard. It is written out, so that it does not echo the contract. */
+// prettier-ignore
+const ALLOWED = [
+  [['nobody', ...APP, ...CONSOLE], 'GET /health', 'GET /logos/:id', 'POST /auth/start', 'POST /auth/verify', 'POST /auth/refresh', 'POST /auth/revoke'],
+  [SHOPPERS, 'POST /cashback-clicks'],
+  [READERS, 'GET /offers', 'GET /offers/:id', 'GET /merchants', 'GET /merchants/:id', 'GET /categories'],
+  [APP, 'GET /me', 'PATCH /me', 'GET /points', 'GET /points/ledger', 'GET /giftcard-products', 'GET /giftcard-products/:id',
+    'GET /giftcard-orders', 'POST /giftcard-orders'],
+  [ADMINS, 'GET /admin/people', 'POST /admin/people', 'PATCH /admin/people/:id', 'GET /admin/adoption'],
+  [CURATORS, 'GET /admin/offers', 'POST /admin/offers', 'PATCH /admin/offers/:id', 'POST /admin/offers/:id/verify',
+    'GET /admin/merchants', 'POST /admin/merchants', 'PATCH /admin/merchants/:id', 'POST /admin/logos'],
+  [OPERATORS, 'GET /admin/companies', 'GET /admin/companies/:id', 'POST /admin/companies', 'PATCH /admin/companies/:id',
+    'GET /admin/outstanding', 'GET /admin/staff', 'POST /admin/staff', 'PATCH /admin/staff/:id', 'GET /admin/accounts',
+    'GET /admin/accounts/:id/ledger', 'GET /admin/accounts/:id/clicks', 'GET /admin/accounts/:id/orders',
+    'GET /admin/accounts/:id/sessions', 'DELETE /admin/accounts/:id/sessions', 'PUT /admin/accounts/:id/personal-email',
+    'GET /admin/stock', 'GET /admin/audit', 'GET /admin/jobs', 'POST /admin/jobs/:id/retry', 'POST /operator/stock/release'],
+  [CONSOLE, 'GET /admin/me', 'GET /admin/imports', 'GET /admin/file-kinds'],
+  [ADMINS, 'POST /operator/imports/people'],
+  [CURATORS, 'POST /operator/imports/merchants', 'POST /operator/imports/offers', 'POST /operator/imports/orders'],
+  [OPERATORS, 'POST /operator/imports/companies', 'POST /operator/imports/staff', 'POST /operator/imports/giftcards'],
+  [CONSOLE, 'POST /admin/sign-out'],
+  [APP, 'POST /auth/sign-out', 'POST /me/deletion-request'],
+].flatMap(([callers, ...routes]) => routes.map(route => [route, callers]));
+
+async function everyCaller() {
+  const domain = await backend.company();
+  const inApp = async (name, fields) => {
+    const email = `${name}@${domain}`;
+    const { accessToken } = await backend.signIn(email);
+    await backend.load('people', [{ email, name, ...fields }]);
+    return accessToken;
+  };
+  return {
+    nobody: undefined,
+    employee: await inApp('asha'),
+    manager: await inApp('vikram', { role: 'manager' }),
+    adminInApp: await inApp('meera', { role: 'admin' }),
+    leaver: await inApp('ravi', { status: 'left' }),
+    admin: (await backend.admin(domain)).accessToken,
+    otherAdmin: (await backend.admin(await backend.company())).accessToken,
+    curator: (await backend.staff('curator')).accessToken,
+    operator: (await backend.staff('operator')).accessToken,
+    token: OPERATOR_TOKEN,
+  };
+}
+
+function refusalFor(caller, allowed) {
+  if (caller === 'nobody' || APP.includes(caller) !== APP.includes(allowed[0]))
+    return 'unauthorized';
+  return { leaver: 'left_company', adminInApp: 'read_only' }[caller] ?? 'forbidden';
+}
+
+test('every route lets in its own callers, and tells each other one why not', async () => {
+  const kinds = ROUTES['POST /operator/imports/:kind'].params.shape.kind.options;
+  const routes = Object.keys(ROUTES).flatMap(route =>
+    route.endsWith(':kind') ? kinds.map(kind => route.replace(':kind', kind)) : route,
+  );
+  expect(ALLOWED.map(([route]) => route).sort()).toEqual(routes.sort());
+
+  let tokens = await everyCaller();
+  const [seen, expected] = [{}, {}];
+  for (const [route, allowed] of ALLOWED) {
+    const [method, path] = route.replace(':id', randomUUID()).split(' ');
+    for (const [caller, token] of Object.entries(tokens)) {
+      const { status, body } = await backend.call(method, path, { token });
+      const key = `${route} by ${caller}`;
+      seen[key] = status === 401 || status === 403 || status >= 500 ? body.error : 'let in';
+      expected[key] = allowed.includes(caller) ? 'let in' : refusalFor(caller, allowed);
+    }
+    if (route.endsWith('sign-out')) tokens = await everyCaller();
+  }
+  expect(seen).toEqual(expected);
+});
+
+test('no admin makes anyone staff, or reaches another company', async () => {
+  const theirs = await backend.newEmployee();
+  const { id, email, company } = theirs.user;
+  await backend.load('people', [{ email, name: 'Asha Rao', employee_id: 'E1' }]);
+  const domain = await backend.company();
+  const admin = await backend.admin(domain);
+  const ours = { email: `new@${domain}`, name: 'New' };
+  const before = await backend.dump();
+
+  for (const [status, answer] of [
+    [404, await admin.call('GET', `/admin/people?companyId=${company.id}`)],
+    [404, await admin.call('GET', `/admin/adoption?companyId=${company.id}`)],
+    [404, await admin.call('PATCH', `/admin/people/${id}`, { status: 'left' })],
+    [422, await admin.call('POST', '/admin/people', { email, name: 'Taken' })],
+    [422, await admin.call('POST', '/admin/people', { ...ours, managerEmail: email })],
+    [422, await admin.call('POST', '/admin/people', { ...ours, role: 'operator' })],
+    [422, await admin.send('people', [{ email, name: 'Taken' }])],
+    [422, await admin.send('people', [{ ...ours, role: 'curator' }])],
+    [403, await admin.send('staff', [{ ...ours, role: 'operator' }])],
+  ]) {
+    expect(answer.status, answer.body.message).toBe(status);
+  }
+  expect(await backend.dump()).toBe(before);
+
+  // The same employee id at another company is another person.
+  expect((await admin.send('people', [{ ...ours, employee_id: 'E1' }])).body.added).toBe(1);
+  expect(await admin.all('/admin/people?q=asha')).toEqual([]);
+  expect((await admin.all('/admin/imports')).map(entry => entry.actor)).toEqual([admin.user.email]);
+});
+
+test('only admins and staff open the console, for 12 hours or until they lose the role', async () => {
+  const { user } = await backend.newEmployee();
+  const start = await backend.call('POST', '/auth/start', {
+    body: { email: user.email, console: true },
+  });
+  expect(start).toMatchObject(refusal(403, 'not_enrolled'));
+
+  const [admin, curator, operator] = [
+    await backend.admin(user.company.name),
+    await backend.staff('curator'),
+    await backend.staff('operator'),
+  ];
+  await backend.load('people', [{ email: admin.user.email, name: 'Meera', role: 'employee' }]);
+  await backend.load('staff', [
+    { email: curator.user.email, name: 'Sam', role: 'curator', status: 'left' },
+  ]);
+  const statuses = () =>
+    Promise.all(
+      [admin, curator, operator].map(async each => (await each.call('GET', '/admin/me')).status),
+    );
+  advanceClock(11.9 * 3_600_000);
+  expect(await statuses()).toEqual([401, 401, 200]);
+  advanceClock(0.2 * 3_600_000);
+  expect(await statuses()).toEqual([401, 401, 401]);
+});

@@ -1,0 +1,49 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { backend, device, launchAs, returnToApp, see, tap } from '../../../testing/app/phone';
+import { offerRow } from '../../../testing/client';
+
+const setPerson = ({ user }, fields) =>
+  backend.load('people', [{ email: user.email, name: 'Asha Rao', ...fields }]);
+
+test('someone on no roster changes their name, until a roster gives one and a role', async () => {
+  const asha = await backend.newEmployee();
+  device.launchUrl = 'perks://more';
+  launchAs(asha);
+  await tap(/^Asha/);
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Asha R.');
+  await tap('Save');
+  await see('Asha R.');
+
+  await setPerson(asha, { role: 'manager' });
+  returnToApp();
+  await see('Asha Rao');
+  await see('Manager');
+  expect(screen.queryByRole('button', { name: /^Asha/ })).toBeNull();
+});
+
+test('made an admin under an open screen, someone is told why in place of Activate Deal', async () => {
+  const asha = await backend.newEmployee();
+  device.launchUrl = `perks://brands/${(await asha.merchant(await backend.merchant())).id}`;
+  launchAs(asha);
+  await see('Activate Deal');
+  await setPerson(asha, { role: 'admin' });
+  await tap('Activate Deal');
+  await see(/^You see what your colleagues see/);
+  expect(screen.queryByText('Activate Deal')).toBeNull();
+});
+
+test("a leaver keeps their wallet, and the phone forgets the company's offers", async () => {
+  const asha = await backend.newEmployee();
+  await asha.earn(700);
+  const [merchant, companies] = [await backend.merchant(), asha.user.company.name];
+  await backend.load('offers', [offerRow({ merchant, companies, title: 'Ours alone' })]);
+  launchAs(asha);
+  await see('Ours alone');
+
+  await setPerson(asha, { status: 'left' });
+  returnToApp();
+  await see('You have left your company.');
+  await see('700');
+  expect(screen.getAllByTestId('tab')).toHaveLength(2);
+  await waitFor(() => expect(JSON.stringify([...device.asyncStorage])).not.toContain('Ours alone'));
+});
