@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Group } from '../../components/Group';
 import { LanguageChoice } from '../../components/LanguageChoice';
+import { News } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { ActionRow, TextRow } from '../../components/Row';
 import { Screen, Title } from '../../components/Screen';
@@ -14,6 +16,8 @@ export function MoreScreen() {
   const { t } = useWords();
   const dispatch = useDispatch();
   const user = useAppSelector(state => state.session.user);
+  const [isWarned, setWarned] = useState(false);
+  const signOut = () => dispatch(sessionEnded({ by: 'user' }));
   return (
     <Screen place="tab">
       <Page>
@@ -38,7 +42,7 @@ export function MoreScreen() {
           <ActionRow
             icon="log-out"
             title={t('more.signOut')}
-            onPress={() => dispatch(sessionEnded({ by: 'user' }))}
+            onPress={user?.status === 'left' ? () => setWarned(true) : signOut}
           />
           <TextRow
             icon="trash-2"
@@ -47,6 +51,15 @@ export function MoreScreen() {
             onPress={() => navigation.navigate('DeleteAccount')}
           />
         </Group>
+        {isWarned && (
+          <News
+            tone="waiting"
+            icon="alert-triangle"
+            text={t('role.noWayBack')}
+            hint={t('role.leftHint')}
+            action={{ label: t('role.signOutAnyway'), onPress: signOut }}
+          />
+        )}
       </Page>
     </Screen>
   );

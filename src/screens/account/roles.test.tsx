@@ -46,4 +46,31 @@ test("a leaver keeps their wallet, and the phone forgets the company's offers", 
   await see('700');
   expect(screen.getAllByTestId('tab')).toHaveLength(2);
   await waitFor(() => expect(JSON.stringify([...device.asyncStorage])).not.toContain('Ours alone'));
+
+  // One tap must not cost them the only way to their points.
+  fireEvent.press(screen.getAllByTestId('tab')[1]);
+  await tap('Sign out');
+  await see('Your work email cannot sign you in again.');
+  await tap('Sign out anyway');
+  await see('Send code');
+});
+
+test("an admin's Get It opens the plain link of a featured offer, which shows the time that it ends", async () => {
+  const meera = await backend.newEmployee();
+  const [merchant, companies] = [await backend.merchant(), meera.user.company.name];
+  const row = offerRow({
+    merchant,
+    companies,
+    featured: 'yes',
+    expires_on: '2099-03-31T12:30:00Z',
+  });
+  await backend.load('offers', [row]);
+  await setPerson(meera, { role: 'admin' });
+  launchAs({ ...meera, user: await meera.get('/me') });
+  await tap(/Featured.*31.Mar.2099, 18:00.IST/);
+  await see('Admins only read in the app.');
+  await screen.findByRole('button', { name: 'Get It', disabled: false });
+  await tap('Get It');
+  await waitFor(() => expect(device.opened).toEqual([row.url]));
+  expect(device.count('POST /cashback-clicks')).toBe(0);
 });

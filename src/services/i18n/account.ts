@@ -23,8 +23,17 @@ export const account = {
     fr: 'Vous avez quitté votre entreprise.',
   },
   'role.leftHint': {
-    en: 'Your points and gift cards are still yours. Your work email no longer signs in, so spend them before you sign out, or ask us to add a personal email.',
-    fr: 'Vos points et vos cartes restent à vous. Votre adresse professionnelle ne permet plus de vous connecter : dépensez-les avant de quitter la session, ou demandez-nous d’ajouter une adresse personnelle.',
+    en: 'Your points and gift cards are still yours. To sign in again you need a personal email on your account, which the Employee Perks team can add.',
+    fr: 'Vos points et vos cartes restent à vous. Pour vous reconnecter, votre compte doit avoir une adresse personnelle, que l’équipe Employee Perks peut ajouter.',
+  },
+  'role.noWayBack': {
+    en: 'Your work email cannot sign you in again.',
+    fr: 'Votre adresse professionnelle ne permet plus de vous reconnecter.',
+  },
+  'role.signOutAnyway': {
+    en: 'Sign out anyway',
+    fr: 'Se déconnecter quand même',
+    frCA: 'Fermer la session quand même',
   },
 
   'name.title': { en: 'Your name', fr: 'Votre nom' },
