@@ -7,7 +7,7 @@ import { refusalOf } from '../api/client';
 import { useWords } from '../i18n/useWords';
 import { Dialog, type Close } from './Dialog';
 import type { Option } from './Filters';
-import { LogoField } from './LogoField';
+import { LogoField, useIsUploading } from './LogoField';
 
 type Values = Record<string, string | boolean>;
 
@@ -39,6 +39,7 @@ export function FormDialog<Form extends Values>({
   const { t } = useWords();
   const form = useForm<Values>({ initialValues: initial });
   const [key] = useState(() => crypto.getRandomValues(new Uint32Array(4)).join('-'));
+  const isUploading = useIsUploading();
   const all = form.values as Form;
   const changed = Object.fromEntries(
     Object.entries(all).filter(([name, value]) => value !== initial[name]),
@@ -86,7 +87,7 @@ export function FormDialog<Form extends Values>({
     <Dialog
       title={title}
       action={t('common.save')}
-      isBusy={saving.isPending}
+      isBusy={saving.isPending || isUploading}
       error={saving.error}
       onSubmit={isChanged ? saving.mutate : onClose}
       onClose={() => (!isChanged || confirm(t('common.discard'))) && onClose()}

@@ -1,7 +1,11 @@
 import { Button, FileButton, Group, Image, Input } from '@mantine/core';
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { call } from '../api/client';
 import { useWords } from '../i18n/useWords';
+
+const UPLOAD = { mutationKey: ['logo'] };
+
+export const useIsUploading = () => useIsMutating(UPLOAD) > 0;
 
 interface Props {
   label: string;
@@ -12,6 +16,7 @@ interface Props {
 export function LogoField({ label, url, onChange }: Props) {
   const { t } = useWords();
   const upload = useMutation({
+    mutationKey: UPLOAD.mutationKey,
     mutationFn: (file: File) => call('POST /admin/logos', { file }),
     onSuccess: stored => onChange(stored.url),
   });

@@ -35,12 +35,15 @@ function createAuthenticate({ database: { db }, keys, report }: Context) {
   const key = keys.accessTokenKey;
   const verify = createVerifier({ key, algorithms: ['HS256'], cache: VERIFIED_TOKENS_KEPT });
 
+  // With its values out of the planner's sight, the statement is planned once and not for each request.
+  const wanted = sql`(select ${sql.placeholder('ids')}::uuid[])::uuid[]`;
+  const now = sql`(select ${sql.placeholder('now')}::timestamptz)`;
   const findLive = db
     .select({
       id: sessions.id,
       catalogVersion: sql<number>`(select catalog_version from ${instance})`,
       lastExpiry:
-        sql`(select coalesce(max(expires_at), 'epoch') from offers where expires_at <= ${sql.placeholder('now')})`.mapWith(
+        sql`(select coalesce(max(expires_at), 'epoch') from offers where expires_at <= ${now})`.mapWith(
           value => new Date(value as string).toISOString(),
         ),
       status: users.status,
@@ -51,8 +54,8 @@ function createAuthenticate({ database: { db }, keys, report }: Context) {
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
-      sql`${sessions.id} = any(${sql.placeholder('ids')})
-        and ${sessions.expiresAt} > ${sql.placeholder('now')} and ${sessions.endedAt} is null`,
+      sql`${sessions.id} = any(${wanted})
+        and ${sessions.expiresAt} > ${now} and ${sessions.endedAt} is null`,
     )
     .prepare('live_sessions');
 

@@ -85,6 +85,15 @@ test.each([
   ]);
 });
 
+test('a workbook that unpacks past the limit is refused', async () => {
+  const file = Buffer.from(
+    zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(121 * 2 ** 20) }, { level: 1 }),
+  );
+  expect((await backend.send('people', file)).body.message).toMatch(
+    /too large once it is unpacked/,
+  );
+});
+
 test('a last row of totals is skipped, and named as one', async () => {
   const file = `order_id,click_ref,amount,status\nA1,${await asha.click(merchant)},1000,pending\nTotal,,1000,\n`;
   expect(await backend.load('orders', file)).toMatchObject({

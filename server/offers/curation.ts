@@ -32,20 +32,8 @@ export const revision = sql<string>`md5(row(merchant_id, title, discount_text, t
   case when not is_open_ended then expires_on end, expires_at, company_ids)::text)`;
 
 export function offerTable() {
-  const {
-    id,
-    kind,
-    title,
-    discountText,
-    terms,
-    code,
-    url,
-    imageUrl,
-    startsOn,
-    isOpenEnded,
-    verifiedOn,
-    featured,
-  } = offers;
+  const { id, kind, title, discountText, terms, code, url, imageUrl } = offers;
+  const { startsOn, isOpenEnded, verifiedOn, featured } = offers;
   const { withdrawn, expired, waiting, scheduled } = offerStates();
   return {
     table: offers,
@@ -57,21 +45,8 @@ export function offerTable() {
       expiresAt: { by: sql`coalesce(${offers.expiresOn}, ${NO_END})` },
     },
     columns: {
-      ...{
-        id,
-        kind,
-        title,
-        discountText,
-        terms,
-        code,
-        url,
-        imageUrl,
-        startsOn,
-        isOpenEnded,
-        verifiedOn,
-        featured,
-        revision,
-      },
+      ...{ id, kind, title, discountText, terms, code, url, imageUrl },
+      ...{ startsOn, isOpenEnded, verifiedOn, featured, revision },
       ref: offers.refKey,
       merchant: sql<
         CuratedOffer['merchant']

@@ -1,38 +1,14 @@
 /** Who is stored already, among the people that a change names, and the chains of managers above them. */
-import { getTableColumns, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { inBatches, isAnyOf } from '../db/helpers';
 import type { Db } from '../db/types';
 import { users } from './tables';
 
-const {
-  id,
-  companyId,
-  walletId,
-  email,
-  name,
-  isOnRoster,
-  employeeId,
-  employeeKey,
-  managerId,
-  assignedRole,
-  status,
-  locale,
-  joinedOn,
-} = getTableColumns(users);
+const { id, companyId, walletId, email, name, isOnRoster, status } = users;
+const { employeeId, employeeKey, managerId, assignedRole, locale, joinedOn } = users;
 const columns = {
-  id,
-  companyId,
-  walletId,
-  email,
-  name,
-  isOnRoster,
-  employeeId,
-  employeeKey,
-  managerId,
-  assignedRole,
-  status,
-  locale,
-  joinedOn,
+  ...{ id, companyId, walletId, email, name, isOnRoster, status },
+  ...{ employeeId, employeeKey, managerId, assignedRole, locale, joinedOn },
 };
 
 export type Stored = Pick<typeof users.$inferSelect, keyof typeof columns>;
