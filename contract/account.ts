@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { PERSON_ROLES, STATUSES } from './access';
+import { NOTIFICATION_TYPES } from './notifications.rules';
 import { id, instant, locale, type RouteTable } from './shared';
+
+const toggles = z.record(z.enum(NOTIFICATION_TYPES), z.boolean());
 
 export const user = z.object({
   id,
@@ -10,6 +13,8 @@ export const user = z.object({
   role: z.enum(PERSON_ROLES),
   status: z.enum(STATUSES),
   locale,
+  emailAlerts: z.boolean(),
+  notifications: toggles.describe('A type that is off is neither pushed nor mailed'),
   company: z.object({ id, name: z.string(), logoUrl: z.string().nullable() }),
 });
 export type User = z.infer<typeof user>;
@@ -18,9 +23,21 @@ export const accountRoutes = {
   'GET /me': { access: 'account', summary: 'The signed-in user', reply: user },
   'PATCH /me': {
     access: 'account',
-    summary: "Set the user's language or name",
-    body: z.object({ locale, name: z.string() }).partial(),
+    summary: "Set the user's language, name or alerts",
+    body: z
+      .object({
+        locale,
+        name: z.string(),
+        emailAlerts: z.boolean(),
+        notifications: z.partialRecord(z.enum(NOTIFICATION_TYPES), z.boolean()),
+      })
+      .partial(),
     reply: user,
+  },
+  'GET /help': {
+    access: 'account',
+    summary: 'Where to get help, and the privacy policy',
+    reply: z.object({ supportEmail: z.string().nullable(), privacyUrl: z.string().nullable() }),
   },
   'POST /me/deletion-request': {
     access: 'account',

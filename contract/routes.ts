@@ -14,6 +14,7 @@ import { healthRoutes } from './health';
 import { importRoutes } from './imports';
 import { jobRoutes } from './jobs';
 import { logoRoutes } from './logos';
+import { notificationRoutes } from './notifications';
 import { offerRoutes } from './offers';
 import { curationRoutes } from './offers.admin';
 import { peopleRoutes } from './people';
@@ -41,6 +42,7 @@ export const ROUTES = {
   ...auditRoutes,
   ...jobRoutes,
   ...logoRoutes,
+  ...notificationRoutes,
 };
 
 type Routes = typeof ROUTES;

@@ -43,6 +43,12 @@ export async function buildApp(context: Context, trustProxy: string[]): Promise<
     done();
   });
 
+  app.addHook('onResponse', ({ method, routeOptions: { url } }, reply, done) => {
+    const labels = { route: url ? `${method} ${url}` : 'none', status: reply.statusCode };
+    context.metrics.requests.observe(labels, reply.elapsedTime / 1000);
+    done();
+  });
+
   guardRoutes(app, context);
   await publishOpenApi(app);
   for (const serve of SERVICES) serve(app, context);

@@ -9,7 +9,9 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Database } from './db/types';
 import type { Jobs } from './jobs/queue';
 import type { Keys } from './keys';
-import type { Mailer } from './mail/mail';
+import type { Mailer } from './mail/mailer';
+import type { Metrics } from './metrics';
+import type { Fcm } from './outside/fcm';
 
 /** What the features are given to work with. */
 export interface Context {
@@ -17,6 +19,12 @@ export interface Context {
   keys: Keys;
   jobs: Jobs;
   mailer: Mailer;
+  metrics: Metrics;
+  /** Without it, no push is sent. */
+  fcm?: Fcm;
+  /** The address that goes into mails. */
+  publicUrl: () => string;
+  help: { supportEmail: string | null; privacyUrl: string | null };
   /** Logs what the operator must know. */
   warn: (message: string) => void;
   /** Logs a failure that no request is waiting to hear of. */

@@ -1,42 +1,44 @@
 /** What each feature adds to the server. */
-import { serveLookUp } from './account/lookUpRoutes';
-import { serveCompanies } from './companies/routes';
-import { indexCompanies } from './companies/saveCompanies';
-import { indexBrands } from './giftcards/brands';
-import { serveStock } from './giftcards/stockRoutes';
-import { serveLogos } from './logos/routes';
-import { indexMerchants } from './offers/catalog';
-import { serveCuration } from './offers/curationRoutes';
-import { serveOperations } from './operations/routes';
-import { mailAboutNewEmail } from './people/newEmailMail';
-import { peopleFile } from './people/peopleFile';
-import { servePeople } from './people/routes';
-import { nameEveryone } from './people/users';
-import { serveStaff } from './staff/routes';
-import { staffFile } from './staff/staffFile';
-
 import type { ImportKind } from '../contract/imports.rules';
+import { serveLookUp } from './account/lookUpRoutes';
 import { serveAccount } from './account/routes';
 import { serveAuth } from './auth/routes';
 import { ordersFile } from './cashback/ordersFile';
 import { serveCashback } from './cashback/routes';
 import { companiesFile } from './companies/companiesFile';
+import { serveCompanies } from './companies/routes';
+import { indexCompanies } from './companies/saveCompanies';
 import type { App, Context } from './context';
+import { indexBrands } from './giftcards/brands';
 import { cardsFile } from './giftcards/cardsFile';
 import { findTwins } from './giftcards/findTwins';
 import { serveGiftCards } from './giftcards/routes';
+import { serveStock } from './giftcards/stockRoutes';
 import { serveHealth } from './health/routes';
 import { doHousekeeping } from './housekeeping';
 import type { Kind } from './imports/kind';
 import { serveImports } from './imports/routes';
 import type { Worker } from './jobs/queue';
-import { indexOffersAgain } from './offers/catalog';
+import { serveLogos } from './logos/routes';
+import { mailAlerts } from './notifications/alertMail';
+import { sendPushes } from './notifications/push';
+import { serveNotifications } from './notifications/routes';
+import { indexMerchants, indexOffersAgain } from './offers/catalog';
+import { serveCuration } from './offers/curationRoutes';
+import { tellOfDeals } from './offers/dealNews';
 import { merchantsFile } from './offers/merchantsFile';
 import { offersFile } from './offers/offersFile';
 import { serveOffers } from './offers/routes';
+import { serveOperations } from './operations/routes';
 import { mailAboutDeletion } from './people/deletionMail';
+import { mailAboutNewEmail } from './people/newEmailMail';
+import { peopleFile } from './people/peopleFile';
+import { servePeople } from './people/routes';
+import { nameEveryone } from './people/users';
 import { serveRestore } from './restore/routes';
 import { serveRewards } from './rewards/routes';
+import { serveStaff } from './staff/routes';
+import { staffFile } from './staff/staffFile';
 import type { Upgrade } from './upgrade/upgrade';
 
 export const FILES: Record<ImportKind, Kind> = {
@@ -66,6 +68,7 @@ export const SERVICES: ((app: App, context: Context) => void)[] = [
   serveStock,
   serveOperations,
   serveLogos,
+  serveNotifications,
   (app, context) => serveImports(app, context, FILES),
 ];
 
@@ -73,6 +76,9 @@ export const WORKERS: ((context: Context) => Worker)[] = [
   doHousekeeping,
   mailAboutDeletion,
   mailAboutNewEmail,
+  sendPushes,
+  mailAlerts,
+  tellOfDeals,
 ];
 
 export const UPGRADES: Record<string, Upgrade> = {

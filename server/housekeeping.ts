@@ -5,6 +5,8 @@ import type { Context } from './context';
 import type { Database } from './db/types';
 import { defineJob } from './jobs/queue';
 import { dropUnusedLogos } from './logos/logos';
+import { dropOldNotifications } from './notifications/inbox';
+import { announceDeals } from './offers/dealNews';
 import { remindOfHeldStock } from './restore/restore';
 
 /** Safe to run at any time, and from several processes at once. */
@@ -13,14 +15,17 @@ export async function keepHouse(database: Database): Promise<void> {
   for (const table of [sessions, signInCodes, rateCounters]) {
     await database.db.delete(table).where(lte(table.expiresAt, new Date()));
   }
+  await dropOldNotifications(database.db);
   await dropUnusedLogos(database.db);
   await database.maintain?.();
 }
 
-const housekeeping = defineJob('housekeeping', { cron: '0 * * * *' });
+/** On each Indian hour. */
+const housekeeping = defineJob('housekeeping', { cron: '30 * * * *' });
 
 export const doHousekeeping = (context: Context) =>
   housekeeping.worker(async () => {
     await keepHouse(context.database);
+    await announceDeals(context.database.db);
     await remindOfHeldStock(context);
   });

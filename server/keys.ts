@@ -29,6 +29,7 @@ export function deriveKeys(secret: string) {
     accessTokenKey: derive('access-token'),
     signRefreshToken: hasher('refresh-token'),
     signConsoleToken: hasher('console-token'),
+    signLink: hasher('mailed-link'),
     hashRequest: hasher('request'),
     hashSignIn: hasher('sign-in'),
     hashCardCode: hasher('gift-card-lookup'),

@@ -43,6 +43,11 @@ test("no route of the app's shows anything of another's, and no log holds a secr
     'GET /giftcard-products/{id}': [`/giftcard-products/${product.id}`],
     'POST /giftcard-orders': ['/giftcard-orders', order, { 'idempotency-key': 'shared-key' }],
     'GET /giftcard-orders': [],
+    'GET /help': [],
+    'GET /notifications': [],
+    'GET /notifications/unread': [],
+    'POST /notifications/read': [],
+    'POST /devices': ['/devices', { pushToken: 'shared', platform: 'ios' }],
     'POST /me/deletion-request': [],
     'POST /auth/sign-out': [],
   };
@@ -65,6 +70,7 @@ test("no route of the app's shows anything of another's, and no log holds a secr
     card.pin,
     '987654',
     '982654',
+    '9,87,654',
   ];
   const corporate = ['Only ours', 'OURS', 'deal%3F', '"liveOffers":1', domain];
   const shownToAsha = [];

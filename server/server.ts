@@ -5,21 +5,27 @@ import { CommandError, describeFailure, loggable } from './errors';
 import { UPGRADES, WORKERS } from './features';
 import { createJobs } from './jobs/queue';
 import { deriveKeys } from './keys';
+import type { Transport } from './mail/mail';
+import { createMailer } from './mail/mailer';
+import { createMetrics } from './metrics';
 import { noticeRestore } from './restore/restore';
 import { upgradeData } from './upgrade/upgrade';
 
 /** At a stop, a request has this long to finish. A client may have sent half of one, and gone quiet. */
 const DRAIN_MS = 8000;
 
-export interface ServerOptions extends Omit<
+export interface ServerOptions extends Pick<
   Context,
-  'database' | 'keys' | 'jobs' | 'warn' | 'report'
+  'operatorToken' | 'allowLoopbackLinks' | 'fcm' | 'help'
 > {
   host: string;
   port: number;
+  /** By default, the address that it listens on. */
+  publicUrl?: string;
   trustProxy: string[];
   storage: Storage;
   secret: string;
+  mail: Transport;
   addRoutes?: (app: App, context: Context) => void;
 }
 
@@ -30,15 +36,20 @@ export interface RunningServer {
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { host, port, trustProxy, storage, secret, addRoutes, ...rest } = options;
+  const { host, port, trustProxy, storage, secret, mail, addRoutes, ...rest } = options;
   const keys = deriveKeys(secret);
   const database = await openDatabase(storage, keys);
   const jobs = createJobs(database);
+  const metrics = createMetrics();
+  let url = '';
   const context: Context = {
     ...rest,
     database,
     keys,
     jobs,
+    metrics,
+    mailer: createMailer(mail, metrics),
+    publicUrl: () => options.publicUrl ?? url,
     warn: message => app.log.warn(message),
     report: (what, error) => app.log.error({ cause: loggable(error) }, what),
   };
@@ -47,10 +58,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   await upgradeData(context, UPGRADES);
   await noticeRestore(context);
-  await jobs.start(
-    WORKERS.map(worker => worker(context)),
-    context.report,
-  );
+  const workers = WORKERS.map(worker => worker(context));
+  await jobs.open(workers, context.report);
 
   const close = async () => {
     const cut = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
@@ -61,11 +70,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   };
 
   try {
-    return { url: await app.listen({ host, port }), context, close };
+    url = await app.listen({ host, port });
   } catch (error) {
     await close();
     throw new CommandError(
       `Cannot listen on ${host}:${port} (${describeFailure(error)}). Set PORT to a free port.`,
     );
   }
+  await jobs.work(workers, context.report);
+  return { url, context, close };
 }

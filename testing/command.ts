@@ -7,8 +7,8 @@ const COMMAND = resolve('dist/perks.mjs');
 const IN_SERVER = resolve('testing/inServer.cjs');
 
 /** Runs the built `perks` command with only the given variables. */
-export function perks(args, env = {}) {
-  const child = spawn(process.execPath, ['--require', IN_SERVER, COMMAND, ...args], {
+export function perks(args, env = {}, command = COMMAND) {
+  const child = spawn(process.execPath, ['--require', IN_SERVER, command, ...args], {
     env: { PATH: process.env.PATH, ...env },
     stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
   });

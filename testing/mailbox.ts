@@ -3,7 +3,7 @@ import { SMTPServer } from 'smtp-server';
 
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function startMailbox({ maxClients } = {}) {
-  const relay = { delayMs: 0, connections: 0 };
+  const relay = { delayMs: 0, connections: 0, refusal: undefined };
   const mails = [];
   let server;
   let port = 0;
@@ -17,12 +17,13 @@ export async function startMailbox({ maxClients } = {}) {
       maxClients,
       onConnect: (_session, done) => (relay.connections++, done()),
       onRcptTo({ address }, _session, done) {
-        const refusal = Object.assign(new Error('5.1.1 No such user'), { responseCode: 550 });
-        done(address.startsWith('nobody@') ? refusal : undefined);
+        const refusal = address.startsWith('nobody@') ? '5.1.1 No such user' : relay.refusal;
+        done(refusal && Object.assign(new Error(refusal), { responseCode: 550 }));
       },
       onData(stream, { envelope }, done) {
-        simpleParser(stream).then(({ subject, text }) => {
-          mails.push({ to: envelope.rcptTo.map(({ address }) => address).join(), subject, text });
+        simpleParser(stream).then(({ subject, text, html, headerLines }) => {
+          const to = envelope.rcptTo.map(({ address }) => address).join();
+          mails.push({ to, subject, text, html, headers: headerLines.map(({ line }) => line) });
           setTimeout(done, relay.delayMs);
         }, done);
       },
@@ -36,7 +37,7 @@ export async function startMailbox({ maxClients } = {}) {
   const to = email => mails.filter(mail => mail.to === email);
   return {
     url: `smtp://127.0.0.1:${port}`,
-    /** How long it takes to accept a mail, and how often it was connected to. */
+    /** How long it takes to accept a mail, how often it was connected to, and what it refuses all mail with. */
     relay,
     to,
     codeFor: email =>

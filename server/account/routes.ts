@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { accountRoutes } from '../../contract/account';
 import { readForm } from '../admin/form';
 import type { App, Context } from '../context';
@@ -9,6 +9,13 @@ import { personColumns } from '../people/peopleFile';
 import { users } from '../people/tables';
 import { findUser, personSearchValues } from '../people/users';
 import { requestDeletion } from './deletion';
+
+/** Worked out in the statement, so that two toggles at once both hold. */
+function mutedAfter(toggles: Record<string, boolean> = {}) {
+  const turned = (to: boolean) =>
+    sql`${sql.param(Object.keys(toggles).filter(type => toggles[type] === to))}::text[]`;
+  return sql`array(select unnest(${users.mutedTypes} || ${turned(false)}) except select unnest(${turned(true)}))`;
+}
 
 export function serveAccount(app: App, context: Context): void {
   const { db } = context.database;
@@ -23,13 +30,15 @@ export function serveAccount(app: App, context: Context): void {
       if (user?.isOnRoster && name !== user.name)
         throw invalidField('name', "your company's roster gives your name");
       const named = user && name && { name, ...personSearchValues({ ...user, name }) };
-      if (named || body.locale)
-        await db
-          .update(users)
-          .set({ locale: body.locale, ...named })
-          .where(isThem);
+      const { locale, emailAlerts, notifications } = body;
+      await db
+        .update(users)
+        .set({ locale, emailAlerts, ...named, mutedTypes: mutedAfter(notifications) })
+        .where(isThem);
       return findUser(db, caller.userId);
     },
+
+    'GET /help': () => Promise.resolve(context.help),
 
     'POST /me/deletion-request': async ({ caller }) => ({
       erasesAt: (await requestDeletion(context, caller.userId)).toISOString(),

@@ -25,21 +25,17 @@ export function createSignIn(context: Context, sessions: Sessions) {
   const { database, keys, jobs, mailer, report } = context;
   const consoleSessions = createConsoleSessions(context);
   const { db } = database;
-  let isMailDown = false;
 
   async function deliver(mail: Mail, onFailure: () => Promise<void>): Promise<void> {
-    const sending = mailer.send(mail).then(
-      () => void (isMailDown = false),
-      async (error: unknown) => {
-        isMailDown = !(error instanceof ApiError && error.code === 'invalid_input');
-        await onFailure();
-        throw error;
-      },
-    );
+    const sending = mailer.send(mail).catch(async (error: unknown) => {
+      await onFailure();
+      throw error;
+    });
     if ((await Promise.race([sending, sleep(MAIL_PATIENCE_MS, 'late', { ref: false })])) !== 'late')
       return;
     sending.catch((error: unknown) => report('a sign-in code was not mailed', error));
-    if (isMailDown) throw mailUnavailable(new Error('The last mail failed, and this one is late'));
+    if (!mailer.isKnownUp())
+      throw mailUnavailable(new Error('The last mail failed, and this one is late'));
   }
 
   return {

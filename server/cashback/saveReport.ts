@@ -8,6 +8,7 @@ import type { Db } from '../db/types';
 import { ledgerEntries as entries } from '../ledger/tables';
 import { quote, type Change, type Input } from '../records/change';
 import { codeKey } from '../text';
+import { gatherNews, type News } from './news';
 import { settleOrder, type Settlement } from './settlement';
 import { appliedReports, clicks } from './tables';
 
@@ -126,6 +127,7 @@ function settle({ click, lines, isShared }: Order, stored: Entry | undefined): S
 async function planOrders(
   orders: Order[],
   wasApplied: boolean,
+  news: News,
   { db, outcome, write, count }: Change,
 ) {
   const found = await storedEntries(db, orders);
@@ -161,13 +163,16 @@ async function planOrders(
           sign * pointsInPaise(points),
         );
       }
+      const { walletId, merchantId } = click;
+      const points = cashbackPoints(amountPaise, rateBasisPoints);
+      if (status !== before?.status) news.add({ walletId, merchantId, status, points });
       changed.push({
-        walletId: click.walletId,
+        walletId,
         type: 'earn' as const,
         status,
-        points: cashbackPoints(amountPaise, rateBasisPoints),
+        points,
         clickRef: before?.clickRef ?? click.ref,
-        merchantId: click.merchantId,
+        merchantId,
         orderKey,
         amountPaise,
         rateBasisPoints,
@@ -196,9 +201,11 @@ export async function saveReport(change: Change, lines: Line[]): Promise<void> {
   const digest = await digestOf(linesById);
   const wasApplied = (await db.$count(appliedReports, eq(appliedReports.digest, digest))) > 0;
 
+  const news = gatherNews();
   for await (const batch of inBatches(linesById)) {
-    await planOrders(await ordersOf(batch.flat(), change), wasApplied, change);
+    await planOrders(await ordersOf(batch.flat(), change), wasApplied, news, change);
   }
+  change.write(tx => news.tell(tx));
   if (outcome.added + outcome.updated + outcome.unchanged > 0) {
     change.write(tx => tx.insert(appliedReports).values({ digest }).onConflictDoNothing());
   }

@@ -3,6 +3,7 @@ import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import { CommandError } from '../errors';
+import { outsideVariables } from './outside';
 
 const text = z.string({ error: 'is not set' });
 const secret = text.min(32, 'needs 32 characters or more (try: openssl rand -hex 32)');
@@ -39,6 +40,12 @@ export const serveVariables = {
   PERKS_DATA_DIR: text.transform(path => resolve(path)).default(join(homedir(), '.employee-perks')),
   SMTP_URL: url(/^smtps?:\/\//, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: text.regex(/^[^\r\n]+@[^\r\n]+$/, 'must be an email address'),
+  PUBLIC_URL: url(/^https?:\/\/[^?#]+$/, 'https://perks.example.com')
+    .transform(address => new URL(address).href.replace(/\/+$/, ''))
+    .optional(),
+  SUPPORT_EMAIL: z.email('must be an email address').optional(),
+  PRIVACY_URL: url(/^https?:\/\//, 'https://example.com/privacy').optional(),
+  ...outsideVariables,
   PERKS_SECRET: secret,
   PERKS_OPERATOR_TOKEN: operatorToken,
 };

@@ -1,5 +1,6 @@
 import { setFlagsFromString } from 'node:v8';
 import { smtpMailer } from '../mail/smtp';
+import { createFcm } from '../outside/fcm';
 import { startServer } from '../server';
 import { readEnvironment, serveVariables } from './environment';
 import { stopOnSignal } from './stop';
@@ -15,7 +16,10 @@ export async function serve(): Promise<void> {
     storage: env.DATABASE_URL ? { databaseUrl: env.DATABASE_URL } : { dataDir: env.PERKS_DATA_DIR },
     secret: env.PERKS_SECRET,
     operatorToken: env.PERKS_OPERATOR_TOKEN,
-    mailer: smtpMailer(env.SMTP_URL, env.MAIL_FROM),
+    publicUrl: env.PUBLIC_URL,
+    help: { supportEmail: env.SUPPORT_EMAIL ?? null, privacyUrl: env.PRIVACY_URL ?? null },
+    fcm: env.FCM_SERVICE_ACCOUNT && createFcm(env.FCM_SERVICE_ACCOUNT, env.FCM_URL),
+    mail: smtpMailer(env.SMTP_URL, env.MAIL_FROM),
     allowLoopbackLinks: false,
   });
   stopOnSignal(server.close);

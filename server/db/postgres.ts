@@ -60,8 +60,9 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   const searches = createPool({ connectionString, max: 4, ...TIMED });
   const queue = createPool({ connectionString, max: 3, query_timeout: 60_000 });
   const longJobs = createPool({ connectionString, max: 1 });
+  const pools = { requests, redemptions, searches, queue, longJobs };
   const close = async () => {
-    await Promise.all([requests, redemptions, searches, queue, longJobs].map(pool => pool.end()));
+    await Promise.all(Object.values(pools).map(pool => pool.end()));
   };
   const takeTurn = inTurn();
 
@@ -92,6 +93,14 @@ export async function openPostgres(connectionString: string): Promise<Database> 
         ),
       ),
     place: async () => only((await requests.query<{ place: string }>(PLACE)).rows).place,
+    pools: () =>
+      Object.entries(pools).map(([name, pool]) => ({
+        name,
+        busy: pool.totalCount - pool.idleCount,
+        idle: pool.idleCount,
+        awaited: pool.waitingCount,
+        max: pool.options.max,
+      })),
     queue: { db: { executeSql: (text, values) => queue.query(text, values) } },
     close,
   };

@@ -28,6 +28,8 @@ export interface Database {
   ) => Promise<Result>;
   /** Names the place where the data lies. A copy of the data is in another. */
   place: () => Promise<string>;
+  /** The embedded database has none. */
+  pools: () => { name: string; busy: number; idle: number; awaited: number; max: number }[];
   /** How the job queue reaches the database. */
   queue: Pick<ConstructorOptions, 'db' | 'backend'>;
   /** Upkeep that the database does not do by itself. */

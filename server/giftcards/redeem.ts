@@ -8,6 +8,7 @@ import { ApiError, invalidField, keyReused } from '../errors';
 import type { Keys } from '../keys';
 import { selectTotals } from '../ledger/entries';
 import { netPoints, wallets } from '../ledger/tables';
+import { noticeSteps } from '../notifications/notify';
 import { selectOrders, toOrder, type Orders } from './orders';
 import { nextCardInStock, stockParams, type Products } from './products';
 
@@ -49,7 +50,15 @@ export function redemptionStatement(db: Db, busyCards: 'skip' | 'wait') {
       select ${walletId}, ${key}, gift_cards.id, entry.id from gift_cards, entry
       returning *`,
   );
-  return selectOrders(db.with(payer, card, entry, order));
+  const notice = noticeSteps(
+    'cardIssued',
+    sql`select users.id, jsonb_build_object('brand', brand, 'denomination', denomination),
+        'my-gift-cards', null::uuid, null::text
+      from gift_cards join gift_card_products product on product.id = product_id, users
+      where wallet_id = ${walletId}`,
+  );
+  const steps = Object.entries(notice).map(([name, statement]) => step(name, statement));
+  return selectOrders(db.with(payer, card, entry, order, ...steps));
 }
 
 export function createRedeem(db: Db, keys: Keys, products: Products, orders: Orders) {

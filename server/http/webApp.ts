@@ -1,13 +1,25 @@
 import fastifyStatic from '@fastify/static';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { App } from '../context';
 import { CONSOLE_DIR, WEB_DIR } from '../paths';
 
-// Both write their styles inline, and brands' logos come from their own hosts.
-const CONTENT_POLICY =
-  "default-src 'self'; style-src 'self' 'unsafe-inline'; img-src 'self' https: data:; frame-ancestors 'none'; base-uri 'none'; form-action 'none'";
-
 const SITES = { '/app': WEB_DIR, '/console': CONSOLE_DIR };
+
+/** A build lists the outside origins that it was set to call. */
+async function contentPolicyOf(folder: string): Promise<string> {
+  const origins = await readFile(join(folder, 'origins.json'), 'utf8').catch(() => '[]');
+  return [
+    "default-src 'self'",
+    `connect-src ${["'self'", ...(JSON.parse(origins) as string[])].join(' ')}`,
+    // Both write their styles inline, and brands' logos come from their own hosts.
+    "style-src 'self' 'unsafe-inline'",
+    "img-src 'self' https: data:",
+    "frame-ancestors 'none'",
+    "base-uri 'none'",
+    "form-action 'none'",
+  ].join('; ');
+}
 
 /** Serves the browser build and the console. Every address under either but an asset's is one of its pages. */
 export async function serveWebApp(app: App): Promise<void> {
@@ -17,6 +29,7 @@ export async function serveWebApp(app: App): Promise<void> {
   app.get('/', open, (_, reply) => reply.redirect('/app/'));
 
   for (const [base, folder] of Object.entries(SITES)) {
+    const policy = await contentPolicyOf(folder);
     app.get<{ Params: { '*': string } }>(`${base}/assets/*`, open, (request, reply) =>
       reply.sendFile(request.params['*'], join(folder, 'assets'), {
         maxAge: '1y',
@@ -26,7 +39,7 @@ export async function serveWebApp(app: App): Promise<void> {
     for (const path of [base, `${base}/*`]) {
       app.get(path, open, (_, reply) =>
         reply
-          .header('content-security-policy', CONTENT_POLICY)
+          .header('content-security-policy', policy)
           .header('referrer-policy', 'no-referrer')
           .sendFile('index.html', folder, { maxAge: 0 }),
       );

@@ -20,9 +20,9 @@ test('a job exists only if its transaction commits', async () => {
   ).toHaveLength(1);
 });
 
-test('housekeeping is on the hour', async () => {
+test('housekeeping is on the Indian hour', async () => {
   expect(await backend.query('select name, cron from pgboss.schedule')).toEqual([
-    { name: 'housekeeping', cron: '0 * * * *' },
+    { name: 'housekeeping', cron: '30 * * * *' },
   ]);
 });
 

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createTransport } from 'nodemailer';
 import { invalidField } from '../errors';
 import { isLoopback } from '../loopback';
-import { mailUnavailable, type Mail, type Mailer } from './mail';
+import { mailUnavailable, type Mail, type Transport } from './mail';
 
 const CONNECT_TIMEOUT_MS = 4000;
 const REPLY_TIMEOUT_MS = 30_000;
@@ -29,14 +29,25 @@ export function withSafeDefaults(smtpUrl: string): string {
   return url.href;
 }
 
-export function smtpMailer(smtpUrl: string, from: string): Mailer {
+export function smtpMailer(smtpUrl: string, from: string): Transport {
   const transport = createTransport(withSafeDefaults(smtpUrl));
   let waiting = 0;
 
   async function send(mail: Mail, [pause, ...later]: number[]): Promise<void> {
-    const { to, subject, text } = mail;
+    const { to, subject, text, html, unsubscribeUrl } = mail;
+    const headers = unsubscribeUrl && {
+      'List-Unsubscribe': { prepared: true, value: `<${unsubscribeUrl}>` },
+      'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+    };
     try {
-      await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+      await transport.sendMail({
+        from,
+        to: { name: '', address: to },
+        subject,
+        text,
+        html,
+        ...(headers && { headers }),
+      });
     } catch (cause) {
       const { response = '' } = cause as { response?: string };
       // RFC 3463's status for a mailbox that does not exist.
@@ -55,6 +66,7 @@ export function smtpMailer(smtpUrl: string, from: string): Mailer {
       waiting++;
       await send(mail, RETRY_DELAYS_MS).finally(() => waiting--);
     },
+    probe: () => transport.verify(),
     close: () => transport.close(),
   };
 }

@@ -16,6 +16,7 @@ import {
 import { decideWithdrawal, type Status } from '../records/withdrawal';
 import { codeKey } from '../text';
 import { mergeQueuedIndexEntries, offerSearchValues, retireCachedCatalog } from './catalog';
+import { awaitAnnouncement, dealNews } from './dealNews';
 import { merchantsByKey } from './saveMerchants';
 import { offers } from './tables';
 
@@ -171,15 +172,18 @@ export async function saveOffers(change: Change, inputs: OfferInput[]): Promise<
       );
     const stored = new Map(found.map(offer => [offer.refKey, offer]));
     const changed = batch.flatMap(([refKey, input]) => plan(refKey, input, stored.get(refKey)));
-    change.write(tx => {
+    const added = changed.flatMap(({ offer }) => (stored.has(offer.refKey) ? [] : offer.id));
+    change.write(async tx => {
       const rows = changed.map(({ offer, merchant }) => ({
         ...offer,
         ...offerSearchValues(merchant, offer),
       }));
-      return upsertMany(tx, offers, rows, { columns: [offers.refKey] });
+      await upsertMany(tx, offers, rows, { columns: [offers.refKey] });
+      await awaitAnnouncement(tx, added);
     });
   }
   if (outcome.added + outcome.updated === 0) return;
   change.write(mergeQueuedIndexEntries);
   change.write(retireCachedCatalog);
+  change.write(tx => change.jobs.enqueue(tx, dealNews, {}));
 }

@@ -119,3 +119,10 @@ export const offers = pgTable(
     isWithdrawer('offers_withdrawer', t.withdrawnBy),
   ],
 );
+
+/** Offers that nobody has been told of, which they will be once it is live. */
+export const unannouncedOffers = pgTable('unannounced_offers', {
+  offerId: uuid('offer_id')
+    .primaryKey()
+    .references(() => offers.id, { onDelete: 'cascade' }),
+});

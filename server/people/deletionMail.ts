@@ -17,7 +17,7 @@ const french = {
   }),
   cancelled: {
     subject: 'Votre compte Employee Perks est conservé',
-    text: 'Une connexion à votre compte a annulé sa suppression. Vos points et vos cartes sont conservés.\n\nPour le supprimer, refaites la demande dans l’application, sous Plus.\n',
+    text: 'Une connexion à votre compte a annulé sa suppression. Vos points et vos cartes sont conservés.\n\nPour le supprimer, refaites la demande dans l’application, dans les paramètres.\n',
   },
 };
 
@@ -29,7 +29,7 @@ const MAILS: Record<Locale, { requested: (date: string) => Wording; cancelled: W
     }),
     cancelled: {
       subject: 'Your Employee Perks account will not be erased',
-      text: 'A sign-in to your account has cancelled its deletion. Your points and gift cards are kept.\n\nTo delete it, ask again in the app, under More.\n',
+      text: 'A sign-in to your account has cancelled its deletion. Your points and gift cards are kept.\n\nTo delete it, ask again in the app, under Settings.\n',
     },
   },
   fr: french,

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { PersonRole, PersonStatus } from '../../contract/access';
 import { emailDomain } from '../../contract/auth.rules';
 import { companyDomains } from '../companies/tables';
-import { inBatches, isAnyOf, upsertMany } from '../db/helpers';
+import { inBatches, isAnyOf, updateMany, upsertMany } from '../db/helpers';
 import type { Db } from '../db/types';
 import { wallets } from '../ledger/tables';
 import {
@@ -140,26 +140,19 @@ async function writePeople(tx: Db, { keys, jobs, log }: Change, plans: Plan[]): 
   const added = plans.flatMap(({ before, person }) => (before ? [] : person.walletId));
   await tx.execute(sql`insert into ${wallets} (id) select unnest(${sql.param(added)}::uuid[])`);
 
-  const overwrite = [
-    users.companyId,
-    users.email,
-    users.name,
-    users.isOnRoster,
-    users.employeeId,
-    users.employeeKey,
-    users.managerId,
-    users.assignedRole,
-    users.status,
-    users.searchText,
-    users.searchGrams,
-  ];
+  const rowOf = ({ person }: Plan) => ({ ...person, ...personSearchValues(person) });
   for await (const batch of inBatches(managersFirst(plans))) {
-    const rows = batch.map(({ person }) => ({
-      ...person,
-      locale: 'en' as const,
-      ...personSearchValues(person),
-    }));
-    await upsertMany(tx, users, rows, { columns: [users.id], overwrite });
+    const rows = batch.flatMap(plan =>
+      plan.before ? [] : { ...rowOf(plan), locale: 'en' as const },
+    );
+    await upsertMany(tx, users, rows, { columns: [users.id] });
+    // An upsert would lock a known person's key, and notifying them would wait for the whole file.
+    await updateMany(
+      tx,
+      users,
+      batch.filter(({ before }) => before),
+      rowOf,
+    );
   }
   await mergeQueuedEntries(tx, 'users_search');
 

@@ -14,6 +14,7 @@ import {
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import { PERSON_ROLES, STATUSES, type PersonRole } from '../../contract/access';
+import { NOTIFICATION_TYPES } from '../../contract/notifications.rules';
 import { LOCALES } from '../../contract/rules';
 import { companyId } from '../companies/tables';
 import { id, instant } from '../db/columns';
@@ -42,6 +43,8 @@ export const users = pgTable(
     /** What a leaver signs in with. */
     personalEmail: text('personal_email').unique(),
     locale: locale('locale').notNull(),
+    emailAlerts: boolean('email_alerts').notNull().default(true),
+    mutedTypes: text('muted_types', { enum: NOTIFICATION_TYPES }).array().notNull().default([]),
     /** Null until their first sign-in to the app. */
     joinedOn: date('joined_on'),
     lastActiveOn: date('last_active_on'),

@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { User } from '../../contract/account';
 import { ERASURE_DAYS } from '../../contract/account.rules';
 import { DAY_MS, daysFromToday } from '../../contract/calendar';
+import { togglesOf } from '../../contract/notifications.rules';
 import { nameFromEmail } from '../../contract/people.rules';
 import type { Locale } from '../../contract/rules';
 import { companies } from '../companies/tables';
@@ -44,13 +45,16 @@ export async function findUser(db: Db, userId: string): Promise<User> {
       role: roleOfUser,
       status: users.status,
       locale: users.locale,
+      emailAlerts: users.emailAlerts,
+      mutedTypes: users.mutedTypes,
       company: { id: companies.id, name: companies.name, logoUrl: companies.logoUrl },
     })
     .from(users)
     .innerJoin(companies, eq(companies.id, users.companyId))
     .where(eq(users.id, userId));
   if (!user) throw signInAgain();
-  return user;
+  const { mutedTypes, ...rest } = user;
+  return { ...rest, notifications: togglesOf(mutedTypes) };
 }
 
 /** In the app and in the console. The table is named, because auth/ builds on this folder. */

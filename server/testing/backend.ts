@@ -7,7 +7,7 @@ import { smtpMailer } from '../mail/smtp';
 import { startServer } from '../server';
 
 /** The real server for one test file. It runs in this process, so that tests can move its clock. */
-export async function startBackend(given) {
+export async function startBackend(given, options) {
   const mailbox = await startMailbox();
   const storage = given ?? (await newStorage());
   let app;
@@ -18,9 +18,11 @@ export async function startBackend(given) {
     storage,
     secret: SECRET,
     operatorToken: OPERATOR_TOKEN,
-    mailer: smtpMailer(mailbox.url, 'perks@mail.example'),
+    help: { supportEmail: null, privacyUrl: null },
+    mail: smtpMailer(mailbox.url, 'perks@mail.example'),
     allowLoopbackLinks: false,
     addRoutes: built => (app = built),
+    ...options,
   });
   afterEach(() => vi.useRealTimers());
   afterAll(async () => {
@@ -30,6 +32,7 @@ export async function startBackend(given) {
   });
 
   const { database } = server.context;
+  const { catchUp } = server.context.jobs;
   const query = async text => (await database.db.execute(sql.raw(text))).rows;
   // Its first housekeeping would otherwise meet a clock that a test has moved.
   const unfinished = "select from pgboss.job where name = 'housekeeping' and state < 'completed'";
@@ -41,8 +44,17 @@ export async function startBackend(given) {
     database,
     context: server.context,
     query,
+    catchUp,
+    /** Runs the jobs that are waiting for a later time too. */
+    async hurry() {
+      await query(
+        "update pgboss.job set start_after = now() - interval '1s' where state < 'active'",
+      );
+      await catchUp();
+    },
     /** Every row of every table, as text. */
     async dump() {
+      await catchUp('deal-news');
       const tables = await query("select tablename from pg_tables where schemaname = 'public'");
       const rows = tables.map(({ tablename }) => `select t::text as row from ${tablename} t`);
       return (await query(`${rows.join(' union all ')} order by 1`))

@@ -1,0 +1,53 @@
+/** What is measured when the metrics are read. */
+import { sql } from 'drizzle-orm';
+import { Gauge } from 'prom-client';
+import type { Context } from '../context';
+
+interface QueueRow {
+  name: string;
+  due: number;
+  waiting: number;
+  running: number;
+  failed: number;
+  oldestDueSeconds: number;
+}
+
+const QUEUES = sql`
+  select queue.name,
+    count(*) filter (where state < 'active' and start_after <= now())::int as due,
+    count(*) filter (where state < 'active' and start_after > now())::int as waiting,
+    count(*) filter (where state = 'active')::int as running,
+    count(*) filter (where state = 'failed')::int as failed,
+    coalesce(extract(epoch from now() - min(job.created_on) filter (
+      where state in ('retry', 'active') or (state = 'created' and start_after <= now()))), 0)::float8 as "oldestDueSeconds"
+  from pgboss.queue left join pgboss.job on job.name = queue.name and state <> 'completed'
+  where queue.name not like '\\_\\_%' group by 1`;
+
+export function createGauges({ database, mailer, metrics: { registry } }: Context) {
+  const gauge = <Label extends string>(name: string, help: string, ...labelNames: Label[]) =>
+    new Gauge({ name, help, labelNames, registers: [registry] });
+  const mailUp = gauge('perks_mail_up', 'Whether the relay takes mail');
+  const databaseUp = gauge('perks_database_up', 'Whether the database answers');
+  const pools = gauge('perks_pool_connections', "PostgreSQL's connections", 'pool', 'state');
+  const depth = gauge('perks_jobs', 'Jobs that are not done, on all servers', 'queue', 'state');
+  const age = gauge('perks_job_age_seconds', 'The age of the oldest job that is overdue', 'queue');
+
+  return async function measure(): Promise<void> {
+    for (const { name: pool, ...states } of database.pools()) {
+      for (const [state, count] of Object.entries(states)) pools.set({ pool, state }, count);
+    }
+    // The other figures matter most when the database is the trouble.
+    const [isMailUp, queues] = await Promise.all([
+      mailer.isUp(),
+      database.searches.execute(QUEUES).catch(() => undefined),
+    ]);
+    mailUp.set(Number(isMailUp));
+    databaseUp.set(Number(queues !== undefined));
+    for (const each of [depth, age]) each.reset();
+    for (const row of (queues?.rows ?? []) as unknown as QueueRow[]) {
+      const { name: queue, oldestDueSeconds, ...states } = row;
+      for (const [state, count] of Object.entries(states)) depth.set({ queue, state }, count);
+      age.set({ queue }, oldestDueSeconds);
+    }
+  };
+}

@@ -1,0 +1,99 @@
+import { and, eq, isNull, lte, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { DAY_MS } from '../../contract/calendar';
+import { INBOX_DAYS, LEAVER_TYPE, type NotificationType } from '../../contract/notifications.rules';
+import type { Reply } from '../../contract/routes';
+import type { PageQuery } from '../../contract/shared';
+import { iso } from '../admin/table';
+import { isAnyOf } from '../db/helpers';
+import type { Db } from '../db/types';
+import { signInAgain } from '../errors';
+import { readCursor, rowsToFetch, toPage } from '../http/paging';
+import { users } from '../people/tables';
+import { notifications } from './tables';
+import { titleOf, type Worded } from './wording';
+
+const DROPPED_AT_ONCE = 10_000;
+
+/** Of a notification and its user's row. */
+export const isStillTheirs = sql`(users.status = 'active' or notifications.type = ${sql.raw(`'${LEAVER_TYPE}'`)})`;
+
+export const actorName = sql<
+  string | null
+>`(select name from users actor where actor.id = notifications.actor_id)`;
+
+interface Row extends Worded {
+  id: number;
+  type: NotificationType;
+  targetRoute: string;
+  readAt: string | null;
+  createdAt: string;
+}
+
+export function createInbox(db: Db) {
+  const isThem = eq(users.id, sql.placeholder('userId'));
+  const theirs = sql`from notifications where user_id = users.id and ${isStillTheirs}`;
+  const unread = sql<number>`(select count(*)::int ${theirs} and read_at is null)`;
+  const rows = sql<Row[]>`(select coalesce(json_agg(page order by id desc), '[]') from (
+    select notifications.id, type, wording, facts, ${actorName} as actor, target_route as "targetRoute",
+      ${iso(sql`read_at`)} as "readAt", ${iso(sql`created_at`)} as "createdAt"
+    ${theirs} and notifications.id < ${sql.placeholder('before')}
+    order by notifications.id desc limit ${sql.placeholder('rows')}) page)`;
+
+  const page = db
+    .select({ locale: users.locale, unread, rows })
+    .from(users)
+    .where(isThem)
+    .prepare('inbox');
+  const count = db.select({ unread }).from(users).where(isThem).prepare('inbox_unread');
+
+  async function countUnread(userId: string) {
+    const [found] = await count.execute({ userId });
+    if (!found) throw signInAgain();
+    return found;
+  }
+
+  return {
+    countUnread,
+
+    async list(userId: string, { cursor, limit }: PageQuery): Promise<Reply<'GET /notifications'>> {
+      const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
+      const [inbox] = await page.execute({ userId, before, rows: rowsToFetch(limit) });
+      if (!inbox) throw signInAgain();
+      const toItem = (row: Row) => {
+        const { id, type, targetRoute, readAt, createdAt } = row;
+        const title = titleOf(row, inbox.locale);
+        return { id: String(id), type, title, targetRoute, readAt, createdAt };
+      };
+      return { ...toPage(inbox.rows, limit, row => row.id, toItem), unread: inbox.unread };
+    },
+
+    async markRead(userId: string, { ids, upTo }: { ids?: string[]; upTo?: string }) {
+      await db
+        .update(notifications)
+        .set({ readAt: new Date() })
+        .where(
+          and(
+            eq(notifications.userId, userId),
+            isNull(notifications.readAt),
+            ids && isAnyOf(notifications.id, ids),
+            upTo ? lte(notifications.id, Number(upTo)) : undefined,
+          ),
+        );
+      return countUnread(userId);
+    },
+  };
+}
+
+/** Ids rise with time, so the oldest are found without an index of their own. */
+export async function dropOldNotifications(db: Db): Promise<void> {
+  const cutOff = new Date(Date.now() - INBOX_DAYS * DAY_MS);
+  const oldest = sql`array(select id from notifications order by id limit ${DROPPED_AT_ONCE})`;
+  for (;;) {
+    const dropped = await db
+      .delete(notifications)
+      .where(and(sql`${notifications.id} = any(${oldest})`, lte(notifications.createdAt, cutOff)))
+      .returning({ id: notifications.id });
+    if (dropped.length === 0) return;
+  }
+}
