@@ -5,6 +5,7 @@ const UNTRANSPILED = [
   '@reduxjs',
   '@formatjs',
   '@noble',
+  '@sentry',
   'immer',
   'react-redux',
   'standard-navigation',

@@ -1,5 +1,6 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
-const { requireHttps, serverUrl } = require('./serverAddress');
+const { withSentryConfig } = require('@sentry/react-native/metro');
+const { constants, requireHttps } = require('./appSettings');
 
 // Metro's progress display needs this, and Node 20 lacks it.
 Promise.withResolvers ??= () => {
@@ -12,9 +13,9 @@ Promise.withResolvers ??= () => {
 
 const defaults = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(defaults, {
-  // Babel writes the address into the code, so a cached transform is good for one address only.
-  cacheVersion: serverUrl,
+const config = mergeConfig(defaults, {
+  // Babel writes the settings into the code, so a cached transform is good for these only.
+  cacheVersion: JSON.stringify(constants),
   transformer: {
     getTransformOptions(entries, options, ...rest) {
       if (!options.dev) requireHttps();
@@ -22,3 +23,5 @@ module.exports = mergeConfig(defaults, {
     },
   },
 });
+
+module.exports = withSentryConfig(config, { includeWebReplay: false, includeWebFeedback: false });

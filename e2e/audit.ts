@@ -8,7 +8,7 @@ function layoutFaults() {
     element.checkVisibility() && !element.closest('[aria-hidden=true], #announcer');
 
   const controls = document.querySelectorAll(
-    'input, [role=button], [role=tab], [role=radio], button',
+    'input, [role=button], [role=tab], [role=radio], [role=switch], button',
   );
   for (const control of [...controls].filter(isShown)) {
     const { width, height } = control.getBoundingClientRect();

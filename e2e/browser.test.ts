@@ -53,6 +53,7 @@ test("an offer's address survives sign-in, and the next person starts at Home", 
   await page.getByRole('heading', { name: '₹300 off' }).waitFor();
   await button('common.back').click();
   await tab('More').click();
+  await button('settings.title').click();
   await button('more.signOut').click();
   await signIn(demo, 'next@globex.example');
   await text('home.latest').waitFor();
@@ -136,6 +137,7 @@ test('a double tap spends no points at 150% text, deletes no account at 430×932
 
   const other = await signedInPhone('thumb@globex.example', { width: 430, height: 932 });
   await other.tab('More').click();
+  await other.button('settings.title').click();
   await doubleTap(other.page, other.button('more.delete'));
   await other.text('deletion.lose').waitFor();
 });

@@ -16,8 +16,8 @@ function findChromium() {
   return found;
 }
 
-export async function startDemo() {
-  const demo = perks(['demo'], { PORT: '0' });
+export async function startDemo(command) {
+  const demo = perks(['demo'], { PORT: '0' }, command);
   afterAll(() => demo.stop());
   const [, url] = await demo.printed(/Open +(\S+)/);
   const codeFor = async email =>

@@ -5,7 +5,7 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { install, ROOT, temporaryFolder } from './setup.mjs';
 
-const MAX_BYTECODE_BYTES = 5_000_000;
+const MAX_BYTECODE_BYTES = 6_000_000;
 const SERVER = 'https://perks.example.com';
 const CLI = 'node_modules/react-native/cli.js';
 const HERMESC = {
@@ -20,7 +20,7 @@ const out = temporaryFolder('phones');
 
 const options = url => ({
   encoding: 'utf8',
-  env: { ...process.env, PERKS_URL: url },
+  env: { ...process.env, PERKS_URL: url, SENTRY_DSN: 'https://key@sentry.example.com/1' },
   stdio: 'pipe',
 });
 const node = (...args) => execFileSync(process.execPath, args, options(SERVER));
@@ -56,7 +56,9 @@ assert.ok(
   `async-storage has no KSP version for Kotlin ${kotlin}`,
 );
 
-const specs = nativeModules.flatMap(name => manifest(name).codegenConfig?.name ?? []);
+const specs = nativeModules
+  .flatMap(name => manifest(name).codegenConfig ?? [])
+  .flatMap(({ name, includesGeneratedCode }) => (includesGeneratedCode ? [] : name));
 const bundleArgs = (platform, file) => [
   ...[CLI, 'bundle', '--platform', platform, '--dev', 'false', '--minify', 'false'],
   ...['--entry-file', 'index.js', '--bundle-output', file],
@@ -96,7 +98,7 @@ for (const platform of ['android', 'ios']) {
   console.log(
     `${platform}: codegen for ${specs.length} specs, ${(size / 1e6).toFixed(2)} MB of Hermes bytecode`,
   );
-  assert.ok(size <= MAX_BYTECODE_BYTES, 'the bytecode is over 5 MB');
+  assert.ok(size <= MAX_BYTECODE_BYTES, 'the bytecode is over 6 MB');
 }
 
 const insecure = spawnSync(

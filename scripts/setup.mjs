@@ -34,9 +34,9 @@ function digest(paths) {
 }
 
 /** Does the work unless the stamp shows that it was done for these very inputs. */
-function once(stamp, inputs, work) {
+function once(stamp, inputs, work, settings = '') {
   const path = join(ROOT, stamp);
-  const current = digest(inputs);
+  const current = digest(inputs) + settings;
   if (fs.existsSync(path) && fs.readFileSync(path, 'utf8') === current) return;
   work();
   fs.writeFileSync(path, current);
@@ -92,17 +92,27 @@ export async function buildCommand() {
   await bundle('server/command/main.ts', COMMAND);
 }
 
-function buildSite(folder, name, inputs) {
-  once(`dist/${folder}/.stamp`, [folder, 'contract', 'package-lock.json', ...inputs], () => {
-    console.error(`Building the ${name}…`);
-    run(
-      `node node_modules/vite/bin/vite.js build --config ${folder}/vite.config.mts --logLevel error`,
-      { env: { NODE_ENV: 'production' }, stdio: TO_STDERR },
-    );
-  });
+function buildSite(folder, name, inputs, settings) {
+  once(
+    `dist/${folder}/.stamp`,
+    [folder, 'contract', 'package-lock.json', ...inputs],
+    () => {
+      console.error(`Building the ${name}…`);
+      run(
+        `node node_modules/vite/bin/vite.js build --config ${folder}/vite.config.mts --logLevel error`,
+        { env: { NODE_ENV: 'production' }, stdio: TO_STDERR },
+      );
+    },
+    settings,
+  );
 }
 
 export function buildWeb() {
-  buildSite('web', 'browser app', ['App.tsx', 'app.json', 'src']);
+  buildSite(
+    'web',
+    'browser app',
+    ['App.tsx', 'app.json', 'appSettings.js', 'src'],
+    process.env.SENTRY_DSN,
+  );
   buildSite('console', 'console', []);
 }

@@ -8,16 +8,32 @@ import { useAnnouncement } from './useAnnouncement';
 import { useColors } from './useTheme';
 import { useWords } from './useWords';
 
+/** Without `onPress`, it is under way. */
+interface Action {
+  label: string;
+  onPress?: () => void;
+}
+
 interface Props {
   tone: Tone;
   icon: IconName;
   text: string;
   hint?: string;
-  /** Without `onPress`, it is under way. */
-  action?: { label: string; onPress?: () => void };
+  action?: Action;
+  otherAction?: Action;
 }
 
-export function Notice({ tone, icon, text, hint, action }: Props) {
+function NoticeAction(action: Action) {
+  return (
+    <Touchable {...action} disabled={!action.onPress}>
+      <Text variant="label" color={action.onPress ? 'tint' : 'muted'}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function Notice({ tone, icon, text, hint, action, otherAction }: Props) {
   const colors = useColors();
   const direction = useLargeText() ? 'column' : 'row';
   return (
@@ -31,11 +47,10 @@ export function Notice({ tone, icon, text, hint, action }: Props) {
         </Text>
         {hint && <Text variant="detail">{hint}</Text>}
         {action && (
-          <Touchable {...action} disabled={!action.onPress} style={styles.action}>
-            <Text variant="label" color={action.onPress ? 'tint' : 'muted'}>
-              {action.label}
-            </Text>
-          </Touchable>
+          <View style={styles.actions}>
+            <NoticeAction {...action} />
+            {otherAction && <NoticeAction {...otherAction} />}
+          </View>
         )}
       </View>
     </View>
@@ -73,5 +88,5 @@ export function FailureNotice({
 const styles = StyleSheet.create({
   notice: { gap: space.m, padding: space.m, borderRadius: radius.group },
   words: { flexShrink: 1, gap: space.xs / 2 },
-  action: { alignSelf: 'flex-start', marginBottom: -space.m },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, marginBottom: -space.m },
 });

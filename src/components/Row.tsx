@@ -81,6 +81,23 @@ interface TextRowProps extends Pick<RowProps, 'onPress' | 'disabled' | 'checked'
   color?: Color;
 }
 
+export function RowText({
+  title,
+  detail,
+  color,
+}: Pick<TextRowProps, 'title' | 'detail' | 'color'>) {
+  return (
+    <>
+      <Text color={color}>{title}</Text>
+      {detail && (
+        <Text variant="detail" color="muted">
+          {detail}
+        </Text>
+      )}
+    </>
+  );
+}
+
 export function TextRow({ title, detail, value, icon, color, ...rest }: TextRowProps) {
   return (
     <Row
@@ -89,12 +106,7 @@ export function TextRow({ title, detail, value, icon, color, ...rest }: TextRowP
       trailing={value && <Text variant="strong">{value}</Text>}
       {...rest}
     >
-      <Text color={color}>{title}</Text>
-      {detail && (
-        <Text variant="detail" color="muted">
-          {detail}
-        </Text>
-      )}
+      <RowText title={title} detail={detail} color={color} />
     </Row>
   );
 }

@@ -5,10 +5,11 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { READS_ROWS_ITSELF } from '../services/accessibility';
+import { pressBySpace, READS_ROWS_ITSELF } from '../services/accessibility';
 import { size } from './theme';
 
-interface Props extends Omit<PressableProps, 'style'> {
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress?: () => void;
   /** What a screen reader says. */
   label: string;
   /** The label only strings together the several texts inside. */
@@ -23,6 +24,7 @@ export function Touchable({ label, isSummary, role = 'button', style, ...rest }:
       role={role}
       aria-label={isSummary && READS_ROWS_ITSELF ? undefined : label}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...(role !== 'button' && !rest.disabled && pressBySpace(rest.onPress))}
       {...rest}
     />
   );

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import type { Merchant, Offer } from '../../contract/offers';
-import { shopOpened } from '../redux/device/saga';
+import { linkOpened } from '../redux/device/saga';
 import { useWrite } from '../redux/writes/useWrite';
 import { isRefusal } from '../services/failure';
 import { FailureNotice, News } from './Notice';
+import { PushOffer } from './PushOffer';
 import { useWords } from './useWords';
 
 /** Opens a shop through its tracking link, but only at the rate that the screen shows. */
@@ -13,13 +14,15 @@ export function useCashbackClick({ id: merchantId, cashbackRatePct: ratePct }: M
   const dispatch = useDispatch();
   const { send, isBusy, failure } = useWrite('POST /cashback-clicks');
   const [promisedPct, setPromisedPct] = useState(ratePct);
+  const [hasGone, setGone] = useState(false);
 
   async function go(offer?: Offer) {
     setPromisedPct(ratePct);
     const answer = await send({
       body: { merchantId, offerId: offer?.id, expectedRatePct: ratePct ?? undefined },
     });
-    if (answer?.data) dispatch(shopOpened({ url: answer.data.url, code: offer?.code }));
+    setGone(answer?.data !== undefined);
+    if (answer?.data) dispatch(linkOpened({ url: answer.data.url, code: offer?.code }));
   }
 
   const notice =
@@ -30,6 +33,8 @@ export function useCashbackClick({ id: merchantId, cashbackRatePct: ratePct }: M
         text={t('cashback.newRate', { rate: percent(ratePct) })}
         hint={t('cashback.newRateHint')}
       />
+    ) : hasGone ? (
+      <PushOffer reason={t('push.cashback')} />
     ) : (
       <FailureNotice failure={failure} title={t('offer.clickFailed')} />
     );

@@ -1,15 +1,23 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { use, useEffect, type ComponentType, type ReactNode } from 'react';
+import { use, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { Boundary } from '../components/Boundary';
 import { Screen, type Place } from '../components/Screen';
 import { PALETTES } from '../components/theme';
 import { SchemeContext } from '../components/useTheme';
 import { useAppSelector } from '../redux/hooks';
 import { rememberIncomingLinks } from '../services/links';
+import { noteStep } from '../services/report';
+import type { StackParams } from '../utils/routes';
 import { MAPS, SIGNED_OUT } from './screens';
 import { TabBar } from './TabBar';
+import { TappedRoute } from './TappedRoute';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -50,25 +58,27 @@ function Tabs() {
   );
 }
 
-export function Navigation() {
+function Container({ isSignedIn }: { isSignedIn: boolean }) {
   const theme = THEMES[use(SchemeContext)];
-  const isRestored = useAppSelector(state => state.session.isRestored);
-  const userId = useAppSelector(state => state.session.user?.id);
-  const status = useStatus();
-  const { stack, linking } = MAPS[status];
-  useEffect(rememberIncomingLinks, []);
-  if (!isRestored) return null;
+  const { stack, linking } = MAPS[useStatus()];
+  const navigation = useNavigationContainerRef<StackParams>();
+  const [isReady, setReady] = useState(false);
+  const noteScreen = () => noteStep('screen', navigation.getCurrentRoute()?.name ?? '');
 
-  // The container reads the incoming link as it mounts, which is how a link survives sign-in.
   return (
     <NavigationContainer
-      key={userId && `${userId} ${status}`}
+      ref={navigation}
       theme={theme}
       documentTitle={NO_TITLE}
-      linking={userId ? linking : undefined}
+      linking={isSignedIn ? linking : undefined}
+      onReady={() => {
+        setReady(true);
+        noteScreen();
+      }}
+      onStateChange={noteScreen}
     >
       <Stack.Navigator screenOptions={NO_HEADER}>
-        {each(userId ? { Tabs: { component: Tabs }, ...stack } : SIGNED_OUT).map(
+        {each(isSignedIn ? { Tabs: { component: Tabs }, ...stack } : SIGNED_OUT).map(
           ([name, { component }], index) => (
             <Stack.Screen
               key={name}
@@ -79,6 +89,21 @@ export function Navigation() {
           ),
         )}
       </Stack.Navigator>
+      {isSignedIn && isReady && <TappedRoute navigation={navigation} config={linking.config} />}
     </NavigationContainer>
+  );
+}
+
+export function Navigation() {
+  const isRestored = useAppSelector(state => state.session.isRestored);
+  const userId = useAppSelector(state => state.session.user?.id);
+  const status = useStatus();
+  useEffect(rememberIncomingLinks, []);
+
+  // The container reads the incoming link as it mounts, which is how a link survives sign-in.
+  return (
+    isRestored && (
+      <Container key={userId && `${userId} ${status}`} isSignedIn={userId !== undefined} />
+    )
   );
 }

@@ -1,6 +1,8 @@
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
+import { HelpScreen } from '../screens/account/HelpScreen';
 import { MoreScreen } from '../screens/account/MoreScreen';
 import { NameScreen } from '../screens/account/NameScreen';
+import { SettingsScreen } from '../screens/account/SettingsScreen';
 import type { Screens } from './declare';
 
 declare module '../utils/routes' {
@@ -8,6 +10,8 @@ declare module '../utils/routes' {
     More: undefined;
   }
   interface StackScreens {
+    Settings: undefined;
+    Help: undefined;
     Name: undefined;
     DeleteAccount: undefined;
   }
@@ -16,6 +20,8 @@ declare module '../utils/routes' {
 export const account = {
   tabs: { More: { component: MoreScreen, link: 'more', icon: 'more-horizontal' } },
   stack: {
+    Settings: { component: SettingsScreen, link: 'settings' },
+    Help: { component: HelpScreen, link: 'help' },
     Name: { component: NameScreen, link: 'name' },
     DeleteAccount: { component: DeleteAccountScreen, link: 'delete-account' },
   },

@@ -3,16 +3,18 @@ import type { ComponentType } from 'react';
 import type { IconName } from '../components/Icon';
 import type { ScreenProps, SignedOutScreens, StackScreens, TabScreens } from '../utils/routes';
 
+/** A link is a path under perks:// on a phone, and under /app/ in a browser. */
+type Link = string | Pick<PathConfig<object>, 'path' | 'parse' | 'alias'>;
+
 export type Tabs = Record<
   keyof TabScreens,
-  { component: ComponentType; link: string; icon: IconName }
+  { component: ComponentType; link: Link; icon: IconName }
 >;
 
-/** A link is a path under perks:// on a phone, and under /app/ in a browser. */
 export type Stack = {
   [Name in keyof StackScreens]: {
     component: ComponentType<ScreenProps<Name>>;
-    link: string | Pick<PathConfig<object>, 'path' | 'parse'>;
+    link: Link;
   };
 };
 

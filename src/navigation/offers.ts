@@ -12,6 +12,6 @@ declare module '../utils/routes' {
 }
 
 export const offers = {
-  tabs: { Home: { component: HomeScreen, link: '', icon: 'home' } },
+  tabs: { Home: { component: HomeScreen, link: { path: '', alias: ['offers'] }, icon: 'home' } },
   stack: { Offer: { component: OfferScreen, link: 'offers/:id' } },
 } satisfies Screens;

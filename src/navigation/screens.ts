@@ -6,6 +6,7 @@ import { auth } from './auth';
 import { cashback } from './cashback';
 import type { SignedOutStack, Stack, Tabs } from './declare';
 import { giftcards } from './giftcards';
+import { notifications } from './notifications';
 import { offers } from './offers';
 import { rewards } from './rewards';
 
@@ -18,6 +19,7 @@ const STACK: Stack = {
   ...offers.stack,
   ...cashback.stack,
   ...giftcards.stack,
+  ...notifications.stack,
   ...account.stack,
 };
 
@@ -41,5 +43,8 @@ function mapOf(tabs: Partial<Tabs>, stack: Partial<Stack>) {
 /** Someone who has left their company keeps their points, their gift cards and their account. */
 export const MAPS = {
   active: mapOf(TABS, STACK),
-  left: mapOf({ ...rewards.tabs, ...account.tabs }, { ...giftcards.stack, ...account.stack }),
+  left: mapOf(
+    { ...rewards.tabs, ...account.tabs },
+    { ...giftcards.stack, ...notifications.stack, ...account.stack },
+  ),
 };

@@ -1,19 +1,36 @@
 import { applyLanguages, followAccount, restoreLanguage } from './account/language';
+import { followOtherTabs } from './auth/otherTabs';
 import { revokeLeftSessions } from './auth/revoke';
 import { runSessions } from './auth/session';
 import { serveDevice } from './device/saga';
 import { contained, launch } from './effects';
 import { keepCards } from './giftcards/cards';
 import { runCheckout } from './giftcards/checkout';
+import { followPushes, markOpenedAsRead, registerDevice } from './notifications/sagas';
 import { keepAnswers } from './reads/persist';
 import { keepInSync } from './sync/saga';
 import { serveWrites } from './writes/saga';
 
 /** These run as long as the app does. */
-const APP_SAGAS = [keepInSync, serveWrites, serveDevice, applyLanguages, revokeLeftSessions];
+const APP_SAGAS = [
+  keepInSync,
+  serveWrites,
+  serveDevice,
+  applyLanguages,
+  revokeLeftSessions,
+  followPushes,
+];
 
 /** These start with each session, and are cancelled when it ends. */
-const SESSION_SAGAS = [keepAnswers, followAccount, keepCards, runCheckout];
+const SESSION_SAGAS = [
+  keepAnswers,
+  followAccount,
+  keepCards,
+  runCheckout,
+  registerDevice,
+  markOpenedAsRead,
+  followOtherTabs,
+];
 
 export function* rootSaga() {
   yield* launch(APP_SAGAS);

@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { sessionSlice } from './auth/slice';
 import { walletSlice } from './giftcards/slice';
+import { notificationsSlice } from './notifications/slice';
 import { cacheReducer } from './reads/cache';
 import { syncSlice } from './sync/slice';
 import { toastSlice } from './toast/slice';
@@ -8,6 +9,7 @@ import { toastSlice } from './toast/slice';
 export const reducer = combineSlices(
   { api: cacheReducer },
   sessionSlice,
+  notificationsSlice,
   syncSlice,
   toastSlice,
   walletSlice,

@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import createSagaMiddleware from 'redux-saga';
 import { createHttpClient } from '../services/http';
+import { keptSession } from '../services/keptSession';
 import { save } from '../services/storage';
 import { api } from './api';
 import { accountChanged, sessionEnded } from './auth/slice';
@@ -9,7 +10,8 @@ import { reducer } from './state';
 
 export function createStore() {
   const http = createHttpClient({
-    onRefreshed: tokens => save('tokens', tokens),
+    findNewer: keptSession.tokensOf,
+    onRefreshed: tokens => Promise.all([save('tokens', tokens), keptSession.update(tokens)]),
     onRefused: ({ erasesAt }) => void store.dispatch(sessionEnded({ by: 'server', erasesAt })),
     onAccountChanged: () => void store.dispatch(accountChanged()),
   });

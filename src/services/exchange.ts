@@ -4,6 +4,7 @@ import { ERROR_STATUS } from '../../contract/errors';
 import type { Input, Reply, RouteName } from '../../contract/routes';
 import type { ErrorDetails } from '../../contract/shared';
 import type { Failure, Result } from './failure';
+import { noteStep } from './report';
 import { serverUrl } from './serverUrl';
 
 const TIMEOUT_MS = 10_000;
@@ -62,11 +63,13 @@ export async function exchange<Name extends RouteName>(
         ...(accessToken && { authorization: `Bearer ${accessToken}` }),
       },
     });
+    noteStep('request', `${route} ${response.status}`);
     const reply: unknown = response.status === 204 ? undefined : await response.json();
     return response.ok
       ? { data: reply as Reply<Name> }
       : { error: failureOf(response.status, reply) };
   } catch {
+    noteStep('request', `${route} unanswered`);
     return { error: { kind: 'unreachable' } };
   } finally {
     clearTimeout(timer);

@@ -21,6 +21,8 @@ interface Session {
 }
 
 export interface SessionListener {
+  /** Newer tokens of the same session, if another of a browser's tabs has any. */
+  findNewer: (tokens: StoredTokens) => Promise<StoredTokens | undefined>;
   onRefreshed: (tokens: StoredTokens) => Promise<unknown>;
   onRefused: (refusal: Refusal) => void;
   /** The server knows of a role or a status that the screens did not. */
@@ -33,7 +35,7 @@ export function createHttpClient(listener: SessionListener) {
   let current: Session | undefined;
 
   async function refresh(session: Session): Promise<Result<StoredTokens>> {
-    const { refreshToken } = session.tokens;
+    const { refreshToken } = (await listener.findNewer(session.tokens)) ?? session.tokens;
     const result = await exchange('POST /auth/refresh', { body: { refreshToken } });
     if (session === current) {
       const refusal = refusalOf(result.error, 'unauthorized');

@@ -1,4 +1,4 @@
-/** Babel writes the PERKS_URL setting in here. See serverAddress.js. */
+/** Babel writes the PERKS_URL setting in here. See appSettings.js. */
 declare const __SERVER_URL__: string;
 
 export const serverUrl = () => __SERVER_URL__;

@@ -13,4 +13,6 @@ export interface Shelves {
   plain: Shelf & { getAllKeys: () => Soon<readonly string[]> };
   /** What belongs to the device and not to its user. */
   settings: Shelf;
+  /** Whether the other two end with a browser's tab. */
+  areShortLived: boolean;
 }

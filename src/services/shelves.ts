@@ -20,4 +20,5 @@ export const shelves: Shelves = {
   },
   plain: AsyncStorage,
   settings: AsyncStorage,
+  areShortLived: false,
 };

@@ -7,9 +7,10 @@ const over = (storage: () => Storage): Shelves['plain'] => ({
   getAllKeys: () => Object.keys(storage()),
 });
 
-/** A browser may be shared, so nothing of the user's outlives the tab. */
+/** A browser may be shared, so nothing of the user's outlives the tab unless they ask. */
 export const shelves: Shelves = {
   secret: over(() => sessionStorage),
   plain: over(() => sessionStorage),
   settings: over(() => localStorage),
+  areShortLived: true,
 };

@@ -4,7 +4,6 @@ import type { Tokens } from '../../contract/auth';
 import type { GiftCardOrder } from '../../contract/giftcards';
 import type { Locale } from '../../contract/rules';
 import type { Refusal } from './failure';
-import type { Shelves } from './shelf';
 import { shelves } from './shelves';
 
 /** A session that began under 0.1.0 has no revoke token until its first refresh. */
@@ -32,6 +31,11 @@ export interface SentCode {
   expiresAt: number;
 }
 
+export interface KeptSession {
+  tokens: StoredTokens;
+  user: StoredUser;
+}
+
 interface Stored {
   tokens: StoredTokens;
   user: StoredUser;
@@ -45,10 +49,14 @@ interface Stored {
   /** Tokens of sessions that were left before the server could be told. */
   toRevoke: string[];
   language: Locale;
+  pushDeclined: true;
+  /** In a browser only. See keptSession.ts. */
+  keptSession: KeptSession;
+  sharesSession: true;
 }
 
 // The tokens come first, so that a sign-out that is cut short is finished by the next launch.
-const PLACES: Record<keyof Stored, [keyof Shelves, string, 'outlivesUser'?]> = {
+const PLACES: Record<keyof Stored, ['secret' | 'plain' | 'settings', string, 'outlivesUser'?]> = {
   tokens: ['secret', 'perks.v1.tokens'],
   user: ['secret', 'perks.v1.user'],
   pendingOrder: ['secret', 'perks.v1.pendingOrder'],
@@ -59,6 +67,9 @@ const PLACES: Record<keyof Stored, [keyof Shelves, string, 'outlivesUser'?]> = {
   sentCode: ['secret', 'perks.v2.sentCode', 'outlivesUser'],
   toRevoke: ['secret', 'perks.v2.toRevoke', 'outlivesUser'],
   language: ['settings', 'perks.v1.language', 'outlivesUser'],
+  pushDeclined: ['plain', 'perks.v2.pushDeclined'],
+  keptSession: ['settings', 'perks.v2.keptSession', 'outlivesUser'],
+  sharesSession: ['plain', 'perks.v2.sharesSession'],
 };
 
 let queue = Promise.resolve(true);

@@ -17,6 +17,14 @@ const blank = () => ({
   announced: [],
   languages: ['en-IN'],
   launchUrl: null,
+  hasFirebase: true,
+  pushToken: 'first-token',
+  /** What the system says of each permission, and what the user would answer. */
+  permissions: {},
+  answers: {},
+  asked: [],
+  /** The push whose tap started the app. */
+  launchPush: null,
   isOnline: true,
   /** "METHOD /path" of each request that the app made. */
   requests: [],
@@ -26,7 +34,9 @@ const blank = () => ({
 
 export const device = {
   ...blank(),
-  listeners: { network: new Set(), appState: new Set(), url: new Set() },
+  listeners: Object.fromEntries(
+    ['network', 'appState', 'url', 'push', 'pushTap', 'pushToken'].map(kind => [kind, new Set()]),
+  ),
   reset: () => Object.assign(device, blank()),
   emit: (kind, event) => [...device.listeners[kind]].forEach(listener => listener(event)),
   listen(kind, listener) {
@@ -77,4 +87,33 @@ export const netInfo = {
     listener({ isConnected: device.isOnline });
     return device.listen('network', listener);
   },
+};
+
+const check = async name => device.permissions[name] ?? 'denied';
+async function request(name) {
+  device.asked.push(name);
+  return (device.permissions[name] = device.answers[name] ?? 'granted');
+}
+
+export const permissions = {
+  checkNotifications: async () => ({ status: await check('notifications') }),
+  requestNotifications: async () => ({ status: await request('notifications') }),
+};
+
+export const messaging = {
+  getMessaging() {
+    if (!device.hasFirebase) throw new Error("No Firebase App '[DEFAULT]' has been created");
+  },
+  async getToken() {
+    if (!device.pushToken) throw new Error('SERVICE_NOT_AVAILABLE');
+    return device.pushToken;
+  },
+  async deleteToken() {
+    if (!device.isOnline) throw new Error('SERVICE_NOT_AVAILABLE');
+    device.pushToken += '+';
+  },
+  getInitialNotification: async () => device.launchPush,
+  onMessage: (_, listener) => device.listen('push', listener),
+  onNotificationOpenedApp: (_, listener) => device.listen('pushTap', listener),
+  onTokenRefresh: (_, listener) => device.listen('pushToken', listener),
 };

@@ -10,6 +10,7 @@ import { FlatList } from 'react-native';
 import App from '../../App';
 import { clientOf } from '../client';
 import { serve, serveEnv } from '../command';
+import { fcmStandIn } from '../fcm';
 import { startMailbox } from '../mailbox';
 import { embeddedStorage, runOnEmbedded } from '../storage';
 import { device, deviceFetch } from './device';
@@ -22,11 +23,20 @@ export const backend = {};
 let stopBackend;
 beforeAll(async () => {
   const mailbox = await startMailbox();
+  const fcm = await fcmStandIn();
   const storage = embeddedStorage();
   let server;
   async function start() {
-    server = await serve(serveEnv(storage, mailbox.url));
-    Object.assign(backend, clientOf(server, mailbox), { mailbox, moveClock: server.moveClock });
+    server = await serve({
+      ...serveEnv(storage, mailbox.url),
+      ...fcm.env,
+      SUPPORT_EMAIL: 'help@perks.example',
+    });
+    Object.assign(backend, clientOf(server, mailbox), {
+      mailbox,
+      fcm,
+      moveClock: server.moveClock,
+    });
     Object.assign(globalThis, { __SERVER_URL__: server.url, fetch: deviceFetch });
   }
   await start();
@@ -36,7 +46,8 @@ beforeAll(async () => {
     await runOnEmbedded(storage.dataDir, statements);
     await start();
   };
-  stopBackend = () => Promise.all([mailbox.stop(), server.stop().then(storage.remove)]);
+  stopBackend = () =>
+    Promise.all([mailbox.stop(), fcm.close(), server.stop().then(storage.remove)]);
 });
 afterAll(() => stopBackend());
 afterEach(() => jest.restoreAllMocks());
@@ -72,6 +83,10 @@ export const openTab = async name =>
         screen.getAllByTestId('tab')[tabs().indexOf(name)] ?? screen.getByText(`The tab ${name}`),
     ),
   );
+export async function openSettings(tab = 'More', row = 'Settings') {
+  await openTab(tab);
+  await tap(row);
+}
 export const gone = text => waitFor(() => expect(screen.queryByText(text)).toBeNull());
 export const saved = text => waitFor(() => expect(device.plainText()).toContain(text));
 

@@ -31,6 +31,13 @@ jest.mock('react-native-localize', () => ({
   getLocales: () =>
     jest.requireActual('./device').device.languages.map(languageTag => ({ languageTag })),
 }));
+jest.mock('react-native-permissions', () => jest.requireActual('./device').permissions);
+jest.mock('@react-native-firebase/messaging', () => jest.requireActual('./device').messaging);
+jest.mock('@react-native-firebase/app', () => ({
+  getApps: () => (jest.requireActual('./device').device.hasFirebase ? [{}] : []),
+}));
+// It is slow to load, and only the test of crash reports starts it.
+jest.mock('@sentry/react-native', () => ({}));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -40,6 +47,7 @@ jest.mock(
 );
 
 Linking.openURL = async url => void device.opened.push(url);
+Linking.openSettings = async () => void device.opened.push('settings');
 Linking.getInitialURL = async () => device.launchUrl;
 Linking.addEventListener = (_, listener) => ({ remove: device.listen('url', listener) });
 AppState.addEventListener = (_, listener) => ({ remove: device.listen('appState', listener) });

@@ -10,7 +10,7 @@ import { load, save } from '../../services/storage';
 import { accountChanged, languageChosen, languageFound, userKnown } from '../auth/slice';
 import { contained, onEvery, selectState, send, wait } from '../effects';
 import { cacheDistrusted } from '../reads/persist';
-import { resumed } from '../sync/slice';
+import { resumed, wentStale } from '../sync/slice';
 
 export function* applyLanguages() {
   yield* onEvery(isAnyOf(languageChosen, languageFound), function* (action) {
@@ -39,6 +39,8 @@ function* exchangeAccount() {
     ? send('PATCH /me', { body: { locale: before.locale } })
     : send('GET /me', {});
   if (!user) return;
+  // The server words the inbox.
+  if (before.isLocaleUnsent) yield* put(wentStale());
 
   const { session } = yield* selectState();
   if (session.locale === before.locale) yield* adoptLanguage(user.locale);

@@ -7,6 +7,7 @@ import {
   holdReplies,
   launch,
   launchAs,
+  openSettings,
   openTab,
   pause,
   relaunch,
@@ -30,14 +31,14 @@ async function cardOwner() {
   return asha;
 }
 
-test('six requests that get a 401 together cause one refresh, and the user stays signed in', async () => {
+test('seven requests that get a 401 together cause one refresh, and the user stays signed in', async () => {
   const asha = await cardOwner();
   const replies = holdReplies(/^GET/);
   launchAs(withLapsedToken(asha));
-  await waitFor(() => expect(replies.held).toBe(6));
+  await waitFor(() => expect(replies.held).toBe(7));
   replies.release();
   await screen.findByLabelText('Your balance: 2,000 points');
-  await waitFor(() => expect(replies.held).toBe(12));
+  await waitFor(() => expect(replies.held).toBe(14));
   expect(device.count(REFRESH)).toBe(1);
   expect(device.keychain.get('perks.v1.tokens')).not.toContain(asha.refreshToken);
 
@@ -83,7 +84,7 @@ test.each([
     const asha = await cardOwner();
     const replies = holdReplies(late);
     launchAs(holding(asha));
-    await openTab('More');
+    await openSettings();
     await waitFor(() => expect(replies.held).toBeGreaterThan(0));
     await tap('Sign out');
     await screen.findByLabelText('Work email');
@@ -133,7 +134,7 @@ test.each([
 ])("signing out %s still ends the server's session", async (_, cut, mend) => {
   const asha = await cardOwner();
   launchAs(asha);
-  await openTab('More');
+  await openSettings();
   cut();
   await tap('Sign out');
   await waitFor(() => expect(stored()).toEqual(['perks.v2.toRevoke']));

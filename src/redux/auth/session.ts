@@ -1,9 +1,12 @@
 /** The life of a session: restore it or sign in, run its sagas, then leave nothing behind. */
 import { put, take, type SagaGenerator } from 'typed-redux-saga';
 import type { User } from '../../../contract/account';
+import { togglesOf } from '../../../contract/notifications.rules';
 import { nameFromEmail } from '../../../contract/people.rules';
+import { keptSession } from '../../services/keptSession';
 import { restoreIncomingLink, takeIncomingLink, type IncomingLink } from '../../services/links';
-import { forgetUser, load, remove, save } from '../../services/storage';
+import { shelves } from '../../services/shelves';
+import { forgetUser, load, remove, save, type KeptSession } from '../../services/storage';
 import { adoptLanguage } from '../account/language';
 import { api } from '../api';
 import { contained, httpClient, launch, onEvery, wait, type Saga } from '../effects';
@@ -37,7 +40,20 @@ async function isLeftOver(): Promise<boolean> {
   return false;
 }
 
+const store = ({ tokens, user }: KeptSession, isShared: boolean) =>
+  Promise.all([
+    forgetUser(),
+    remove('sentCode'),
+    save('ownsSession', true),
+    isShared && save('sharesSession', true),
+    save('user', user),
+    save('tokens', tokens),
+  ]);
+
 function* restoreSession(): SagaGenerator<User | undefined> {
+  const kept = shelves.areShortLived && (yield* wait(load('keptSession')));
+  if (kept && (yield* wait(load('tokens'))) === null) yield* wait(store(kept, true));
+
   const [tokens, user] = yield* wait(Promise.all([load('tokens'), load('user')]));
   const isStray = tokens && (user === null || (yield* wait(isLeftOver())));
   if (isStray) yield* put(sessionLeft(tokens));
@@ -52,8 +68,10 @@ function* restoreSession(): SagaGenerator<User | undefined> {
     canRename = false,
     role = 'employee',
     status = 'active',
+    emailAlerts = true,
+    notifications = togglesOf([]),
   } = user;
-  return { ...user, name, canRename, role, status };
+  return { ...user, name, canRename, role, status, emailAlerts, notifications };
 }
 
 /** The user leaves the app to fetch the code, and the system may end it meanwhile. */
@@ -66,16 +84,9 @@ function* keepSentCode() {
 }
 
 function* signIn(earlier: Whereabouts | undefined): SagaGenerator<User> {
-  const { user, deletionCancelled, ...tokens } = (yield* take(signedIn)).payload;
-  yield* wait(
-    Promise.all([
-      forgetUser(),
-      remove('sentCode'),
-      save('ownsSession', true),
-      save('user', user),
-      save('tokens', tokens),
-    ]),
-  );
+  const { user, deletionCancelled, staysSignedIn, ...tokens } = (yield* take(signedIn)).payload;
+  const isKept = staysSignedIn && (yield* wait(save('keptSession', { tokens, user })));
+  yield* wait(store({ tokens, user }, isKept));
   (yield* httpClient()).beginSession(tokens);
   yield* adoptLanguage(user.locale);
   yield* put(deletionNewsChanged(deletionCancelled ? 'cancelled' : undefined));
@@ -90,6 +101,7 @@ function* runSession(user: User, sagas: Saga[]): SagaGenerator<Whereabouts | und
 
   tasks.cancel();
   const tokens = (yield* httpClient()).endSession();
+  if (tokens) void keptSession.drop(tokens);
   if (tokens && by === 'user') yield* put(sessionLeft(tokens));
   void forgetUser();
   yield* put(deletionNewsChanged(erasesAt ? { erasesAt } : undefined));

@@ -66,7 +66,7 @@ export const {
 
 /** The account is to be read again. */
 export const accountChanged = createAction('session/accountChanged');
-export const signedIn = createAction<Credentials>('session/signedIn');
+export const signedIn = createAction<Credentials & { staysSignedIn: boolean }>('session/signedIn');
 export const sessionEnded = createAction<{ by: 'user' | 'server'; erasesAt?: string }>(
   'session/ended',
 );

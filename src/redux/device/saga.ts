@@ -8,8 +8,8 @@ import { toastShown } from '../toast/slice';
 
 export const copyRequested = createAction<{ text: string; toast: MessageKey }>('device/copy');
 
-/** Opens a merchant's page, with its coupon code copied first. */
-export const shopOpened = createAction<{ url: string; code?: string | null }>('device/shop');
+/** Leaves the app for a page, with a coupon code copied first. */
+export const linkOpened = createAction<{ url: string; code?: string | null }>('device/link');
 
 const succeeds = (step: Promise<unknown>) =>
   wait(
@@ -25,7 +25,7 @@ function* copy(text: string, toast: MessageKey) {
 
 export function* serveDevice() {
   yield* onEvery(copyRequested.match, ({ payload }) => copy(payload.text, payload.toast));
-  yield* onEvery(shopOpened.match, function* ({ payload: { url, code } }) {
+  yield* onEvery(linkOpened.match, function* ({ payload: { url, code } }) {
     if (code) yield* copy(code, 'toast.codeCopied');
     if (!(yield* succeeds(openLink(url)))) yield* put(toastShown('toast.linkFailed'));
   });

@@ -95,7 +95,10 @@ export function defineRead<Name extends ReadRoute>(route: Name) {
     http.send(route, args as Input<Name>),
   );
   /** `follows` is a query that this one must agree with, so it is asked again whenever that is. */
-  function useRead(input: Input<Name>, options?: { follows: Query }): Query<Reply<Name>> {
+  function useRead(
+    input: Input<Name>,
+    options?: { follows: Pick<Query, 'startedAt'> },
+  ): Query<Reply<Name>> {
     return useAnswer(input as Args, options?.follows.startedAt).query;
   }
   return { useRead };

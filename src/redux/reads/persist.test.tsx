@@ -57,7 +57,7 @@ test('a screen that throws leaves the others working, and a retry cures it for g
   launch();
   await see('This screen could not be shown');
   await openTab('More');
-  await button('Sign out');
+  await button('Settings');
   await openTab('Home');
   await tap('Try again');
   await see('Sound');
@@ -186,7 +186,7 @@ test("0.1.0's session, cards, open order and unsent language come through the up
   expect((await asha.get('/points')).balance).toBe(10_000);
   expect(device.asyncStorage.has('perks.v1.queries')).toBe(false);
 
-  act(() => device.emit('url', { url: 'perks://more' }));
+  act(() => device.emit('url', { url: 'perks://settings' }));
   await tap('Se déconnecter');
   await waitFor(async () => expect((await asha.call('GET', '/me')).status).toBe(401));
 });

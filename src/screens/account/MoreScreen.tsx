@@ -1,35 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useDispatch } from 'react-redux';
 import { Group } from '../../components/Group';
-import { LanguageChoice } from '../../components/LanguageChoice';
-import { News } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { ActionRow, TextRow } from '../../components/Row';
+import { TextRow } from '../../components/Row';
 import { Screen, Title } from '../../components/Screen';
 import { useWords } from '../../components/useWords';
-import { sessionEnded } from '../../redux/auth/slice';
 import { useAppSelector } from '../../redux/hooks';
+import { useUnread } from '../../redux/notifications/endpoints';
 
 export function MoreScreen() {
   const navigation = useNavigation();
   const { t } = useWords();
-  const dispatch = useDispatch();
   const user = useAppSelector(state => state.session.user);
-  const [isWarned, setWarned] = useState(false);
-  const signOut = () => dispatch(sessionEnded({ by: 'user' }));
+  const count = useUnread().data?.unread ?? 0;
   return (
     <Screen place="tab">
       <Page>
         <Title>{t('tab.More')}</Title>
         {user && (
           <Group>
-            <TextRow
-              icon="user"
-              title={user.name}
-              detail={user.email}
-              onPress={user.canRename ? () => navigation.navigate('Name') : undefined}
-            />
+            <TextRow icon="user" title={user.name} detail={user.email} />
             <TextRow
               icon="briefcase"
               title={user.company.name}
@@ -37,29 +26,19 @@ export function MoreScreen() {
             />
           </Group>
         )}
-        <LanguageChoice />
-        <Group title={t('more.account')}>
-          <ActionRow
-            icon="log-out"
-            title={t('more.signOut')}
-            onPress={user?.status === 'left' ? () => setWarned(true) : signOut}
+        <Group>
+          <TextRow
+            icon="bell"
+            title={t('inbox.title')}
+            detail={count > 0 ? t('inbox.unreadCount', { count }) : undefined}
+            onPress={() => navigation.navigate('Notifications')}
           />
           <TextRow
-            icon="trash-2"
-            color="bad"
-            title={t('more.delete')}
-            onPress={() => navigation.navigate('DeleteAccount')}
+            icon="settings"
+            title={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
           />
         </Group>
-        {isWarned && (
-          <News
-            tone="waiting"
-            icon="alert-triangle"
-            text={t('role.noWayBack')}
-            hint={t('role.leftHint')}
-            action={{ label: t('role.signOutAnyway'), onPress: signOut }}
-          />
-        )}
       </Page>
     </Screen>
   );

@@ -1,5 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { backend, device, launchAs, returnToApp, see, tap } from '../../../testing/app/phone';
+import {
+  backend,
+  device,
+  launchAs,
+  openTab,
+  returnToApp,
+  see,
+  tap,
+} from '../../../testing/app/phone';
 import { offerRow } from '../../../testing/client';
 
 const setPerson = ({ user }, fields) =>
@@ -7,18 +15,21 @@ const setPerson = ({ user }, fields) =>
 
 test('someone on no roster changes their name, until a roster gives one and a role', async () => {
   const asha = await backend.newEmployee();
-  device.launchUrl = 'perks://more';
+  device.launchUrl = 'perks://settings';
   launchAs(asha);
-  await tap(/^Asha/);
+  await tap(/^Your name, Asha/);
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Asha R.');
   await tap('Save');
   await see('Asha R.');
 
   await setPerson(asha, { role: 'manager' });
   returnToApp();
-  await see('Asha Rao');
+  await tap('Your name, Asha Rao');
+  await see('Your company’s admin sets your name.');
+  await tap('Back');
+  await tap('Back');
+  await openTab('More');
   await see('Manager');
-  expect(screen.queryByRole('button', { name: /^Asha/ })).toBeNull();
 });
 
 test('made an admin under an open screen, someone is told why in place of Activate Deal', async () => {
@@ -49,9 +60,10 @@ test("a leaver keeps their wallet, and the phone forgets the company's offers", 
 
   // One tap must not cost them the only way to their points.
   fireEvent.press(screen.getAllByTestId('tab')[1]);
+  await tap('Settings');
   await tap('Sign out');
   await see('Your work email cannot sign you in again.');
-  await tap('Sign out anyway');
+  await tap(/^Sign out anyway/);
   await see('Send code');
 });
 

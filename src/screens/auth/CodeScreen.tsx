@@ -4,9 +4,11 @@ import { useDispatch } from 'react-redux';
 import { CODE_LENGTH, CODE_LIFE_MINUTES, normalizeCode } from '../../../contract/auth.rules';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
+import { Group } from '../../components/Group';
 import { FailureNotice, News } from '../../components/Notice';
 import { Footnote } from '../../components/Page';
 import { Screen, Title } from '../../components/Screen';
+import { SwitchRow } from '../../components/SwitchRow';
 import { space } from '../../components/theme';
 import { useWords } from '../../components/useWords';
 import { sentCodeChanged, signedIn } from '../../redux/auth/slice';
@@ -15,6 +17,7 @@ import { toastShown } from '../../redux/toast/slice';
 import { useWrite } from '../../redux/writes/useWrite';
 import { faultsField, isRefusal } from '../../services/failure';
 import { emailedCodeHint } from '../../services/keyboard';
+import { shelves } from '../../services/shelves';
 import type { SentCode } from '../../services/storage';
 import type { ScreenProps } from '../../utils/routes';
 import { Form } from './Form';
@@ -43,7 +46,13 @@ function Resend({ email, resendAt }: SentCode) {
   );
 }
 
-function CodeForm({ sent }: { sent: SentCode }) {
+interface FormProps {
+  sent: SentCode;
+  staysSignedIn: boolean;
+  onStay: (stays: boolean) => void;
+}
+
+function CodeForm({ sent, staysSignedIn, onStay }: FormProps) {
   const { email, length } = sent;
   const isLong = length > CODE_LENGTH;
   const longCode = useCodeRequest();
@@ -56,7 +65,8 @@ function CodeForm({ sent }: { sent: SentCode }) {
 
   const verify = async (digits: string) => {
     const answer = await send({ body: { email, code: digits, locale } });
-    if (answer?.data && 'refreshToken' in answer.data) dispatch(signedIn(answer.data));
+    if (answer?.data && 'refreshToken' in answer.data)
+      dispatch(signedIn({ ...answer.data, staysSignedIn }));
     else if (isRefusal(answer?.error, 'too_many_attempts')) await longCode.request(email);
   };
   const submit = (digits: string) => {
@@ -88,6 +98,17 @@ function CodeForm({ sent }: { sent: SentCode }) {
           hint={t('signIn.longCodeHint')}
         />
       )}
+      {/* Above the field, since its last digit signs in. */}
+      {shelves.areShortLived && (
+        <Group>
+          <SwitchRow
+            title={t('signIn.stay')}
+            detail={t('signIn.stayHint')}
+            isOn={staysSignedIn}
+            onChange={onStay}
+          />
+        </Group>
+      )}
       <Field
         label={t('signIn.code', { length })}
         error={isInvalid ? t('signIn.codeInvalid', { length }) : cause && describe(cause)}
@@ -113,12 +134,17 @@ function CodeForm({ sent }: { sent: SentCode }) {
 export function CodeScreen({ navigation }: ScreenProps<'Code'>) {
   const dispatch = useDispatch();
   const sent = useAppSelector(state => state.session.sentCode);
+  const [stays, setStays] = useState(false);
   useEffect(
     () => navigation.addListener('beforeRemove', () => dispatch(sentCodeChanged(undefined))),
     [navigation, dispatch],
   );
   // A new code starts a new form.
-  return <Screen>{sent && <CodeForm key={sent.resendAt} sent={sent} />}</Screen>;
+  return (
+    <Screen>
+      {sent && <CodeForm key={sent.resendAt} sent={sent} staysSignedIn={stays} onStay={setStays} />}
+    </Screen>
+  );
 }
 
 const styles = StyleSheet.create({ digits: { letterSpacing: space.s, textAlign: 'center' } });

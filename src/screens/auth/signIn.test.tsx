@@ -6,7 +6,7 @@ import {
   gone,
   launch,
   moveClock,
-  openTab,
+  openSettings,
   pause,
   relaunch,
   see,
@@ -97,7 +97,7 @@ test('asking again within a minute of signing in shows the wait, in seconds', as
   const email = await backend.newEmail();
   launch();
   await signIn(email);
-  await openTab('More');
+  await openSettings();
   await tap('Sign out');
   await askForCode(email);
   await see(/^You asked for a code less than a minute ago. Ask again in [1-5]\d s\.$/);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Bell } from '../../components/Bell';
 import { Chips } from '../../components/Chips';
 import { DeletionNotice } from '../../components/DeletionNotice';
 import { Icon } from '../../components/Icon';
@@ -63,7 +64,10 @@ export function HomeScreen() {
   const header = (
     <View style={styles.filters}>
       <View>
-        <Title>{t('home.title')}</Title>
+        <View style={styles.heading}>
+          <Title>{t('home.title')}</Title>
+          <Bell />
+        </View>
         <View style={styles.top}>
           <Text color="muted">{company}</Text>
           {points.data && <BalancePill balance={points.data.balance} />}
@@ -107,6 +111,7 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   top: {
     minHeight: size.target,
     flexDirection: 'row',

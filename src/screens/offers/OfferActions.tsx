@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Page';
 import { useCashbackClick } from '../../components/useCashbackClick';
 import { useWords } from '../../components/useWords';
-import { shopOpened } from '../../redux/device/saga';
+import { linkOpened } from '../../redux/device/saga';
 import { useIsReadOnly } from '../../redux/hooks';
 import { isRefusal } from '../../services/failure';
 import type { LiveOffer } from './useLiveOffer';
@@ -28,7 +28,7 @@ export function OfferActions({ summary, offer, live, hasExpired }: Props) {
   }
   if (!offer) return <Button label={t('offer.getIt')} disabled />;
 
-  const openPlainly = ({ url, code }: Offer) => dispatch(shopOpened({ url, code }));
+  const openPlainly = ({ url, code }: Offer) => dispatch(linkOpened({ url, code }));
   // Cashback that was promised is not dropped in silence: the server's refusal says why it is gone.
   const take = (latest: Offer) =>
     !isReadOnly && (offer.earnsCashback || latest.earnsCashback)

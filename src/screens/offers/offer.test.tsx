@@ -7,7 +7,7 @@ import {
   failWith,
   holdReplies,
   launchAs,
-  openTab,
+  openSettings,
   pause,
   relaunch,
   saved,
@@ -143,7 +143,7 @@ test('a clipboard that throws is reported, and the shop and Sign out still work'
   await see('Could not copy. Please type it in instead.');
   await waitFor(() => expect(device.opened).toHaveLength(1));
   await tap('Back');
-  await openTab('More');
+  await openSettings();
   await tap('Sign out');
   await screen.findByLabelText('Work email');
 });

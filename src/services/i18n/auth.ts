@@ -64,6 +64,11 @@ export const auth = {
     en: 'Too many wrong codes were tried for this address today. Use the code in the latest email.',
     fr: 'Trop de codes incorrects ont été essayés pour cette adresse aujourd’hui. Utilisez le code du dernier message.',
   },
+  'signIn.stay': { en: 'Stay signed in', fr: 'Garder la session' },
+  'signIn.stayHint': {
+    en: 'For 30 days in this browser. Not on a shared computer.',
+    fr: '30 jours dans ce navigateur. Pas sur un poste partagé.',
+  },
   'signIn.submit': { en: 'Sign in', fr: 'Se connecter' },
   'signIn.resend': { en: 'Send a new code', fr: 'Envoyer un nouveau code' },
   'signIn.resendIn': {

@@ -13,6 +13,13 @@ export const common = {
   'common.points_other': { en: '{{number}} points', fr: '{{number}} points' },
   'common.dismiss': { en: 'Dismiss', fr: 'Fermer' },
   'common.language': { en: 'Language', fr: 'Langue' },
+  'common.systemSettings': { en: 'Open phone settings', fr: 'Ouvrir les réglages' },
+
+  'ago.now': { en: 'Just now', fr: 'À l’instant' },
+  'ago.minutes': { en: '{{count}} min ago', fr: 'Il y a {{count}} min' },
+  'ago.hours': { en: '{{count}} h ago', fr: 'Il y a {{count}} h' },
+  'ago.days_one': { en: '{{count}} day ago', fr: 'Il y a {{count}} jour' },
+  'ago.days_other': { en: '{{count}} days ago', fr: 'Il y a {{count}} jours' },
 
   'updated.now': { en: 'Updated just now', fr: 'Mis à jour à l’instant' },
   'updated.minutes_one': {

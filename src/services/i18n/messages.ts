@@ -4,10 +4,22 @@ import { auth } from './auth';
 import { cashback } from './cashback';
 import { common } from './common';
 import { giftcards } from './giftcards';
+import { notifications } from './notifications';
 import { offers } from './offers';
 import { rewards } from './rewards';
+import { settings } from './settings';
 
-const ALL = { ...common, ...auth, ...account, ...offers, ...cashback, ...rewards, ...giftcards };
+const ALL = {
+  ...common,
+  ...auth,
+  ...account,
+  ...offers,
+  ...cashback,
+  ...rewards,
+  ...giftcards,
+  ...notifications,
+  ...settings,
+};
 
 export type English = { [Key in keyof typeof ALL]: (typeof ALL)[Key]['en'] };
 

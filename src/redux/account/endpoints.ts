@@ -1,0 +1,3 @@
+import { defineRead } from '../reads/define';
+
+export const { useRead: useHelp } = defineRead('GET /help');

@@ -1,0 +1,2 @@
+/** A page cannot open its browser's settings. */
+export const openSystemSettings = (): Promise<void> => Promise.resolve();
