@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { cell, tableQuery } from './admin';
+import { ORDER_STATUSES } from './giftcards.rules';
 import { person } from './people';
 import { ledgerEntry, points } from './rewards';
 import { byId, id, instant, ok, pageOf, typedText, type RouteTable } from './shared';
@@ -57,7 +58,8 @@ export const lookUpRoutes = {
         id,
         brand: z.string(),
         denomination: z.int(),
-        expiresOn: z.iso.date(),
+        status: z.enum(ORDER_STATUSES),
+        expiresOn: z.iso.date().nullable(),
         createdAt: instant,
       }),
     ),

@@ -19,6 +19,9 @@ export const AUDIT_ACTIONS = [
   'offer.verify',
   'offer.withdraw',
   'offer.restore',
+  'brand.edit',
+  'order.void',
+  'refund.retry',
   'stock.release',
   'job.retry',
 ] as const;

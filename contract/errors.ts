@@ -13,6 +13,10 @@ export const ERROR_STATUS = {
   no_cashback: 409,
   offer_expired: 409,
   rate_changed: 409,
+  price_changed: 409,
+  too_many_pending: 409,
+  daily_limit: 409,
+  not_issued: 409,
   changed: 409,
   too_large: 413,
   invalid_input: 422,
@@ -20,9 +24,11 @@ export const ERROR_STATUS = {
   idempotency_key_reused: 422,
   resend_too_soon: 429,
   too_many_attempts: 429,
+  rate_limited: 429,
   internal: 500,
   database_unavailable: 503,
   mail_unavailable: 503,
+  payment_unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

@@ -1,40 +1,42 @@
 import { z } from 'zod';
-import { byId, id, instant, pageOf, pageQuery, type RouteTable } from './shared';
+import { CARD_USES } from './giftcards.rules';
+import { MAX_CATEGORY_LENGTH, MAX_SEARCH_LENGTH } from './rules';
+import { byId, id, pageOf, pageQuery, typedText, type RouteTable } from './shared';
 
-const giftCardProduct = z.object({
-  id,
+export const brandFacts = z.object({
   brand: z.string(),
+  logoUrl: z.string().nullable(),
+  use: z.enum(CARD_USES).nullable(),
+  howToUse: z.string().nullable(),
+  terms: z.string().nullable(),
+});
+
+const giftCardProduct = brandFacts.extend({
+  id,
   category: z.string(),
-  denominations: z.array(z.object({ value: z.int(), points: z.int(), inStock: z.boolean() })),
+  discountPct: z.number(),
+  denominations: z.array(
+    z.object({
+      value: z.int(),
+      points: z.int(),
+      price: z.number().nullable().describe('In rupees. Null where Buy is not offered'),
+      inStock: z.boolean(),
+    }),
+  ),
 });
 export type GiftCardProduct = z.infer<typeof giftCardProduct>;
 
-const redeemRequest = z.object({
-  productId: id,
-  denomination: z.int32().positive(),
-  payMethod: z.literal('points'),
+const productsQuery = pageQuery.extend({
+  q: typedText(MAX_SEARCH_LENGTH).optional(),
+  category: typedText(MAX_CATEGORY_LENGTH).optional(),
 });
-export type RedeemRequest = z.infer<typeof redeemRequest>;
-
-const giftCardOrder = z.object({
-  id,
-  status: z.literal('issued'),
-  productId: id,
-  brand: z.string(),
-  denomination: z.int(),
-  pointsUsed: z.int(),
-  code: z.string(),
-  pin: z.string().nullable(),
-  expiresOn: z.iso.date(),
-  createdAt: instant,
-});
-export type GiftCardOrder = z.infer<typeof giftCardOrder>;
+export type ProductsQuery = z.infer<typeof productsQuery>;
 
 export const giftCardRoutes = {
   'GET /giftcard-products': {
     access: 'account',
     summary: 'The gift card catalog, by brand',
-    query: pageQuery,
+    query: productsQuery,
     reply: pageOf(giftCardProduct),
   },
   'GET /giftcard-products/:id': {
@@ -43,18 +45,9 @@ export const giftCardRoutes = {
     params: byId,
     reply: giftCardProduct,
   },
-  'POST /giftcard-orders': {
+  'GET /giftcard-categories': {
     access: 'account',
-    summary: 'Spend points on a gift card. The same key returns the same order',
-    key: 'required',
-    body: redeemRequest,
-    status: 201,
-    reply: giftCardOrder,
-  },
-  'GET /giftcard-orders': {
-    access: 'account',
-    summary: "The user's own cards, newest first",
-    query: pageQuery,
-    reply: pageOf(giftCardOrder),
+    summary: 'The categories that have cards in stock',
+    reply: pageOf(z.object({ name: z.string() })),
   },
 } satisfies RouteTable;

@@ -10,6 +10,7 @@ const KIND_ACCESS = {
   merchants: 'curator',
   offers: 'curator',
   giftcards: 'operator',
+  'giftcard-brands': 'operator',
   orders: 'curator',
 } as const satisfies Record<string, ConsoleAccess>;
 

@@ -26,6 +26,7 @@ export const ledgerEntry = z.object({
     .string()
     .nullable()
     .describe('The brand of the gift card, for a redemption or its reversal'),
+  isPartPayment: z.boolean().describe('Of a redemption: the rest of the price was in money'),
   reason: z.string().nullable(),
 });
 export type LedgerEntry = z.infer<typeof ledgerEntry>;

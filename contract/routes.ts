@@ -17,6 +17,8 @@ import { logoRoutes } from './logos';
 import { notificationRoutes } from './notifications';
 import { offerRoutes } from './offers';
 import { curationRoutes } from './offers.admin';
+import { orderRoutes } from './payments';
+import { paymentRoutes } from './payments.admin';
 import { peopleRoutes } from './people';
 import { restoreRoutes } from './restore';
 import { rewardRoutes } from './rewards';
@@ -30,6 +32,8 @@ export const ROUTES = {
   ...cashbackRoutes,
   ...rewardRoutes,
   ...giftCardRoutes,
+  ...orderRoutes,
+  ...paymentRoutes,
   ...importRoutes,
   ...restoreRoutes,
   ...consoleRoutes,

@@ -52,6 +52,6 @@ export async function buildApp(context: Context, trustProxy: string[]): Promise<
   guardRoutes(app, context);
   await publishOpenApi(app);
   for (const serve of SERVICES) serve(app, context);
-  await serveWebApp(app);
+  await serveWebApp(app, context);
   return app;
 }

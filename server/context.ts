@@ -12,6 +12,7 @@ import type { Keys } from './keys';
 import type { Mailer } from './mail/mailer';
 import type { Metrics } from './metrics';
 import type { Fcm } from './outside/fcm';
+import type { Razorpay } from './outside/razorpay';
 
 /** What the features are given to work with. */
 export interface Context {
@@ -22,6 +23,8 @@ export interface Context {
   metrics: Metrics;
   /** Without it, no push is sent. */
   fcm?: Fcm;
+  /** Without it, Buy is not offered. */
+  razorpay?: Razorpay;
   /** The address that goes into mails. */
   publicUrl: () => string;
   help: { supportEmail: string | null; privacyUrl: string | null };

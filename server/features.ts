@@ -10,6 +10,7 @@ import { serveCompanies } from './companies/routes';
 import { indexCompanies } from './companies/saveCompanies';
 import type { App, Context } from './context';
 import { indexBrands } from './giftcards/brands';
+import { brandsFile } from './giftcards/brandsFile';
 import { cardsFile } from './giftcards/cardsFile';
 import { findTwins } from './giftcards/findTwins';
 import { serveGiftCards } from './giftcards/routes';
@@ -30,6 +31,10 @@ import { merchantsFile } from './offers/merchantsFile';
 import { offersFile } from './offers/offersFile';
 import { serveOffers } from './offers/routes';
 import { serveOperations } from './operations/routes';
+import { servePayments } from './payments/adminRoutes';
+import { sendRefunds } from './payments/refunds';
+import { serveOrders } from './payments/routes';
+import { doPaymentSweep } from './payments/sweep';
 import { mailAboutDeletion } from './people/deletionMail';
 import { mailAboutNewEmail } from './people/newEmailMail';
 import { peopleFile } from './people/peopleFile';
@@ -48,6 +53,7 @@ export const FILES: Record<ImportKind, Kind> = {
   merchants: merchantsFile,
   offers: offersFile,
   giftcards: cardsFile,
+  'giftcard-brands': brandsFile,
   orders: ordersFile,
 };
 
@@ -59,6 +65,8 @@ export const SERVICES: ((app: App, context: Context) => void)[] = [
   serveCashback,
   serveRewards,
   serveGiftCards,
+  serveOrders,
+  servePayments,
   serveRestore,
   servePeople,
   serveStaff,
@@ -79,6 +87,8 @@ export const WORKERS: ((context: Context) => Worker)[] = [
   sendPushes,
   mailAlerts,
   tellOfDeals,
+  sendRefunds,
+  doPaymentSweep,
 ];
 
 export const UPGRADES: Record<string, Upgrade> = {

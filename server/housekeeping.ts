@@ -3,6 +3,7 @@ import { eraseDueAccounts } from './account/erasure';
 import { rateCounters, sessions, signInCodes } from './auth/tables';
 import type { Context } from './context';
 import type { Database } from './db/types';
+import { remindOfExpiry } from './giftcards/reminders';
 import { defineJob } from './jobs/queue';
 import { dropUnusedLogos } from './logos/logos';
 import { dropOldNotifications } from './notifications/inbox';
@@ -27,5 +28,6 @@ export const doHousekeeping = (context: Context) =>
   housekeeping.worker(async () => {
     await keepHouse(context.database);
     await announceDeals(context.database.db);
+    await remindOfExpiry(context.database.db);
     await remindOfHeldStock(context);
   });

@@ -17,12 +17,14 @@ const CONSOLE = [...ADMINS, 'curator'];
 /** Who gets past each route's guard. It is written out, so that it does not echo the contract. */
 // prettier-ignore
 const ALLOWED = [
-  [['nobody', ...APP, ...CONSOLE], 'GET /health', 'GET /logos/:id', 'POST /auth/start', 'POST /auth/verify', 'POST /auth/refresh', 'POST /auth/revoke'],
+  [['nobody', ...APP, ...CONSOLE], 'GET /health', 'GET /logos/:id', 'POST /auth/start', 'POST /auth/verify', 'POST /auth/refresh', 'POST /auth/revoke',
+    'POST /webhooks/razorpay'],
   [SHOPPERS, 'POST /cashback-clicks'],
   [READERS, 'GET /offers', 'GET /offers/:id', 'GET /merchants', 'GET /merchants/:id', 'GET /categories'],
   [APP, 'GET /me', 'PATCH /me', 'GET /points', 'GET /points/ledger', 'GET /giftcard-products', 'GET /giftcard-products/:id',
     'GET /giftcard-orders', 'POST /giftcard-orders', 'GET /help', 'GET /notifications', 'GET /notifications/unread',
-    'POST /notifications/read', 'POST /devices'],
+    'POST /notifications/read', 'POST /devices', 'GET /giftcard-categories', 'GET /giftcard-orders/:id', 'PATCH /giftcard-orders/:id',
+    'POST /giftcard-orders/:id/confirm', 'POST /giftcard-orders/:id/cancel'],
   [['token'], 'GET /metrics'],
   [ADMINS, 'GET /admin/people', 'POST /admin/people', 'PATCH /admin/people/:id', 'GET /admin/adoption'],
   [CURATORS, 'GET /admin/offers', 'POST /admin/offers', 'PATCH /admin/offers/:id', 'POST /admin/offers/:id/verify',
@@ -31,7 +33,9 @@ const ALLOWED = [
     'GET /admin/outstanding', 'GET /admin/staff', 'POST /admin/staff', 'PATCH /admin/staff/:id', 'GET /admin/accounts',
     'GET /admin/accounts/:id/ledger', 'GET /admin/accounts/:id/clicks', 'GET /admin/accounts/:id/orders',
     'GET /admin/accounts/:id/sessions', 'DELETE /admin/accounts/:id/sessions', 'PUT /admin/accounts/:id/personal-email',
-    'GET /admin/stock', 'GET /admin/audit', 'GET /admin/jobs', 'POST /admin/jobs/:id/retry', 'POST /operator/stock/release'],
+    'GET /admin/stock', 'GET /admin/audit', 'GET /admin/jobs', 'POST /admin/jobs/:id/retry', 'POST /operator/stock/release',
+    'GET /admin/giftcard-brands', 'PATCH /admin/giftcard-brands/:id', 'GET /admin/giftcard-orders', 'POST /admin/giftcard-orders/:id/void',
+    'GET /admin/payments', 'POST /admin/payments/:id/refund', 'POST /operator/imports/giftcard-brands'],
   [CONSOLE, 'GET /admin/me', 'GET /admin/imports', 'GET /admin/file-kinds'],
   [ADMINS, 'POST /operator/imports/people'],
   [CURATORS, 'POST /operator/imports/merchants', 'POST /operator/imports/offers', 'POST /operator/imports/orders'],

@@ -43,6 +43,14 @@ test("no route of the app's shows anything of another's, and no log holds a secr
     'GET /giftcard-products/{id}': [`/giftcard-products/${product.id}`],
     'POST /giftcard-orders': ['/giftcard-orders', order, { 'idempotency-key': 'shared-key' }],
     'GET /giftcard-orders': [],
+    'GET /giftcard-categories': [],
+    'GET /giftcard-orders/{id}': [`/giftcard-orders/${card.id}`],
+    'PATCH /giftcard-orders/{id}': [`/giftcard-orders/${card.id}`, { used: true }],
+    'POST /giftcard-orders/{id}/cancel': [`/giftcard-orders/${card.id}/cancel`],
+    'POST /giftcard-orders/{id}/confirm': [
+      `/giftcard-orders/${card.id}/confirm`,
+      { razorpay_payment_id: 'pay_1', razorpay_order_id: 'order_1', razorpay_signature: '' },
+    ],
     'GET /help': [],
     'GET /notifications': [],
     'GET /notifications/unread': [],
@@ -96,6 +104,7 @@ test("no route of the app's shows anything of another's, and no log holds a secr
   for (const secret of [...personal, ...corporate])
     expect(JSON.stringify(shownToAsha)).toContain(secret);
   expect(await asha.get('/me')).toEqual(asha.user);
+  expect(await asha.all('/giftcard-orders')).toEqual([card]);
 
   await mailbox.stop();
   await server.start(`mira@${domain}`);

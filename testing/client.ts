@@ -84,6 +84,13 @@ export function clientOf(server, mailbox) {
           { productId, denomination, payMethod: 'points' },
           { 'idempotency-key': key },
         ),
+      buy: (productId, denomination, expectedPrice, { key = randomUUID(), points } = {}) =>
+        employee.call(
+          'POST',
+          '/giftcard-orders',
+          { productId, denomination, payMethod: 'card', expectedPrice, points },
+          { 'idempotency-key': key },
+        ),
       /** Earns confirmed points through a merchant of its own at 10%. */
       async earn(points) {
         const click_ref = await employee.click(await client.merchant({ cashback_rate_pct: 10 }));
@@ -137,6 +144,8 @@ export function clientOf(server, mailbox) {
       await load('merchants', [row]);
       return row.name;
     },
+    deliver: ({ headers, body }) => call('POST', '/webhooks/razorpay', { headers, body }),
+    asOperator: (method, path, body) => call(method, path, { token: OPERATOR_TOKEN, body }),
     /** Stocks `count` cards of a brand, and returns their rows. */
     async cards(count, fields) {
       const brand = unique('Brand');

@@ -2,6 +2,7 @@ import { and, lte, ne } from 'drizzle-orm';
 import { isAnyOf } from '../db/helpers';
 import { instance } from '../db/tables';
 import type { Database } from '../db/types';
+import { giftCardOrders } from '../giftcards/tables';
 import { ledgerEntries } from '../ledger/tables';
 import { users } from '../people/tables';
 import { GRACE_MS } from '../people/users';
@@ -14,14 +15,14 @@ export async function eraseDueAccounts({ exclusively }: Database): Promise<void>
       .where(lte(users.deletionRequestedAt, new Date(Date.now() - GRACE_MS)))
       .returning({ walletId: users.walletId });
     if (erased.length === 0) return;
-    const theirs = isAnyOf(
-      ledgerEntries.walletId,
-      erased.map(({ walletId }) => walletId),
-    );
-    await tx
-      .update(ledgerEntries)
-      .set({ reason: '' })
-      .where(and(theirs, ne(ledgerEntries.reason, '')));
+    const walletIds = erased.map(({ walletId }) => walletId);
+    // Someone may have written their name in a reason.
+    for (const table of [ledgerEntries, giftCardOrders]) {
+      await tx
+        .update(table)
+        .set({ reason: '' })
+        .where(and(isAnyOf(table.walletId, walletIds), ne(table.reason, '')));
+    }
     await tx.update(instance).set({ needsScrub: true });
   });
 }

@@ -32,11 +32,10 @@ async function findAccount(db: Db, id: string) {
 
 const ofMerchant = <Value = string>(column: string, table: string) =>
   sql.raw(`(select ${column} from merchants where id = ${table}.merchant_id)`) as SQL<Value>;
-const ofProduct = (column: string) =>
-  sql.raw(`(select ${column} from gift_card_products where id = ledger_entries.product_id)`);
-const ofCard = <Value = string>(column: string) =>
-  sql.raw(`(select ${column} from gift_cards card join gift_card_products product on product.id = product_id
-    where card.id = gift_card_orders.card_id)`) as SQL<Value>;
+const ofProduct = (column: string, table = 'ledger_entries') =>
+  sql.raw(
+    `(select ${column} from gift_card_products where id = ${table}.product_id)`,
+  ) as SQL<string>;
 
 const LEDGER = {
   table: entries,
@@ -73,14 +72,17 @@ const CLICKS = {
 
 const ORDERS = {
   table: orders,
-  id: orders.entryId,
-  sorts: { createdAt: { by: orders.entryId, order: 'desc' } },
-  searchIn: ofCard('search_text'),
+  id: orders.seq,
+  sorts: { createdAt: { by: orders.seq, order: 'desc' } },
+  searchIn: ofProduct('search_text', 'gift_card_orders'),
   columns: {
     id: orders.id,
-    brand: ofCard('brand'),
-    denomination: ofCard<number>('denomination'),
-    expiresOn: ofCard('expires_on::text'),
+    brand: ofProduct('brand', 'gift_card_orders'),
+    denomination: orders.denomination,
+    status: orders.status,
+    expiresOn: sql<
+      string | null
+    >`(select expires_on::text from gift_cards where id = card_id and status = 'issued')`,
     createdAt: iso(orders.createdAt),
   },
 } as const;

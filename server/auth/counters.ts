@@ -1,10 +1,12 @@
-/** Sign-in's rate limits. They live in the database, so they hold across processes and restarts. */
+/** Rate limits. They live in the database, so they hold across processes and restarts. */
 import { and, eq, gt, gte, sql } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
 import { RESEND_SECONDS } from '../../contract/auth.rules';
-import { DAY_MS, MINUTE_MS } from '../../contract/calendar';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../contract/calendar';
+import type { Context } from '../context';
 import { only } from '../db/helpers';
 import type { Db } from '../db/types';
+import { ApiError } from '../errors';
 import type { Keys } from '../keys';
 import { rateCounters } from './tables';
 
@@ -13,6 +15,8 @@ const LIMITS = {
   wrongShortCodes: { uses: 10, windowMs: DAY_MS },
   // A whole office may be behind one address on launch day.
   newcomersFromAddress: { uses: 20_000, windowMs: 10 * MINUTE_MS },
+  purchases: { uses: 60, windowMs: HOUR_MS },
+  paymentChecks: { uses: 1, windowMs: 4000 },
 };
 
 /** One IPv6 subscriber holds a whole /64. */
@@ -65,4 +69,17 @@ export function counter(db: Db, keys: Keys, name: keyof typeof LIMITS, subject: 
       await db.delete(rateCounters).where(isThis);
     },
   };
+}
+
+/** Counts one use, and refuses the one too many. Call it outside a transaction. */
+export async function useAllowance(
+  { database, keys }: Context,
+  name: keyof typeof LIMITS,
+  subject: string,
+): Promise<void> {
+  const retryAfterSeconds = await counter(database.db, keys, name, subject).use();
+  if (retryAfterSeconds)
+    throw new ApiError('rate_limited', 'That is too many in a short time. Try again later.', {
+      retryAfterSeconds,
+    });
 }

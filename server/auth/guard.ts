@@ -19,6 +19,17 @@ export interface Caller extends Claims {
   /** These two are read with the session check, so a cached catalog page needs no query of its own. */
   catalogVersion: number;
   lastExpiry: string;
+  hasLeft: boolean;
+  isAdmin: boolean;
+}
+
+export function requireParticipant({ hasLeft, isAdmin }: Caller): void {
+  if (hasLeft)
+    throw new ApiError(
+      'left_company',
+      'You have left this company. Your points and gift cards are still yours.',
+    );
+  if (isAdmin) throw new ApiError('read_only', 'An admin only reads in the app.');
 }
 
 declare module 'fastify' {
@@ -85,16 +96,11 @@ function createAuthenticate({ database: { db }, keys, report }: Context) {
     }
     const session = await liveSessions.load(claims.sessionId);
     if (!session) throw signInAgain();
-    if (access !== 'account' && session.status === 'left') {
-      throw new ApiError(
-        'left_company',
-        'You have left this company. Your points and gift cards are still yours.',
-      );
-    }
-    if (access === 'participant' && session.assignedRole === 'admin') {
-      throw new ApiError('read_only', 'An admin only reads in the app.');
-    }
-    return { ...claims, catalogVersion: session.catalogVersion, lastExpiry: session.lastExpiry };
+    const { catalogVersion, lastExpiry, status, assignedRole } = session;
+    const [hasLeft, isAdmin] = [status === 'left', assignedRole === 'admin'];
+    const caller = { ...claims, catalogVersion, lastExpiry, hasLeft, isAdmin };
+    if (access === 'participant' || (access === 'employee' && hasLeft)) requireParticipant(caller);
+    return caller;
   };
 }
 

@@ -17,6 +17,9 @@ test("the docs' example files take a user from sign-in to a card that outlives a
       output: expect.stringMatching(/: [1-9] added, 0 updated, 0 unchanged, 0 skipped\n/),
     });
   }
+  expect((await send('giftcard-brands', 'docs/examples/giftcard-brands.csv')).output).toContain(
+    '1 updated',
+  );
 
   const asha = await server.signIn('asha@acme.example');
   const ref = await asha.click('Basket');

@@ -2,8 +2,10 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
-import { describeFailure } from '../errors';
+import { CommandError, describeFailure } from '../errors';
 import { isLoopback } from '../loopback';
+import { createFcm } from '../outside/fcm';
+import { createRazorpay, RAZORPAY_ORIGIN } from '../outside/razorpay';
 
 function isSafeUrl(value: string): boolean {
   const url = URL.canParse(value) ? new URL(value) : undefined;
@@ -49,4 +51,26 @@ const serviceAccountFile = z.string().transform((path, { addIssue }) => {
 export const outsideVariables = {
   FCM_SERVICE_ACCOUNT: serviceAccountFile.optional(),
   FCM_URL: origin.default('https://fcm.googleapis.com'),
+  RAZORPAY_KEY_ID: z.string().optional(),
+  RAZORPAY_KEY_SECRET: z.string().optional(),
+  RAZORPAY_WEBHOOK_SECRET: z.string().optional(),
+  RAZORPAY_URL: origin.default(RAZORPAY_ORIGIN),
 };
+
+export function outsideClients(env: z.infer<z.ZodObject<typeof outsideVariables>>) {
+  const {
+    RAZORPAY_KEY_ID: keyId,
+    RAZORPAY_KEY_SECRET: keySecret,
+    RAZORPAY_WEBHOOK_SECRET: webhookSecret,
+  } = env;
+  const keys =
+    keyId && keySecret && webhookSecret ? { keyId, keySecret, webhookSecret } : undefined;
+  if (!keys && (keyId ?? keySecret ?? webhookSecret))
+    throw new CommandError(
+      'Set RAZORPAY_KEY_ID, RAZORPAY_KEY_SECRET and RAZORPAY_WEBHOOK_SECRET together, or none of them.',
+    );
+  return {
+    fcm: env.FCM_SERVICE_ACCOUNT && createFcm(env.FCM_SERVICE_ACCOUNT, env.FCM_URL),
+    razorpay: keys && createRazorpay({ ...keys, origin: env.RAZORPAY_URL }),
+  };
+}

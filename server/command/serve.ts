@@ -1,8 +1,8 @@
 import { setFlagsFromString } from 'node:v8';
 import { smtpMailer } from '../mail/smtp';
-import { createFcm } from '../outside/fcm';
 import { startServer } from '../server';
 import { readEnvironment, serveVariables } from './environment';
+import { outsideClients } from './outside';
 import { stopOnSignal } from './stop';
 
 export async function serve(): Promise<void> {
@@ -18,7 +18,7 @@ export async function serve(): Promise<void> {
     operatorToken: env.PERKS_OPERATOR_TOKEN,
     publicUrl: env.PUBLIC_URL,
     help: { supportEmail: env.SUPPORT_EMAIL ?? null, privacyUrl: env.PRIVACY_URL ?? null },
-    fcm: env.FCM_SERVICE_ACCOUNT && createFcm(env.FCM_SERVICE_ACCOUNT, env.FCM_URL),
+    ...outsideClients(env),
     mail: smtpMailer(env.SMTP_URL, env.MAIL_FROM),
     allowLoopbackLinks: false,
   });

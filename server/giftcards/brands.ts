@@ -15,7 +15,7 @@ interface Named extends Input {
 }
 
 export interface Brand {
-  product: typeof products.$inferSelect;
+  product: typeof products.$inferInsert & { id: string };
   isRecategorised: boolean;
 }
 
@@ -54,7 +54,7 @@ export async function planBrands(
         brandKey: key,
         brand,
         denominations: [],
-        ...before,
+        ...(before && { id: before.id, brand: before.brand }),
         category,
         ...searchValues(before?.brand ?? brand, category),
       };

@@ -60,7 +60,7 @@ test('cards go earliest expiry first, among those with 30 days left', async () =
   for (const n of [30, 90, 400]) expect((await redeem()).body.expiresOn).toBe(daysFromToday(n));
   expect(await redeem()).toMatchObject(refusal(409, 'out_of_stock'));
   expect((await employee.get(`/giftcard-products/${id}`)).denominations).toEqual([
-    { value: 500, points: 5000, inStock: false },
+    { value: 500, points: 5000, price: null, inStock: false },
   ]);
 });
 

@@ -1,73 +1,128 @@
 import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import type { GiftCardOrder } from '../../contract/giftcards';
-import { giftCardPoints } from '../../contract/points';
-import type { Page, PageQuery } from '../../contract/shared';
+import type { GiftCardOrder, OrdersQuery } from '../../contract/payments';
+import type { Page } from '../../contract/shared';
+import type { Context } from '../context';
 import type { Db } from '../db/types';
+import { ApiError, notFound } from '../errors';
 import { readCursor, rowsToFetch, toPage } from '../http/paging';
-import type { Keys } from '../keys';
+import { brandColumns } from './products';
 import { unsealCard } from './secrets';
 import { giftCardProducts, giftCards, giftCardOrders as orders } from './tables';
 
+interface Money {
+  isWithBank: boolean;
+  refundPaise: number;
+  isRefundSent: boolean;
+}
+
+/** The table is named, because payments/ builds on this folder. */
+const money = sql<Money | null>`case when gift_card_orders.price_paise > 0 then (
+  select json_build_object(
+    'isWithBank', coalesce(bool_or(state = 'authorized'), false),
+    'refundPaise', coalesce(sum(case when refund_state is null then refunded_paise else amount_paise end), 0),
+    'isRefundSent', not coalesce(bool_or(refund_state in ('due', 'failed')), false))
+  from payments where order_id = gift_card_orders.id) end`;
+
 /** Selects orders with their cards. `with` clauses of the same names may stand in for the tables. */
-export const selectOrders = (source: Pick<ReturnType<Db['with']>, 'select'>) =>
-  source
+export function selectOrders(source: Pick<ReturnType<Db['with']>, 'select'>) {
+  const { id, seq, revision, status, productId, denomination, pointsUsed, pricePaise } = orders;
+  const { usedAt, createdAt, holdsUntil, razorpayOrderId, cause, reason } = orders;
+  return source
     .select({
-      id: orders.id,
-      entryId: orders.entryId,
-      createdAt: orders.createdAt,
-      productId: giftCards.productId,
-      brand: giftCardProducts.brand,
-      denomination: giftCards.denomination,
+      ...{ id, seq, revision, status, productId, denomination, pointsUsed, pricePaise },
+      ...{ usedAt, createdAt, holdsUntil, razorpayOrderId, cause, reason, money },
+      ...brandColumns,
       expiresOn: giftCards.expiresOn,
       sealed: giftCards.sealed,
     })
     .from(orders)
-    .innerJoin(giftCards, eq(giftCards.id, orders.cardId))
-    .innerJoin(giftCardProducts, eq(giftCardProducts.id, giftCards.productId));
+    .leftJoin(giftCards, and(eq(giftCards.id, orders.cardId), sql`${status} = 'issued'`))
+    .innerJoin(giftCardProducts, eq(giftCardProducts.id, productId));
+}
 
 type OrderRow = Awaited<ReturnType<typeof selectOrders>>[number];
 
-export function toOrder(keys: Keys, row: OrderRow): GiftCardOrder {
-  const { id, productId, brand, denomination, expiresOn } = row;
-  return {
-    id,
-    status: 'issued',
-    productId,
-    brand,
-    denomination,
-    pointsUsed: giftCardPoints(denomination),
-    ...unsealCard(keys, row.sealed),
-    expiresOn,
-    createdAt: row.createdAt.toISOString(),
-  };
-}
-
 export type Orders = ReturnType<typeof createOrders>;
 
-export function createOrders(db: Db, keys: Keys) {
-  const own = (filter: SQL) =>
+export function createOrders({ database: { db }, keys, razorpay }: Context) {
+  const own = (filter: SQL | undefined) =>
     selectOrders(db).where(and(eq(orders.walletId, sql.placeholder('walletId')), filter));
-  const page = own(lt(orders.entryId, sql.placeholder('before')))
-    .orderBy(desc(orders.entryId))
-    .limit(sql.placeholder('rows'))
-    .prepare('gift_card_orders');
+  const pageOf = (name: string, filter?: SQL) =>
+    own(and(lt(orders.seq, sql.placeholder('before')), filter))
+      .orderBy(desc(orders.seq))
+      .limit(sql.placeholder('rows'))
+      .prepare(name);
+  const pages = {
+    issued: pageOf('gift_cards_issued', sql`${orders.status} = 'issued'`),
+    all: pageOf('gift_card_orders'),
+  };
   const byKey = own(eq(orders.idempotencyKey, sql.placeholder('key'))).prepare('gift_card_order');
+  const byId = own(eq(orders.id, sql.placeholder('id'))).prepare('gift_card_order_by_id');
+
+  function toOrder(row: OrderRow): GiftCardOrder {
+    const { pricePaise, razorpayOrderId: orderId, money: paid, sealed } = row;
+    const isPending = row.status === 'pending';
+    return {
+      ...row,
+      ...(sealed ? unsealCard(keys, sealed) : { code: null, pin: null }),
+      payMethod: pricePaise > 0 ? 'card' : 'points',
+      amountPaid: pricePaise / 100,
+      usedAt: row.usedAt?.toISOString() ?? null,
+      createdAt: row.createdAt.toISOString(),
+      holdsUntil: isPending ? (row.holdsUntil?.toISOString() ?? null) : null,
+      razorpay:
+        isPending && razorpay && orderId
+          ? {
+              keyId: razorpay.keyId,
+              orderId,
+              amountPaise: pricePaise,
+              scriptUrl: razorpay.scriptUrl,
+            }
+          : null,
+      isWithBank: (isPending || row.status === 'failed') && (paid?.isWithBank ?? false),
+      refund: paid?.refundPaise
+        ? { amount: paid.refundPaise / 100, isSent: paid.isRefundSent }
+        : null,
+    };
+  }
+
+  async function find(walletId: string, id: string): Promise<GiftCardOrder> {
+    const [row] = await byId.execute({ walletId, id });
+    if (!row) throw notFound('order');
+    return toOrder(row);
+  }
 
   return {
-    async list(walletId: string, { cursor, limit }: PageQuery): Promise<Page<GiftCardOrder>> {
+    toOrder,
+    find,
+
+    async list(
+      walletId: string,
+      { status, cursor, limit }: OrdersQuery,
+    ): Promise<Page<GiftCardOrder>> {
       const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
-      return toPage(
-        await page.execute({ walletId, before, rows: rowsToFetch(limit) }),
-        limit,
-        row => row.entryId,
-        row => toOrder(keys, row),
-      );
+      const rows = await pages[status].execute({ walletId, before, rows: rowsToFetch(limit) });
+      return toPage(rows, limit, row => row.seq, toOrder);
     },
 
     async findByKey(walletId: string, key: string): Promise<GiftCardOrder | undefined> {
       const [row] = await byKey.execute({ walletId, key });
-      return row && toOrder(keys, row);
+      return row && toOrder(row);
+    },
+
+    async markUsed(walletId: string, id: string, isUsed: boolean): Promise<GiftCardOrder> {
+      await db
+        .update(orders)
+        .set({ usedAt: isUsed ? sql`coalesce(${orders.usedAt}, ${new Date()})` : null })
+        .where(and(eq(orders.id, id), eq(orders.walletId, walletId), eq(orders.status, 'issued')));
+      const order = await find(walletId, id);
+      if (order.status !== 'issued') throw notIssued();
+      return order;
     },
   };
 }
+
+export const notIssued = () => new ApiError('not_issued', 'This order has no card.');
+
+export const orderRoute = (id: string) => `my-gift-cards/${id}`;

@@ -1,16 +1,22 @@
 import { eq, sql } from 'drizzle-orm';
-import type { GiftCardOrder, RedeemRequest } from '../../contract/giftcards';
+import type { GiftCardOrder, RedeemRequest } from '../../contract/payments';
 import { giftCardPoints } from '../../contract/points';
 import { violates } from '../db/errors';
 import { only } from '../db/helpers';
 import type { Db } from '../db/types';
-import { ApiError, invalidField, keyReused } from '../errors';
-import type { Keys } from '../keys';
+import { keyReused } from '../errors';
 import { selectTotals } from '../ledger/entries';
 import { netPoints, wallets } from '../ledger/tables';
 import { noticeSteps } from '../notifications/notify';
-import { selectOrders, toOrder, type Orders } from './orders';
-import { nextCardInStock, stockParams, type Products } from './products';
+import { orderRoute, selectOrders, type Orders } from './orders';
+import {
+  denominationOf,
+  nextCardInStock,
+  notEnoughPoints,
+  outOfStock,
+  stockParams,
+  type Products,
+} from './products';
 
 /**
  * The whole redemption as one statement, so it happens entirely or not at all. The wallet is locked
@@ -46,22 +52,24 @@ export function redemptionStatement(db: Db, busyCards: 'skip' | 'wait') {
   );
   const order = step(
     'gift_card_orders',
-    sql`insert into gift_card_orders (wallet_id, idempotency_key, card_id, entry_id)
-      select ${walletId}, ${key}, gift_cards.id, entry.id from gift_cards, entry
+    sql`insert into gift_card_orders 
+        (wallet_id, idempotency_key, status, product_id, denomination, points_used, card_id, entry_id)
+      select ${walletId}, ${key}, 'issued', product_id, denomination, ${points}, gift_cards.id, entry.id
+      from gift_cards, entry
       returning *`,
   );
   const notice = noticeSteps(
     'cardIssued',
     sql`select users.id, jsonb_build_object('brand', brand, 'denomination', denomination),
-        'my-gift-cards', null::uuid, null::text
-      from gift_cards join gift_card_products product on product.id = product_id, users
-      where wallet_id = ${walletId}`,
+        ${orderRoute('')}::text || gift_card_orders.id, null::uuid, null::text
+      from gift_card_orders join gift_card_products product on product.id = product_id
+        join users using (wallet_id)`,
   );
   const steps = Object.entries(notice).map(([name, statement]) => step(name, statement));
   return selectOrders(db.with(payer, card, entry, order, ...steps));
 }
 
-export function createRedeem(db: Db, keys: Keys, products: Products, orders: Orders) {
+export function createRedeem(db: Db, products: Products, orders: Orders) {
   // Skipping the cards that others are taking lets a rush on one brand run in parallel. Only when
   // none is free is it worth waiting to see whether they really go.
   const attempts = (['skip', 'wait'] as const).map(busyCards =>
@@ -78,20 +86,16 @@ export function createRedeem(db: Db, keys: Keys, products: Products, orders: Ord
         if (violates(error, 'gift_card_orders_key')) return [];
         throw error;
       });
-      if (issued) return toOrder(keys, issued);
+      if (issued) return orders.toOrder(issued);
 
       const earlier = await orders.findByKey(walletId, key);
-      if (earlier?.productId === productId && earlier.denomination === denomination) return earlier;
+      const isSame = earlier?.productId === productId && earlier.denomination === denomination;
+      if (isSame && earlier.payMethod === 'points') return earlier;
       if (earlier) throw keyReused();
     }
 
-    const product = await products.find(productId);
-    if (!product.denominations.some(({ value }) => value === denomination)) {
-      throw invalidField('denomination', 'This brand has no card of that value');
-    }
+    denominationOf(await products.find(productId), denomination);
     const wallet = only(await selectTotals(db).where(eq(wallets.id, walletId)));
-    throw wallet.balance < points
-      ? new ApiError('not_enough_points', 'Not enough points.')
-      : new ApiError('out_of_stock', 'This card is out of stock.');
+    throw wallet.balance < points ? notEnoughPoints() : outOfStock();
   };
 }

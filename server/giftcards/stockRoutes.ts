@@ -1,11 +1,17 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { daysFromToday } from '../../contract/calendar';
 import { stockRoutes } from '../../contract/giftcards.admin';
 import { MIN_CARD_DAYS } from '../../contract/giftcards.rules';
 import type { Reply } from '../../contract/routes';
+import { readForm, saveForm } from '../admin/form';
 import { readTable } from '../admin/table';
 import type { App, Context } from '../context';
+import { notFound } from '../errors';
 import { addRoutes } from '../http/routes';
+import { logoColumn } from '../logos/logos';
+import { brandFileColumns } from './brandsFile';
+import { brandColumns } from './products';
+import { saveBrands } from './saveBrands';
 import { ON_SALE, giftCardProducts as products } from './tables';
 
 const WARNING_DAYS = 30;
@@ -25,11 +31,13 @@ function stockByValue() {
       count(*) filter (where ${onSale} and expires_on < ${soonest}) as "tooLate",
       count(*) filter (where held and withdrawn_by is null and code_hash is not null) as held,
       count(*) filter (where not issued and (withdrawn_by is not null or code_hash is null)) as withdrawn,
+      count(*) filter (where reserved) as reserved,
       count(*) filter (where issued) as issued
     from gift_cards where product_id = gift_card_products.id group by denomination) stock)`;
 }
 
-export function serveStock(app: App, { database }: Context): void {
+export function serveStock(app: App, context: Context): void {
+  const { database } = context;
   const { id, brand, category } = products;
   addRoutes(app, stockRoutes, {
     'GET /admin/stock': ({ query }) =>
@@ -43,5 +51,36 @@ export function serveStock(app: App, { database }: Context): void {
         },
         query,
       ),
+
+    'GET /admin/giftcard-brands': ({ query }) =>
+      readTable(
+        database,
+        {
+          table: products,
+          id,
+          columns: {
+            id,
+            category,
+            ...brandColumns,
+            discountPct: sql<number>`discount_basis_points::float8 / 100`,
+          },
+          sorts: { brand: { by: products.brandKey } },
+        },
+        query,
+      ),
+
+    'PATCH /admin/giftcard-brands/:id': request =>
+      saveForm(context, request, async change => {
+        const [stored] = await change.db
+          .select({ brand })
+          .from(products)
+          .where(eq(id, request.params.id));
+        if (!stored) throw notFound('brand');
+        const { discountPct, ...form } = request.body;
+        const columns = { ...brandFileColumns, logoUrl: logoColumn };
+        const input = readForm(context, columns, { ...form, discountBasisPoints: discountPct });
+        await saveBrands(change, [{ ...input, ...stored, line: 0 }]);
+        return { action: 'brand.edit', subject: stored.brand, subjectId: request.params.id };
+      }),
   });
 }

@@ -1,17 +1,18 @@
 import fastifyStatic from '@fastify/static';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { App } from '../context';
+import type { App, Context } from '../context';
 import { CONSOLE_DIR, WEB_DIR } from '../paths';
 
 const SITES = { '/app': WEB_DIR, '/console': CONSOLE_DIR };
 
 /** A build lists the outside origins that it was set to call. */
-async function contentPolicyOf(folder: string): Promise<string> {
+async function contentPolicyOf(folder: string, sheet: string[]): Promise<string> {
   const origins = await readFile(join(folder, 'origins.json'), 'utf8').catch(() => '[]');
   return [
     "default-src 'self'",
-    `connect-src ${["'self'", ...(JSON.parse(origins) as string[])].join(' ')}`,
+    `connect-src ${["'self'", ...sheet, ...(JSON.parse(origins) as string[])].join(' ')}`,
+    ...['script-src', 'frame-src'].map(kind => [kind, "'self'", ...sheet].join(' ')),
     // Both write their styles inline, and brands' logos come from their own hosts.
     "style-src 'self' 'unsafe-inline'",
     "img-src 'self' https: data:",
@@ -22,14 +23,17 @@ async function contentPolicyOf(folder: string): Promise<string> {
 }
 
 /** Serves the browser build and the console. Every address under either but an asset's is one of its pages. */
-export async function serveWebApp(app: App): Promise<void> {
+export async function serveWebApp(app: App, { razorpay }: Context): Promise<void> {
   await app.register(fastifyStatic, { serve: false, preCompressed: true, suppressWarning: true });
   const open = { config: { access: 'open' }, schema: { hide: true } } as const;
 
   app.get('/', open, (_, reply) => reply.redirect('/app/'));
 
   for (const [base, folder] of Object.entries(SITES)) {
-    const policy = await contentPolicyOf(folder);
+    const policy = await contentPolicyOf(
+      folder,
+      razorpay && base === '/app' ? [razorpay.sheetOrigin] : [],
+    );
     app.get<{ Params: { '*': string } }>(`${base}/assets/*`, open, (request, reply) =>
       reply.sendFile(request.params['*'], join(folder, 'assets'), {
         maxAge: '1y',

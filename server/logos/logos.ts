@@ -61,6 +61,7 @@ export async function dropUnusedLogos(db: Db): Promise<void> {
         lt(logos.createdAt, new Date(Date.now() - DAY_MS)),
         unusedBy('merchants'),
         unusedBy('companies'),
+        unusedBy('gift_card_products'),
       ),
     );
 }

@@ -29,6 +29,8 @@ export function createLedger(db: Db) {
         createdAt: entries.createdAt,
         merchant: { id: merchants.id, name: merchants.name, logoUrl: merchants.logoUrl },
         brand: giftCardProducts.brand,
+        isPartPayment: sql<boolean>`${entries.type} = 'redeem' and coalesce((select price_paise > 0
+          from gift_card_orders where wallet_id = ${entries.walletId} and entry_id = ${entries.id}), true)`,
       })
       .from(entries)
       .leftJoin(merchants, eq(merchants.id, entries.merchantId))

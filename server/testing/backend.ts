@@ -35,7 +35,7 @@ export async function startBackend(given, options) {
   const { catchUp } = server.context.jobs;
   const query = async text => (await database.db.execute(sql.raw(text))).rows;
   // Its first housekeeping would otherwise meet a clock that a test has moved.
-  const unfinished = "select from pgboss.job where name = 'housekeeping' and state < 'completed'";
+  const unfinished = "select from pgboss.job where policy = 'stately' and state < 'completed'";
   await vi.waitUntil(async () => (await query(unfinished)).length === 0, { timeout: 30_000 });
   return {
     ...clientOf(server, mailbox),
