@@ -1,66 +1,19 @@
 import fs from 'node:fs';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { MESSAGES } from '../console/i18n/messages';
 import { daysFromToday } from '../contract/calendar';
 import { formatFor } from '../contract/format';
-import { audit, axeFaults } from './audit';
-import { openPhone, startDemo } from './browser';
+import { audit } from './audit';
+import { openApp, startDemo } from './browser';
+import { openConsole } from './console';
 
 const demo = await startDemo();
-const consoleUrl = demo.url.replace('/app/', '/console/');
-
-async function openConsole(email) {
-  const desk = await openPhone({ width: 1280, height: 800 });
-  const { page } = desk;
-  const words = MESSAGES.en;
-  const press = (key, within = page) =>
-    within.getByRole('button', { name: words[key], exact: true }).first().click();
-  const field = key => page.getByRole('dialog').getByLabel(new RegExp(`^${words[key]}( \\*)?$`));
-  async function visit(key) {
-    await page.getByRole('link', { name: words[key], exact: true }).click();
-    await page.getByRole('heading', { name: words[key], level: 1 }).waitFor();
-  }
-  await page.goto(consoleUrl);
-  await page.getByRole('textbox').fill(email);
-  await page.keyboard.press('Enter');
-  await page.getByLabel('Code').fill(await demo.codeFor(email));
-  await page.keyboard.press('Enter');
-  await page.getByRole('banner').waitFor();
-  const row = text => page.getByRole('row').filter({ hasText: text });
-  const upload = (name, text) =>
-    page
-      .locator('input[type=file]')
-      .setInputFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
-
-  /** Audits and photographs what is on the page, at both widths. */
-  async function look(name) {
-    for (const width of [1280, 768]) {
-      await page.setViewportSize({ width, height: 800 });
-      await page.waitForTimeout(350);
-      await page
-        .getByRole('status', { name: words['common.loading'] })
-        .first()
-        .waitFor({ state: 'detached' });
-      expect(await axeFaults(page), `${name} at ${width}`).toEqual([]);
-      expect(await page.evaluate('document.documentElement.scrollWidth'), name).toBe(width);
-      await page.screenshot({ path: `screenshots/console/${width}-${name}.png`, scale: 'css' });
-    }
-    await page.setViewportSize({ width: 1280, height: 800 });
-  }
-  return { ...desk, words, press, field, visit, row, upload, look };
-}
-
-async function openApp(email) {
-  const phone = await openPhone();
-  await phone.page.goto(demo.url);
-  await phone.signIn(demo, email);
-  return phone;
-}
 
 test('a curator takes a new offer to its verified date in the app, through a lost reply', async () => {
-  const { page, context, errors, press, field, visit, row, look } =
-    await openConsole('curator@perks.example');
+  const { page, context, errors, press, field, visit, row, look } = await openConsole(
+    demo,
+    'curator@perks.example',
+  );
   await press('offer.add');
   await field('field.merchant').fill('Baskit');
   await field('offer.discount').fill('₹450 off');
@@ -104,7 +57,7 @@ test('a curator takes a new offer to its verified date in the app, through a los
   await press('common.save');
   await row('Basket').locator('img').waitFor();
 
-  const phone = await openApp('ravi@acme.example');
+  const phone = await openApp(demo, 'ravi@acme.example');
   await phone.page.locator('img[src*="/logos/"]').first().waitFor({ state: 'attached' });
   await phone.page.getByRole('button', { name: /Alphonso mangoes/ }).click();
   await phone.page.getByText(formatFor('en').day(daysFromToday(0)), { exact: true }).waitFor();
@@ -123,12 +76,14 @@ test('a curator takes a new offer to its verified date in the app, through a los
 });
 
 test("an admin takes a roster to a manager's role in the app, and exports it", async () => {
-  const phone = await openApp('asha@acme.example');
+  const phone = await openApp(demo, 'asha@acme.example');
   await phone.tab('More').click();
   await phone.text('role.employee').waitFor();
 
-  const { page, errors, press, field, visit, row, upload, look } =
-    await openConsole('meera@acme.example');
+  const { page, errors, press, field, visit, row, upload, look } = await openConsole(
+    demo,
+    'meera@acme.example',
+  );
   await look('people');
   await visit('page.imports');
   const roster = manager =>
@@ -165,8 +120,10 @@ test("an admin takes a roster to a manager's role in the app, and exports it", a
 });
 
 test("an operator's pages pass axe, in English and light and in French and dark", async () => {
-  const { page, errors, press, field, visit, upload, look } =
-    await openConsole('operator@perks.example');
+  const { page, errors, press, field, visit, upload, look } = await openConsole(
+    demo,
+    'operator@perks.example',
+  );
   const signedInAt = Date.now();
   await visit('page.imports');
   await page.getByLabel('Kind of file').selectOption('giftcards');
@@ -192,7 +149,7 @@ test("an operator's pages pass axe, in English and light and in French and dark"
     .getByRole('navigation')
     .getByRole('link')
     .evaluateAll(links => links.map(link => link.href));
-  expect(paths).toHaveLength(11);
+  expect(paths).toHaveLength(14);
   for (const [language, colorScheme] of [
     ['en', 'light'],
     ['fr-CA', 'dark'],

@@ -9,6 +9,7 @@ export const imports = {
   'file.staff': { en: 'Staff', fr: 'Équipe' },
   'file.merchants': { en: 'Merchants', fr: 'Marchands' },
   'file.offers': { en: 'Offers', fr: 'Offres' },
+  'file.giftcard-brands': { en: 'Gift card brands', fr: 'Marques de cartes' },
   'file.giftcards': { en: 'Gift cards', fr: 'Cartes cadeaux', frCA: 'Cartes-cadeaux' },
   'file.orders': { en: 'Cashback report', fr: 'Rapport de cashback', frCA: 'Rapport de remises' },
   'dates.auto': { en: 'As the file shows', fr: 'D’après le fichier' },

@@ -1,11 +1,12 @@
 import { typeset } from '../../contract/typeset';
 import { common } from './common';
+import { giftcards } from './giftcards';
 import { imports } from './imports';
 import { offers } from './offers';
 import { operations } from './operations';
 import { people } from './people';
 
-const ALL = { ...common, ...offers, ...people, ...operations, ...imports };
+const ALL = { ...common, ...offers, ...people, ...operations, ...imports, ...giftcards };
 
 export type English = { [Key in keyof typeof ALL]: (typeof ALL)[Key]['en'] };
 

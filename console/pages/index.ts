@@ -4,6 +4,10 @@ import type { MessageKey } from '../i18n';
 import { AuditPage } from './AuditPage';
 import { CompaniesPage } from './companies/CompaniesPage';
 import { CompanyPage } from './companies/CompanyPage';
+import { BrandsPage } from './giftcards/BrandsPage';
+import { OrdersPage } from './giftcards/OrdersPage';
+import { PaymentsPage } from './giftcards/PaymentsPage';
+import { StockPage } from './giftcards/StockPage';
 import { ImportsPage } from './imports/ImportsPage';
 import { JobsPage } from './JobsPage';
 import { MerchantsPage } from './offers/MerchantsPage';
@@ -11,7 +15,6 @@ import { OffersPage, QueuePage, StalePage } from './offers/OffersPage';
 import { LookUpPage } from './people/LookUpPage';
 import { PeoplePage } from './people/PeoplePage';
 import { StaffPage } from './people/StaffPage';
-import { StockPage } from './StockPage';
 
 interface Entry {
   path: string;
@@ -34,6 +37,9 @@ export const PAGES: Entry[] = [
   { path: '/offers', name: 'page.offers', roles: curator, Page: OffersPage },
   { path: '/merchants', name: 'page.merchants', roles: curator, Page: MerchantsPage },
   { path: '/stock', name: 'page.stock', roles: operator, Page: StockPage },
+  { path: '/brands', name: 'page.brands', roles: operator, Page: BrandsPage },
+  { path: '/orders', name: 'page.orders', roles: operator, Page: OrdersPage },
+  { path: '/payments', name: 'page.payments', roles: operator, Page: PaymentsPage },
   { path: '/imports', name: 'page.imports', roles: everyone, Page: ImportsPage },
   { path: '/staff', name: 'page.staff', roles: operator, Page: StaffPage },
   { path: '/jobs', name: 'page.jobs', roles: operator, Page: JobsPage },

@@ -1,4 +1,4 @@
-import { NativeSelect, TextInput } from '@mantine/core';
+import { Group, NativeSelect, TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { useState } from 'react';
 import { MAX_SEARCH_LENGTH } from '../../contract/rules';
@@ -59,4 +59,19 @@ export function Filter({
       onChange={event => filters.set({ [name]: event.target.value })}
     />
   );
+}
+
+export function DayFilters() {
+  const { t } = useWords();
+  const filters = useFilters();
+  return (['from', 'to'] as const).map(name => (
+    <Group key={name} component="label" gap={6} fz="sm" wrap="nowrap">
+      {t(`field.${name}`)}
+      <TextInput
+        type="date"
+        defaultValue={filters.text(name)}
+        onChange={event => filters.set({ [name]: event.target.value }, { replace: true })}
+      />
+    </Group>
+  ));
 }

@@ -21,6 +21,8 @@ export interface Field<Name> {
 
 interface Props<Form extends Values> {
   title: string;
+  /** For a form that does something, and is sent even if nothing in it was changed. */
+  deed?: { action: string; hint: string };
   initial: Form;
   fields: Field<keyof Form & string>[];
   /** An edit sends only what was changed, so that it undoes nobody else's. A new record sends the key. */
@@ -31,6 +33,7 @@ interface Props<Form extends Values> {
 /** The rules are the server's, which reads a form as it reads a file's row. */
 export function FormDialog<Form extends Values>({
   title,
+  deed,
   initial,
   fields,
   save,
@@ -86,12 +89,13 @@ export function FormDialog<Form extends Values>({
   return (
     <Dialog
       title={title}
-      action={t('common.save')}
+      action={deed?.action ?? t('common.save')}
       isBusy={saving.isPending || isUploading}
       error={saving.error}
-      onSubmit={isChanged ? saving.mutate : onClose}
+      onSubmit={isChanged || deed ? saving.mutate : onClose}
       onClose={() => (!isChanged || confirm(t('common.discard'))) && onClose()}
     >
+      {deed?.hint}
       {fields.map(input)}
     </Dialog>
   );

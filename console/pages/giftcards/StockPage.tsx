@@ -1,11 +1,11 @@
 import { Group } from '@mantine/core';
-import { useWords } from '../i18n/useWords';
-import { Tag } from '../parts/Notice';
-import { Heading } from '../parts/Page';
-import { Table, type RowOf } from '../parts/Table';
+import { useWords } from '../../i18n/useWords';
+import { Tag } from '../../parts/Notice';
+import { Heading } from '../../parts/Page';
+import { Table, type RowOf } from '../../parts/Table';
 
 const LOW_STOCK = 10;
-const COUNTS = ['onSale', 'issued', 'tooLate', 'held', 'withdrawn'] as const;
+const COUNTS = ['onSale', 'reserved', 'issued', 'tooLate', 'held', 'withdrawn'] as const;
 
 const linesOf = ({ id, brand, values }: RowOf<'GET /admin/stock'>) =>
   values.map(stock => ({ ...stock, brand, id: `${id} ${stock.value}` }));

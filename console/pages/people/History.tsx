@@ -70,6 +70,7 @@ export function History({ id }: { id: string }) {
           columns={[
             when,
             { label: t('field.brand'), value: row => row.brand },
+            { label: t('field.status'), value: row => t(`order.${row.status}`) },
             { label: t('field.expires'), as: 'day', value: row => row.expiresOn },
             { label: t('stock.value'), as: 'rupees', value: row => row.denomination },
           ]}
