@@ -64,3 +64,17 @@ export const audit = async page => [
   ...(await axeFaults(page)),
   ...new Set(await page.evaluate(layoutFaults)),
 ];
+
+/** `look` photographs the screen into that folder, and adds its faults to `faults`. */
+export function inspector(page, folder) {
+  const faults = [];
+  let step = 0;
+  async function look(screen) {
+    await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+    await page.screenshot({
+      path: `screenshots/${folder}/${String(++step).padStart(2, '0')}-${screen}.png`,
+    });
+    faults.push(...(await audit(page)).map(fault => `${screen}: ${fault}`));
+  }
+  return { look, faults };
+}

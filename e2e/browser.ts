@@ -72,3 +72,17 @@ export async function openPhone({
     },
   };
 }
+
+export async function openApp(demo, email, options) {
+  const phone = await openPhone(options);
+  await phone.page.goto(demo.url);
+  await phone.signIn(demo, email);
+  return phone;
+}
+
+export const PHONES = {
+  english: {},
+  dark: { colorScheme: 'dark' },
+  'french-narrow': { locale: 'fr-FR', width: 320, height: 568 },
+  'canadian-large-text': { locale: 'fr-CA', width: 320, height: 640, textScale: 2 },
+};

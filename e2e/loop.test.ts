@@ -1,27 +1,12 @@
 import { expect, test } from 'vitest';
-import { audit } from './audit';
-import { openPhone, startDemo } from './browser';
+import { inspector } from './audit';
+import { openPhone, PHONES, startDemo } from './browser';
 
 const demo = await startDemo();
 
-const PHONES = {
-  english: {},
-  dark: { colorScheme: 'dark' },
-  'french-narrow': { locale: 'fr-FR', width: 320, height: 568 },
-  'canadian-large-text': { locale: 'fr-CA', width: 320, height: 640, textScale: 2 },
-};
-
 test.each(Object.keys(PHONES))('the whole loop, with every screen audited: %s', async name => {
   const { page, context, errors, say, button, tab, text } = await openPhone(PHONES[name]);
-  const faults = [];
-  let step = 0;
-  async function look(screen) {
-    await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
-    await page.screenshot({
-      path: `screenshots/${name}/${String(++step).padStart(2, '0')}-${screen}.png`,
-    });
-    faults.push(...(await audit(page)).map(fault => `${screen}: ${fault}`));
-  }
+  const { look, faults } = inspector(page, name);
   const row = start => page.getByRole('button', { name: start });
   const clipboard = () => page.evaluate(() => navigator.clipboard.readText());
   const back = () => button('common.back').click();

@@ -33,6 +33,7 @@ test('a crash on My gift cards, and an uncaught error, reach Sentry with no secr
   const [email, code, pin] = ['asha@acme.example', 'GIFT-4410-9921', '73190448'];
   const card = {
     id: 'a',
+    revision: 0,
     status: 'issued',
     brand: 'Basket',
     code,

@@ -1,11 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { orderChecked, refusalDismissed } from '../redux/giftcards/slice';
 import { useAppSelector } from '../redux/hooks';
-import { News } from './Notice';
+import { isUnsettled } from '../utils/orders';
+import { News, Notice } from './Notice';
 import { useWords } from './useWords';
 
-/** Shown wherever points or cards are: an order until it settles, and a refusal until it is dismissed. */
-export function OrderNotice() {
+function RedemptionNotice() {
   const { t, rupees, failure: describe } = useWords();
   const dispatch = useDispatch();
   const { phase, order } = useAppSelector(state => state.wallet.checkout);
@@ -44,5 +45,26 @@ export function OrderNotice() {
       hint={t('checkout.unsettledHint')}
       action={phase === 'waiting' ? check : { label: t('checkout.checking') }}
     />
+  );
+}
+
+/** Shown wherever points or cards are: an order until it settles, and a refusal until it is dismissed. */
+export function OrderNotice() {
+  const navigation = useNavigation();
+  const { t, rupees } = useWords();
+  const orders = useAppSelector(state => state.wallet.orders);
+  return (
+    <>
+      <RedemptionNotice />
+      {orders?.filter(isUnsettled).map(({ id, brand, denomination }) => (
+        <Notice
+          key={id}
+          tone="waiting"
+          icon="clock"
+          text={t('pay.open', { brand, amount: rupees(denomination) })}
+          action={{ label: t('pay.view'), onPress: () => navigation.navigate('Order', { id }) }}
+        />
+      ))}
+    </>
   );
 }

@@ -1,7 +1,9 @@
+import { BuyScreen } from '../screens/giftcards/BuyScreen';
 import { CatalogScreen } from '../screens/giftcards/CatalogScreen';
 import { CheckoutScreen } from '../screens/giftcards/CheckoutScreen';
 import { GiftCardScreen } from '../screens/giftcards/GiftCardScreen';
 import { MyCardsScreen } from '../screens/giftcards/MyCardsScreen';
+import { OrderScreen } from '../screens/giftcards/OrderScreen';
 import type { Screens } from './declare';
 
 declare module '../utils/routes' {
@@ -9,7 +11,9 @@ declare module '../utils/routes' {
     GiftCards: undefined;
     GiftCard: { id: string };
     Checkout: { id: string; denomination: number };
-    MyCards: undefined;
+    Buy: { id: string; denomination: number };
+    MyCards: { issuedId?: string } | undefined;
+    Order: { id: string };
   }
 }
 
@@ -24,6 +28,11 @@ export const giftcards = {
         parse: { denomination: Number },
       },
     },
+    Buy: {
+      component: BuyScreen,
+      link: { path: 'gift-cards/:id/buy/:denomination(\\d+)', parse: { denomination: Number } },
+    },
+    Order: { component: OrderScreen, link: 'my-gift-cards/:id' },
     MyCards: { component: MyCardsScreen, link: 'my-gift-cards' },
   },
 } satisfies Screens;

@@ -10,3 +10,6 @@ export const useIsOnline = () => useAppSelector(state => state.sync.isOnline);
 export const useIsReadOnly = () => useAppSelector(state => state.session.user?.role === 'admin');
 
 export const useHasLeft = () => useAppSelector(state => state.session.user?.status === 'left');
+
+export const useMayBuy = () =>
+  useAppSelector(({ session: { user } }) => user?.role !== 'admin' && user?.status !== 'left');

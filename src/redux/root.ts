@@ -6,6 +6,7 @@ import { serveDevice } from './device/saga';
 import { contained, launch } from './effects';
 import { keepCards } from './giftcards/cards';
 import { runCheckout } from './giftcards/checkout';
+import { runPayments } from './giftcards/payment';
 import { followPushes, markOpenedAsRead, registerDevice } from './notifications/sagas';
 import { keepAnswers } from './reads/persist';
 import { keepInSync } from './sync/saga';
@@ -27,6 +28,7 @@ const SESSION_SAGAS = [
   followAccount,
   keepCards,
   runCheckout,
+  runPayments,
   registerDevice,
   markOpenedAsRead,
   followOtherTabs,

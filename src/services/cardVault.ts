@@ -1,7 +1,14 @@
 /** The user's gift cards on the device: each sealed in an entry of its own, under a key in the keychain. */
-import type { GiftCardOrder } from '../../contract/giftcards';
+import type { GiftCardOrder } from '../../contract/payments';
 import { newKey, seal, unseal } from './cipher';
 import { load, remove, save, sealedCards } from './storage';
+
+/** What a card that 0.1.0 saved does not say. */
+const REDEEMED = {
+  ...{ revision: 0, payMethod: 'points', amountPaid: 0, isWithBank: false, usedAt: null },
+  ...{ logoUrl: null, use: null, howToUse: null, terms: null },
+  ...{ holdsUntil: null, razorpay: null, cause: null, reason: null, refund: null },
+} satisfies Partial<GiftCardOrder>;
 
 async function openCard(key: string, id: string): Promise<GiftCardOrder[]> {
   try {
@@ -61,7 +68,7 @@ export function createCardVault() {
 
       // 0.1.0 kept them all in one keychain entry, which goes only once each has its own.
       if (earlier && (await keep(earlier))) void remove('cardsV1');
-      const cards = [...(earlier ?? []), ...opened.flat()];
+      const cards = [...(earlier ?? []), ...opened.flat()].map(card => ({ ...REDEEMED, ...card }));
       return cards.length > 0 || (ids?.length === 0 && earlier !== undefined) ? cards : undefined;
     },
 

@@ -28,7 +28,7 @@ test('a crash on My gift cards is reported with its steps and no secret, and in 
   const [{ brand, code, pin }] = await backend.cards(1, { pin: '73190448' });
   await asha.redeem((await asha.product(brand)).id, 500);
 
-  // React cannot draw an object, and names its keys when it says so.
+  // The screen cannot draw this date.
   device.intercept = async (request, send) => {
     if (request !== 'GET /giftcard-orders') return send();
     const page = await (await send()).json();
@@ -48,7 +48,7 @@ test('a crash on My gift cards is reported with its steps and no secret, and in 
   const sent = sentry.envelopes.join();
   for (const secret of [...secrets, 'Meet at']) expect(sent).not.toContain(secret);
   const [crash] = sentry.events();
-  expect(JSON.stringify(crash.exception)).toContain('MyCardsScreen');
+  expect(JSON.stringify(crash.exception)).toContain('OwnCard');
   expect(crash.breadcrumbs.map(crumb => crumb.message)).toEqual(
     expect.arrayContaining(['POST /auth/verify 200', 'Rewards', 'MyCards']),
   );

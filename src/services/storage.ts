@@ -1,7 +1,7 @@
 /** What the app keeps on the device. The keys and the shapes are a stored format. */
 import type { User } from '../../contract/account';
 import type { Tokens } from '../../contract/auth';
-import type { GiftCardOrder } from '../../contract/giftcards';
+import type { GiftCardOrder } from '../../contract/payments';
 import type { Locale } from '../../contract/rules';
 import type { Refusal } from './failure';
 import { shelves } from './shelves';

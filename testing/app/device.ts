@@ -25,6 +25,8 @@ const blank = () => ({
   asked: [],
   /** The push whose tap started the app. */
   launchPush: null,
+  /** Each payment sheet that was opened: its options, and how to end it. */
+  sheets: [],
   isOnline: true,
   /** "METHOD /path" of each request that the app made. */
   requests: [],
@@ -116,4 +118,8 @@ export const messaging = {
   onMessage: (_, listener) => device.listen('push', listener),
   onNotificationOpenedApp: (_, listener) => device.listen('pushTap', listener),
   onTokenRefresh: (_, listener) => device.listen('pushToken', listener),
+};
+
+export const razorpay = {
+  open: options => new Promise((succeed, fail) => device.sheets.push({ options, succeed, fail })),
 };

@@ -12,6 +12,7 @@ import { clientOf } from '../client';
 import { serve, serveEnv } from '../command';
 import { fcmStandIn } from '../fcm';
 import { startMailbox } from '../mailbox';
+import { razorpayStandIn } from '../razorpay';
 import { embeddedStorage, runOnEmbedded } from '../storage';
 import { device, deviceFetch } from './device';
 
@@ -23,18 +24,20 @@ export const backend = {};
 let stopBackend;
 beforeAll(async () => {
   const mailbox = await startMailbox();
-  const fcm = await fcmStandIn();
+  const [fcm, razorpay] = [await fcmStandIn(), await razorpayStandIn()];
   const storage = embeddedStorage();
   let server;
   async function start() {
     server = await serve({
       ...serveEnv(storage, mailbox.url),
       ...fcm.env,
+      ...razorpay.env,
       SUPPORT_EMAIL: 'help@perks.example',
     });
     Object.assign(backend, clientOf(server, mailbox), {
       mailbox,
       fcm,
+      razorpay,
       moveClock: server.moveClock,
     });
     Object.assign(globalThis, { __SERVER_URL__: server.url, fetch: deviceFetch });
@@ -47,7 +50,12 @@ beforeAll(async () => {
     await start();
   };
   stopBackend = () =>
-    Promise.all([mailbox.stop(), fcm.close(), server.stop().then(storage.remove)]);
+    Promise.all([
+      mailbox.stop(),
+      fcm.close(),
+      razorpay.close(),
+      server.stop().then(storage.remove),
+    ]);
 });
 afterAll(() => stopBackend());
 afterEach(() => jest.restoreAllMocks());

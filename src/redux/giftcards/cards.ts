@@ -2,26 +2,33 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { put, take } from 'typed-redux-saga';
 import { createCardVault } from '../../services/cardVault';
 import { onEvery, selectState, start, wait } from '../effects';
+import { pushArrived } from '../notifications/slice';
 import { resumed } from '../sync/slice';
-import { orders } from './endpoints';
-import { cardIssued, cardsListed, cardsRestored } from './slice';
+import { ALL_ORDERS, orders } from './endpoints';
+import { ordersRead, ordersRestored, ordersWanted, redemptionSettled } from './slice';
 
-/** All of the user's cards are on the device, whether or not a screen has shown them. */
+const isOccasion = isAnyOf(
+  resumed,
+  ordersWanted,
+  (action: unknown): action is never => pushArrived.match(action) && action.payload !== undefined,
+);
+
+/** All of the user's orders are on the device, whether or not a screen has shown them. */
 export function* keepCards() {
   const vault = createCardVault();
   try {
     yield* onEvery(orders.isRead, function* ({ payload }) {
-      yield* put(cardsListed(payload.items));
+      yield* put(ordersRead(payload.items));
     });
-    yield* onEvery(isAnyOf(cardsListed, cardIssued), function* () {
-      yield* wait(vault.keep((yield* selectState()).wallet.cards ?? []));
+    yield* onEvery(isAnyOf(ordersRead, redemptionSettled), function* () {
+      yield* wait(vault.keep((yield* selectState()).wallet.orders ?? []));
     });
 
-    const cards = yield* wait(vault.open());
-    if (cards) yield* put(cardsRestored(cards));
+    const saved = yield* wait(vault.open());
+    if (saved) yield* put(ordersRestored(saved));
     for (;;) {
-      if ((yield* selectState()).sync.isOnline) yield* start(orders.refresh());
-      yield* take(resumed);
+      if ((yield* selectState()).sync.isOnline) yield* start(orders.refresh(ALL_ORDERS));
+      yield* take(isOccasion);
     }
   } finally {
     vault.close();

@@ -12,10 +12,10 @@ import { toastShown } from '../toast/slice';
 import { blockOffline } from '../writes/saga';
 import {
   canOrder,
-  cardIssued,
   checkoutMoved,
   orderChecked,
   redemptionRequested,
+  redemptionSettled,
   refusalDismissed,
 } from './slice';
 
@@ -44,8 +44,8 @@ function* settle(order: PendingOrder) {
   const { data: card, error } = yield* sendWithRetries(order);
   if (card) {
     void remove('pendingOrder');
-    yield* put(cardIssued(card));
-    yield* put(toastShown('checkout.ready', { brand: card.brand }));
+    yield* put(redemptionSettled(card));
+    if (card.status === 'issued') yield* put(toastShown('checkout.ready', { brand: card.brand }));
   } else if (isVerdict(error)) {
     const refused = { ...order, refusal: error };
     // Left as it was, it would be sent again at the next launch.

@@ -1,5 +1,5 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { GiftCardOrder } from '../../../contract/giftcards';
+import type { GiftCardOrder } from '../../../contract/payments';
 import type { PendingOrder } from '../../services/storage';
 import { signedOut } from '../auth/slice';
 
@@ -14,23 +14,31 @@ export type Checkout =
 /** Whether it is certain that no order is open. */
 export const canOrder = ({ phase }: Checkout) => ['idle', 'unsaved', 'refused'].includes(phase);
 
+/** What this device has done about a pending order, which the server may not know yet. */
+export type PaymentStep = 'confirming' | 'cancelling' | 'paid';
+
 interface WalletState {
-  /** Undefined until the device or the server has said. */
-  cards: GiftCardOrder[] | undefined;
+  /** In every status. Undefined until the device or the server has said. */
+  orders: GiftCardOrder[] | undefined;
   checkout: Checkout;
-  /** The last card that was issued since launch. */
+  /** The last card that was redeemed since launch. */
   issued: GiftCardOrder | undefined;
+  steps: Partial<Record<string, PaymentStep>>;
 }
 
 const initialState: WalletState = {
-  cards: undefined,
+  orders: undefined,
   checkout: { phase: 'loading' },
   issued: undefined,
+  steps: {},
 };
 
-/** Cards are only ever added, so a list that was asked for before a redemption cannot drop its card. */
-function withCards(known: GiftCardOrder[] = [], arrived: GiftCardOrder[] = []): GiftCardOrder[] {
-  const byId = new Map([...known, ...arrived].map(card => [card.id, card]));
+/** No order is dropped, and none goes back a revision, so a late reply undoes nothing. */
+function withOrders(known: GiftCardOrder[] = [], arrived: GiftCardOrder[] = []): GiftCardOrder[] {
+  const byId = new Map(known.map(order => [order.id, order]));
+  for (const order of arrived) {
+    if (order.revision >= (byId.get(order.id)?.revision ?? 0)) byId.set(order.id, order);
+  }
   return [...byId.values()].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
 }
 
@@ -38,25 +46,36 @@ export const walletSlice = createSlice({
   name: 'wallet',
   initialState,
   reducers: {
-    cardsRestored(state, { payload }: PayloadAction<GiftCardOrder[]>) {
-      state.cards = withCards(payload, state.cards);
+    ordersRestored(state, { payload }: PayloadAction<GiftCardOrder[]>) {
+      state.orders = withOrders(payload, state.orders);
     },
-    cardsListed(state, { payload }: PayloadAction<GiftCardOrder[]>) {
-      state.cards = withCards(state.cards, payload);
+    ordersRead(state, { payload }: PayloadAction<GiftCardOrder[]>) {
+      state.orders = withOrders(state.orders, payload);
     },
     checkoutMoved(state, { payload }: PayloadAction<Checkout>) {
       state.checkout = payload;
     },
-    cardIssued: ({ cards }, { payload }: PayloadAction<GiftCardOrder>) => ({
-      cards: withCards(cards, [payload]),
-      checkout: { phase: 'idle' },
-      issued: payload,
-    }),
+    redemptionSettled(state, { payload }: PayloadAction<GiftCardOrder>) {
+      state.orders = withOrders(state.orders, [payload]);
+      state.checkout = { phase: 'idle' };
+      state.issued = payload;
+    },
+    paymentStepped(state, { payload }: PayloadAction<{ id: string; step?: PaymentStep }>) {
+      state.steps[payload.id] = payload.step;
+    },
   },
   extraReducers: builder => builder.addCase(signedOut, () => initialState),
 });
 
-export const { cardsRestored, cardsListed, checkoutMoved, cardIssued } = walletSlice.actions;
+export const { ordersRestored, ordersRead, checkoutMoved, redemptionSettled, paymentStepped } =
+  walletSlice.actions;
+
+/** The server may know of an order that the device does not. */
+export const ordersWanted = createAction('wallet/ordersWanted');
+export const sheetRequested = createAction<{ order: GiftCardOrder; description: string }>(
+  'wallet/sheetRequested',
+);
+export const cancelRequested = createAction<string>('wallet/cancelRequested');
 
 export const redemptionRequested = createAction<{
   card: Omit<PendingOrder, 'idempotencyKey' | 'refusal'>;

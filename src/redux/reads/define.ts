@@ -156,7 +156,7 @@ export function defineList<Name extends ListRoute>(
   return {
     useList,
     /** A thunk that reads the list with no screen showing it. */
-    refresh: () => ask({}),
+    refresh: (input: Input<Name>) => ask(input as Args),
     isRead: matchFulfilled as (
       action: unknown,
     ) => action is UnknownAction & { payload: List<Item> },

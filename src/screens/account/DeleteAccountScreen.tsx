@@ -11,11 +11,12 @@ import { Freshness, Placeholder } from '../../components/states';
 import { Text } from '../../components/Text';
 import { useWords } from '../../components/useWords';
 import { sessionEnded } from '../../redux/auth/slice';
-import { useMyCards } from '../../redux/giftcards/endpoints';
+import { useMyOrders } from '../../redux/giftcards/endpoints';
 import { usePoints } from '../../redux/rewards/endpoints';
 import { useStep } from '../../redux/writes/useStep';
 import { useWrite } from '../../redux/writes/useWrite';
 import { isTransient } from '../../services/failure';
+import { isCard } from '../../utils/orders';
 import type { ScreenProps } from '../../utils/routes';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
@@ -23,8 +24,8 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const dispatch = useDispatch();
   const { send, isBusy, failure } = useWrite('POST /me/deletion-request');
   const points = usePoints({});
-  const cardsQuery = useMyCards();
-  const cards = cardsQuery.data;
+  const cardsQuery = useMyOrders();
+  const cards = cardsQuery.data?.filter(isCard);
   const [isUnsure, setUnsure] = useState(false);
   const keeping = useStep();
 

@@ -1,4 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { BrandMark } from '../../components/BrandMark';
 import { Icon } from '../../components/Icon';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
@@ -6,7 +7,7 @@ import { brandColor, space } from '../../components/theme';
 import { useWords } from '../../components/useWords';
 
 interface Props {
-  brand: string;
+  brand: { brand: string; logoUrl: string | null };
   denomination: number;
   detail?: string;
   /** The brand is the screen's title. */
@@ -14,7 +15,13 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function CardFace({ brand, denomination, detail, isTitle, style }: Props) {
+export function CardFace({
+  brand: { brand, logoUrl },
+  denomination,
+  detail,
+  isTitle,
+  style,
+}: Props) {
   const { t, rupees } = useWords();
   return (
     <Panel color={brandColor(brand)} style={style}>
@@ -22,7 +29,11 @@ export function CardFace({ brand, denomination, detail, isTitle, style }: Props)
         <Text variant="section" color="inverse" heading={isTitle ? 1 : 2}>
           {brand}
         </Text>
-        <Icon name="gift" color="inverse" size={space.xl} />
+        {logoUrl ? (
+          <BrandMark brand={{ name: brand, logoUrl }} />
+        ) : (
+          <Icon name="gift" color="inverse" size={space.xl} />
+        )}
       </View>
       <Text variant="figure" color="inverse">
         {rupees(denomination)}

@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { giftCardPoints } from '../../../contract/points';
 import { Button } from '../../components/Button';
@@ -15,9 +14,10 @@ import { canOrder, redemptionRequested } from '../../redux/giftcards/slice';
 import { useAppSelector } from '../../redux/hooks';
 import type { ScreenProps } from '../../utils/routes';
 import { CardFace } from './CardFace';
+import { useArrival } from './useArrival';
 import { useRedeemable } from './useRedeemable';
 
-export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
+export function CheckoutScreen({ route }: ScreenProps<'Checkout'>) {
   const { id, denomination } = route.params;
   const { t, points } = useWords();
   const dispatch = useDispatch();
@@ -28,12 +28,7 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
 
   const [issuedBefore] = useState(issued);
   const isDone = issued !== issuedBefore && isThisCard(issued);
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (!isDone || !isFocused) return;
-    navigation.popTo('Tabs', { screen: 'Rewards' });
-    navigation.navigate('MyCards');
-  }, [navigation, isDone, isFocused]);
+  useArrival(isDone ? issued : undefined);
 
   if (!product) return <MissingScreen query={query} />;
 
@@ -73,7 +68,7 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
       <Page actions={actions}>
         <Title>{t('checkout.title')}</Title>
         <Freshness queries={[query, wallet]} />
-        <CardFace brand={product.brand} denomination={denomination} />
+        <CardFace brand={product} denomination={denomination} />
         <Group>
           {balance !== undefined && (
             <TextRow

@@ -10,15 +10,18 @@ import { Freshness, MissingScreen } from '../../components/states';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useWords } from '../../components/useWords';
+import { useMayBuy } from '../../redux/hooks';
 import { spoken } from '../../utils/format';
 import type { ScreenProps } from '../../utils/routes';
+import { BrandTerms } from './BrandTerms';
 import { CardFace } from './CardFace';
 import { useRedeemable } from './useRedeemable';
 
 export function GiftCardScreen({ navigation, route }: ScreenProps<'GiftCard'>) {
   const { id } = route.params;
-  const { t, points, rupees } = useWords();
+  const { t, percent, points, rupees } = useWords();
   const { query, wallet, product, balance, obstacleTo } = useRedeemable(id);
+  const mayBuy = useMayBuy();
   const [chosen, setChosen] = useState<number>();
 
   const cards = product?.denominations ?? [];
@@ -27,6 +30,9 @@ export function GiftCardScreen({ navigation, route }: ScreenProps<'GiftCard'>) {
   if (!product || !card) return <MissingScreen query={query} />;
 
   const obstacle = obstacleTo(card);
+  const isDiscounted = mayBuy && card.price !== null && product.discountPct > 0;
+  const choice = { id, denomination: card.value };
+  const price = mayBuy && card.inStock ? card.price : null;
   const actions = (
     <>
       {balance !== undefined && (
@@ -39,36 +45,55 @@ export function GiftCardScreen({ navigation, route }: ScreenProps<'GiftCard'>) {
       <Button
         label={t(obstacle ?? 'cards.redeem')}
         disabled={obstacle !== undefined}
-        onPress={() => navigation.navigate('Checkout', { id, denomination: card.value })}
+        onPress={() => navigation.navigate('Checkout', choice)}
       />
+      {price !== null && (
+        <Button
+          look={obstacle ? 'primary' : 'secondary'}
+          label={t('cards.buy', { price: rupees(price) })}
+          onPress={() => navigation.navigate('Buy', choice)}
+        />
+      )}
     </>
   );
 
   return (
     <Screen>
       <Page actions={actions}>
-        <CardFace brand={product.brand} denomination={card.value} isTitle />
+        <CardFace
+          brand={product}
+          denomination={card.value}
+          detail={
+            isDiscounted ? t('cards.discount', { rate: percent(product.discountPct) }) : undefined
+          }
+          isTitle
+        />
         <Freshness queries={[query, wallet]} />
         <OrderNotice />
         <Group title={t('cards.choose')} isChoice>
           {cards.map(each => {
-            const why = obstacleTo(each);
+            const isForSale = mayBuy && each.price !== null;
+            const cost = isForSale
+              ? t('cards.either', { points: points(each.points), price: rupees(each.price ?? 0) })
+              : points(each.points);
+            const why = isForSale && each.inStock ? undefined : obstacleTo(each);
             return (
               <Row
                 key={each.value}
-                label={spoken(rupees(each.value), points(each.points), why && t(why))}
+                label={spoken(rupees(each.value), cost, why && t(why))}
                 checked={each === card}
                 onPress={() => setChosen(each.value)}
                 trailing={why && <Tag tone="muted" text={t(why)} />}
               >
                 <Text variant="strong">{rupees(each.value)}</Text>
                 <Text variant="detail" color="muted">
-                  {points(each.points)}
+                  {cost}
                 </Text>
               </Row>
             );
           })}
         </Group>
+        <BrandTerms brand={product} />
         <Footnote>{t('cards.validity', { days: MIN_CARD_DAYS })}</Footnote>
       </Page>
     </Screen>

@@ -1,85 +1,104 @@
-import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
-import type { GiftCardOrder } from '../../../contract/giftcards';
-import { CopyRow } from '../../components/CopyRow';
-import { Group } from '../../components/Group';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { GiftCardOrder } from '../../../contract/payments';
+import { Chips } from '../../components/Chips';
 import { List } from '../../components/List';
 import { OrderNotice } from '../../components/OrderNotice';
+import { TextRow } from '../../components/Row';
 import { Screen, Title } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
 import { Freshness } from '../../components/states';
-import { radius } from '../../components/theme';
-import { themed } from '../../components/useTheme';
+import { space } from '../../components/theme';
 import { useWords } from '../../components/useWords';
-import { copyRequested } from '../../redux/device/saga';
-import { useMyCards } from '../../redux/giftcards/endpoints';
+import { useMyOrders } from '../../redux/giftcards/endpoints';
 import { useNow } from '../../redux/hooks';
-import type { MessageKey } from '../../services/i18n';
-import { cardHasExpired } from '../../utils/expiry';
+import { isCard, matchesSearch, shelfOf, SHELVES, type Shelf } from '../../utils/orders';
 import type { ScreenProps } from '../../utils/routes';
-import { CardFace } from './CardFace';
+import { Greeting } from './Greeting';
+import { OwnCard } from './OwnCard';
 
-function OwnCard({ card }: { card: GiftCardOrder }) {
-  const styles = useStyles();
-  const { t, day } = useWords();
-  const dispatch = useDispatch();
-  const copy = (text: string, toast: MessageKey) => () => dispatch(copyRequested({ text, toast }));
-  const validity = cardHasExpired(card, useNow()) ? 'cards.expiredOn' : 'cards.validThrough';
-  return (
-    <View style={styles.card}>
-      <CardFace
-        brand={card.brand}
-        denomination={card.denomination}
-        detail={t(validity, { date: day(card.expiresOn) })}
-        style={styles.face}
-      />
-      <Group>
-        <CopyRow
-          name={t('cards.code')}
-          text={card.code}
-          onCopy={copy(card.code, 'toast.codeCopied')}
-        />
-        {card.pin !== null && (
-          <CopyRow
-            name={t('cards.pin')}
-            text={card.pin}
-            onCopy={copy(card.pin, 'toast.pinCopied')}
-          />
-        )}
-      </Group>
-    </View>
+export function MyCardsScreen({ navigation, route }: ScreenProps<'MyCards'>) {
+  const { t, day, rupees } = useWords();
+  const now = useNow();
+  const query = useMyOrders();
+  const [q, setQuery] = useState('');
+  const [chosen, setShelf] = useState<Shelf>('ready');
+
+  const all = query.data ?? [];
+  const shelves = SHELVES.filter(
+    each => each === 'ready' || all.some(order => shelfOf(order, now) === each),
   );
-}
+  const shelf = shelves.includes(chosen) ? chosen : 'ready';
+  const onShelf = query.data?.filter(
+    order => shelfOf(order, now) === shelf && matchesSearch(order, q),
+  );
+  const greeted = onShelf?.find(({ id }) => id === route.params?.issuedId);
+  // A card that was paid for late is not the newest order.
+  const shown = greeted
+    ? [greeted, ...(onShelf ?? []).filter(order => order !== greeted)]
+    : onShelf;
 
-export function MyCardsScreen({ navigation }: ScreenProps<'MyCards'>) {
-  const { t } = useWords();
-  const query = useMyCards();
+  function renderItem(order: GiftCardOrder) {
+    const open = () => navigation.navigate('Order', { id: order.id });
+    return isCard(order) ? (
+      <OwnCard
+        card={order}
+        lastRow={<TextRow color="tint" title={t('cards.open')} onPress={open} />}
+      />
+    ) : (
+      <TextRow
+        title={t('pay.card', { brand: order.brand, amount: rupees(order.denomination) })}
+        detail={`${t(`order.${order.status}`)} · ${day(order.createdAt)}`}
+        onPress={open}
+      />
+    );
+  }
+
   return (
     <Screen>
       <List
-        query={query}
-        apart
+        query={{ ...query, data: shown }}
+        apart={shelf !== 'notIssued'}
         header={
           <>
-            <Title detail={query.data?.length ? t('cards.mineHint') : undefined}>
+            <Title detail={!greeted && all.some(isCard) ? t('cards.mineHint') : undefined}>
               {t('cards.mine')}
             </Title>
             <Freshness queries={[query]} />
             <OrderNotice />
+            {(all.length > 1 || shelves.length > 1) && (
+              <View style={styles.filters}>
+                <SearchField label={t('cards.search')} onSearch={setQuery} />
+                {shelves.length > 1 && (
+                  <Chips
+                    label={t('cards.show')}
+                    options={shelves.map(value => ({ value, label: t(`shelf.${value}`) }))}
+                    selected={shelf}
+                    onSelect={setShelf}
+                  />
+                )}
+              </View>
+            )}
+            {greeted && <Greeting card={greeted} />}
           </>
         }
-        renderItem={card => <OwnCard card={card} />}
-        empty={{
-          icon: 'credit-card',
-          title: t('cards.empty'),
-          hint: t('cards.mineEmptyHint'),
-          action: { label: t('cards.browse'), onPress: () => navigation.navigate('GiftCards') },
-        }}
+        renderItem={renderItem}
+        empty={
+          q
+            ? { icon: 'search', title: t('home.noMatch') }
+            : {
+                icon: 'credit-card',
+                title: t(all.some(isCard) ? 'cards.noneHere' : 'cards.empty'),
+                hint: t('cards.mineEmptyHint'),
+                action: {
+                  label: t('cards.browse'),
+                  onPress: () => navigation.navigate('GiftCards'),
+                },
+              }
+        }
       />
     </Screen>
   );
 }
 
-const useStyles = themed(colors => ({
-  card: { borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.surface },
-  face: { borderRadius: 0 },
-}));
+const styles = StyleSheet.create({ filters: { gap: space.s } });

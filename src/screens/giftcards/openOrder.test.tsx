@@ -97,7 +97,7 @@ test('after a lost reply, Checkout does not take the card off the balance twice'
 test('an error word that the app does not know is a refusal: sent once, and no bar to the next order', async () => {
   const opened = await reachCheckout();
   device.intercept = (request, send) =>
-    request === ORDER ? failWith(409, 'price_changed') : send();
+    request === ORDER ? failWith(409, 'closed_for_diwali') : send();
   await tap(CONFIRM);
   await see('The server did not accept this request.');
   expect(device.count(ORDER)).toBe(1);

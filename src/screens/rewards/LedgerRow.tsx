@@ -34,7 +34,9 @@ function describe(
     case 'redeem':
       return {
         title: brand ?? '',
-        detail: t('rewards.card', { amount: rupees(pointsInRupees(-entry.points)) }),
+        detail: t(entry.isPartPayment ? 'rewards.towardCard' : 'rewards.card', {
+          amount: rupees(pointsInRupees(-entry.points)),
+        }),
       };
     case 'reversal': {
       const what = t(entry.points > 0 ? 'rewards.returned' : 'rewards.takenBack');

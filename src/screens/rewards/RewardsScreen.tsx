@@ -21,6 +21,7 @@ import { useWords } from '../../components/useWords';
 import { useAppSelector, useHasLeft, useIsReadOnly } from '../../redux/hooks';
 import { useLedger, usePoints } from '../../redux/rewards/endpoints';
 import { spoken } from '../../utils/format';
+import { isCard } from '../../utils/orders';
 import { LedgerRow } from './LedgerRow';
 
 function Balance({ balance, pending }: Points) {
@@ -57,7 +58,7 @@ export function RewardsScreen() {
   const navigation = useNavigation();
   const { t, number, points: inWords } = useWords();
   const [status, setStatus] = useState<LedgerStatus | ''>('');
-  const cardCount = useAppSelector(state => state.wallet.cards?.length);
+  const cardCount = useAppSelector(state => state.wallet.orders?.filter(isCard).length);
   const [hasLeft, isReadOnly] = [useHasLeft(), useIsReadOnly()];
   const ledger = useLedger({ query: { status } });
   const points = usePoints({}, { follows: ledger });

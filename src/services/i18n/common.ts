@@ -64,6 +64,10 @@ export const common = {
     en: 'The server did not accept this request.',
     fr: 'Le serveur n’a pas accepté cette demande.',
   },
+  'error.rate_limited': {
+    en: 'That is too many in a short time. Try again later.',
+    fr: 'C’est trop en si peu de temps. Réessayez plus tard.',
+  },
   'error.moreTitle': { en: 'The rest did not load', fr: 'La suite n’a pas pu être chargée' },
   'error.unexpected': {
     en: 'Something went wrong. Please try again.',

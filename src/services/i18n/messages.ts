@@ -6,6 +6,7 @@ import { common } from './common';
 import { giftcards } from './giftcards';
 import { notifications } from './notifications';
 import { offers } from './offers';
+import { payments } from './payments';
 import { rewards } from './rewards';
 import { settings } from './settings';
 
@@ -17,6 +18,7 @@ const ALL = {
   ...cashback,
   ...rewards,
   ...giftcards,
+  ...payments,
   ...notifications,
   ...settings,
 };

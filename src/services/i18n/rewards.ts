@@ -17,6 +17,10 @@ export const rewards = {
   'rewards.history': { en: 'History', fr: 'Historique' },
   'rewards.filter': { en: 'Filter the history', fr: 'Filtrer l’historique' },
   'rewards.order': { en: '{{amount}} order at {{rate}}', fr: 'Commande de {{amount}} à {{rate}}' },
+  'rewards.towardCard': {
+    en: '{{amount}} toward a gift card',
+    fr: '{{amount}} du prix d’une carte',
+  },
   'rewards.card': {
     en: '{{amount}} gift card',
     fr: 'Carte cadeau de {{amount}}',
