@@ -14,6 +14,10 @@ export const tableQuery = <const Sort extends string>(...sorts: [Sort, ...Sort[]
     order: z.enum(['asc', 'desc']).optional(),
   });
 
+export const ofCompany = z.object({
+  companyId: id.optional().describe("An operator's choice. An admin's is their own"),
+});
+
 /** A form's field is read as a file's cell is: an empty one clears, and one that is left out keeps. */
 export const cell = z.string();
 

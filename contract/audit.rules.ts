@@ -22,6 +22,13 @@ export const AUDIT_ACTIONS = [
   'brand.edit',
   'order.void',
   'refund.retry',
+  'post.remove',
+  'comment.remove',
+  'report.close',
+  'announcement.add',
+  'announcement.edit',
+  'announcement.remove',
+  'pool.fund',
   'stock.release',
   'job.retry',
 ] as const;

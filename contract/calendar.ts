@@ -29,3 +29,6 @@ export function startOfDay(day: Day): Date {
 export function endOfDay(day: Day): Date {
   return new Date(startOfDay(day).getTime() + DAY_MS - 1);
 }
+
+export const mondayOf = (day: Day, weeksBack = 0): Day =>
+  addDays(day, -((new Date(day).getUTCDay() + 6) % 7) - 7 * weeksBack);

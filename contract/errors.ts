@@ -17,6 +17,7 @@ export const ERROR_STATUS = {
   too_many_pending: 409,
   daily_limit: 409,
   not_issued: 409,
+  not_enough_budget: 409,
   changed: 409,
   too_large: 413,
   invalid_input: 422,

@@ -18,6 +18,11 @@ function createFormat(locale: Locale) {
     year: 'numeric',
     timeZone: 'UTC',
   });
+  const shortDates = new Intl.DateTimeFormat(tag, {
+    day: 'numeric',
+    month: 'short',
+    timeZone: 'UTC',
+  });
 
   /** The Indian day of an instant or a date, wherever the reader is. */
   const day = (iso: string) =>
@@ -32,6 +37,8 @@ function createFormat(locale: Locale) {
       return locale === 'en' ? `₹${digits}` : `${digits}\u00a0₹`;
     },
     day,
+    /** Of a date, with no year. */
+    shortDay: (date: string) => shortDates.format(new Date(date)).replace(/ /g, '\u00a0'),
     moment,
     /** With its time only where it comes before the end of its day. */
     deadline: (iso: string) => (endsWithItsDay(iso) ? day(iso) : moment(iso)),

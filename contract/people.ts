@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { PERSON_ROLES, STATUSES } from './access';
-import { cell, creation, day, tableQuery } from './admin';
+import { cell, creation, day, ofCompany, tableQuery } from './admin';
 import { byId, id, ok, pageOf, type RouteTable } from './shared';
 
 export const person = z.object({
@@ -30,9 +30,6 @@ const personForm = z
     status: cell,
   })
   .partial();
-const ofCompany = z.object({
-  companyId: id.optional().describe("An operator's choice. An admin's is their own"),
-});
 
 export const peopleRoutes = {
   'GET /admin/people': {

@@ -8,21 +8,27 @@ import { auditRoutes } from './audit';
 import { authRoutes } from './auth';
 import { cashbackRoutes } from './cashback';
 import { companyRoutes } from './companies';
+import { feedRoutes } from './feed';
 import { giftCardRoutes } from './giftcards';
 import { stockRoutes } from './giftcards.admin';
 import { healthRoutes } from './health';
 import { importRoutes } from './imports';
+import { insightRoutes } from './insights';
 import { jobRoutes } from './jobs';
 import { logoRoutes } from './logos';
+import { moderationRoutes } from './moderation';
 import { notificationRoutes } from './notifications';
 import { offerRoutes } from './offers';
 import { curationRoutes } from './offers.admin';
 import { orderRoutes } from './payments';
 import { paymentRoutes } from './payments.admin';
 import { peopleRoutes } from './people';
+import { photoRoutes } from './photos';
 import { restoreRoutes } from './restore';
 import { rewardRoutes } from './rewards';
 import { staffRoutes } from './staff';
+import { workRoutes } from './work';
+import { workAdminRoutes } from './work.admin';
 
 export const ROUTES = {
   ...healthRoutes,
@@ -47,6 +53,12 @@ export const ROUTES = {
   ...jobRoutes,
   ...logoRoutes,
   ...notificationRoutes,
+  ...photoRoutes,
+  ...feedRoutes,
+  ...moderationRoutes,
+  ...workRoutes,
+  ...workAdminRoutes,
+  ...insightRoutes,
 };
 
 type Routes = typeof ROUTES;

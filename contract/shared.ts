@@ -10,6 +10,8 @@ export interface Route {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** For a JSON body that may be larger than usual. */
+  maxBytes?: number;
   /** The body is a file's bytes. */
   upload?: { types: string[]; maxBytes: number };
   /** Whether the `Idempotency-Key` header is read. */
@@ -35,6 +37,20 @@ export const typedText = (maxLength: number) =>
     .max(maxLength)
     .refine(text => !text.includes('\0'), 'Holds a NUL character');
 
+/** What a person writes for others to read: trimmed, not blank, and with nothing that a database or a screen cannot hold. */
+export const writtenText = (maxLength: number) =>
+  z
+    .string()
+    .overwrite(text =>
+      text
+        .replace(/\r\n?/g, '\n')
+        .replace(/[^\P{Cc}\n\t]|\p{Cs}/gu, '')
+        .trim(),
+    )
+    .max(maxLength)
+    .refine(text => /[^\s\p{Cf}\ufffc]/u.test(text), 'Write something');
+
+export const named = z.object({ id, name: z.string() });
 export const byId = z.object({ id });
 export const ok = z.object({ ok: z.literal(true) });
 

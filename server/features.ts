@@ -9,6 +9,7 @@ import { companiesFile } from './companies/companiesFile';
 import { serveCompanies } from './companies/routes';
 import { indexCompanies } from './companies/saveCompanies';
 import type { App, Context } from './context';
+import { serveFeed } from './feed/routes';
 import { indexBrands } from './giftcards/brands';
 import { brandsFile } from './giftcards/brandsFile';
 import { cardsFile } from './giftcards/cardsFile';
@@ -19,8 +20,10 @@ import { serveHealth } from './health/routes';
 import { doHousekeeping } from './housekeeping';
 import type { Kind } from './imports/kind';
 import { serveImports } from './imports/routes';
+import { serveInsights } from './insights/routes';
 import type { Worker } from './jobs/queue';
 import { serveLogos } from './logos/routes';
+import { serveModeration } from './moderation/routes';
 import { mailAlerts } from './notifications/alertMail';
 import { sendPushes } from './notifications/push';
 import { serveNotifications } from './notifications/routes';
@@ -40,11 +43,15 @@ import { mailAboutNewEmail } from './people/newEmailMail';
 import { peopleFile } from './people/peopleFile';
 import { servePeople } from './people/routes';
 import { nameEveryone } from './people/users';
+import { servePhotos } from './photos/routes';
 import { serveRestore } from './restore/routes';
 import { serveRewards } from './rewards/routes';
 import { serveStaff } from './staff/routes';
 import { staffFile } from './staff/staffFile';
 import type { Upgrade } from './upgrade/upgrade';
+import { serveWorkAdmin } from './work/adminRoutes';
+import { spreadAnnouncements } from './work/announce';
+import { serveWork } from './work/routes';
 
 export const FILES: Record<ImportKind, Kind> = {
   companies: companiesFile,
@@ -77,6 +84,12 @@ export const SERVICES: ((app: App, context: Context) => void)[] = [
   serveOperations,
   serveLogos,
   serveNotifications,
+  servePhotos,
+  serveFeed,
+  serveModeration,
+  serveWork,
+  serveWorkAdmin,
+  serveInsights,
   (app, context) => serveImports(app, context, FILES),
 ];
 
@@ -89,6 +102,7 @@ export const WORKERS: ((context: Context) => Worker)[] = [
   tellOfDeals,
   sendRefunds,
   doPaymentSweep,
+  spreadAnnouncements,
 ];
 
 export const UPGRADES: Record<string, Upgrade> = {

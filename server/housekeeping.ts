@@ -8,6 +8,7 @@ import { defineJob } from './jobs/queue';
 import { dropUnusedLogos } from './logos/logos';
 import { dropOldNotifications } from './notifications/inbox';
 import { announceDeals } from './offers/dealNews';
+import { dropUnusedPhotos } from './photos/photos';
 import { remindOfHeldStock } from './restore/restore';
 
 /** Safe to run at any time, and from several processes at once. */
@@ -17,6 +18,7 @@ export async function keepHouse(database: Database): Promise<void> {
     await database.db.delete(table).where(lte(table.expiresAt, new Date()));
   }
   await dropOldNotifications(database.db);
+  await dropUnusedPhotos(database.db);
   await dropUnusedLogos(database.db);
   await database.maintain?.();
 }

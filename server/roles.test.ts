@@ -18,8 +18,16 @@ const CONSOLE = [...ADMINS, 'curator'];
 // prettier-ignore
 const ALLOWED = [
   [['nobody', ...APP, ...CONSOLE], 'GET /health', 'GET /logos/:id', 'POST /auth/start', 'POST /auth/verify', 'POST /auth/refresh', 'POST /auth/revoke',
-    'POST /webhooks/razorpay'],
-  [SHOPPERS, 'POST /cashback-clicks'],
+    'POST /webhooks/razorpay', 'GET /photos/:id'],
+  [SHOPPERS, 'POST /cashback-clicks', 'POST /photos', 'POST /posts', 'DELETE /posts/:id', 'PUT /posts/:id/like', 'DELETE /posts/:id/like',
+    'POST /posts/:id/comments', 'DELETE /comments/:id', 'POST /reports', 'PUT /blocks/:userId'],
+  [READERS, 'GET /colleagues', 'GET /posts', 'GET /posts/:id', 'GET /posts/:id/comments', 'GET /comments/:id', 'GET /blocks',
+    'DELETE /blocks/:userId', 'GET /announcements', 'GET /announcements/latest', 'GET /announcements/:id'],
+  [['manager'], 'GET /insights'],
+  [ADMINS, 'GET /admin/reports', 'DELETE /admin/reports/:id', 'GET /admin/posts', 'DELETE /admin/posts/:id', 'GET /admin/comments',
+    'DELETE /admin/comments/:id', 'GET /admin/announcements', 'POST /admin/announcements', 'PATCH /admin/announcements/:id',
+    'DELETE /admin/announcements/:id', 'POST /admin/award-lists', 'GET /admin/awards', 'GET /admin/funding'],
+  [OPERATORS, 'POST /admin/companies/:id/funding'],
   [READERS, 'GET /offers', 'GET /offers/:id', 'GET /merchants', 'GET /merchants/:id', 'GET /categories'],
   [APP, 'GET /me', 'PATCH /me', 'GET /points', 'GET /points/ledger', 'GET /giftcard-products', 'GET /giftcard-products/:id',
     'GET /giftcard-orders', 'POST /giftcard-orders', 'GET /help', 'GET /notifications', 'GET /notifications/unread',
@@ -69,6 +77,7 @@ async function everyCaller() {
 function refusalFor(caller, allowed) {
   if (caller === 'nobody' || APP.includes(caller) !== APP.includes(allowed[0]))
     return 'unauthorized';
+  if (caller === 'adminInApp' && allowed !== SHOPPERS) return 'forbidden';
   return { leaver: 'left_company', adminInApp: 'read_only' }[caller] ?? 'forbidden';
 }
 
@@ -82,7 +91,7 @@ test('every route lets in its own callers, and tells each other one why not', as
   let tokens = await everyCaller();
   const [seen, expected] = [{}, {}];
   for (const [route, allowed] of ALLOWED) {
-    const [method, path] = route.replace(':id', randomUUID()).split(' ');
+    const [method, path] = route.replace(/:\w+/, randomUUID()).split(' ');
     for (const [caller, token] of Object.entries(tokens)) {
       const { status, body } = await backend.call(method, path, { token });
       const key = `${route} by ${caller}`;

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { APP_ACCESS } from '../contract/access';
 import { ROUTES } from '../contract/routes';
 import { offerRow } from '../testing/client';
+import { plainPicture } from '../testing/pictures';
 import { OPERATOR_TOKEN } from '../testing/storage';
 import { deployment } from './testing/processes';
 
@@ -24,6 +25,22 @@ test("no route of the app's shows anything of another's, and no log holds a secr
   const card = (await asha.redeem(product.id, 500, 'shared-key')).body;
 
   // How another person would ask each route for Asha's things. A route missing here fails the test.
+  const picture = await plainPicture().png().toBuffer();
+  const { body: photo } = await asha.upload(picture, 'shared-key');
+  // By a third person, whom the colleague may see.
+  const mira = await server.signIn(`mira.s@${domain}`);
+  const post = await mira.post('Our secret launch');
+  const comment = await mira.comment(post, 'Our secret date');
+  const admin = await server.admin(domain);
+  await server.asOperator('POST', `/admin/companies/${asha.user.company.id}/funding`, {
+    points: 1e6,
+    reason: 'Paid',
+  });
+  const news = await admin.do('POST', '/admin/announcements', {
+    ...{ kind: 'reward', title: 'Our secret plan', body: 'Thanks' },
+    awards: [{ email: asha.user.email, points: 314_159 }],
+  });
+
   const order = { productId: product.id, denomination: 500, payMethod: 'points' };
   const probes = {
     'GET /me': [],
@@ -51,6 +68,33 @@ test("no route of the app's shows anything of another's, and no log holds a secr
       `/giftcard-orders/${card.id}/confirm`,
       { razorpay_payment_id: 'pay_1', razorpay_order_id: 'order_1', razorpay_signature: '' },
     ],
+    'POST /photos': [
+      '/photos',
+      picture,
+      { 'idempotency-key': 'shared-key', 'content-type': 'image/png' },
+    ],
+    'GET /colleagues': ['/colleagues?q=mira'],
+    'GET /posts': [],
+    'GET /posts/{id}': [`/posts/${post.id}`],
+    'POST /posts': [
+      '/posts',
+      { text: 'Mine', photoId: photo.id, recipientIds: [mira.user.id, post.id] },
+    ],
+    'DELETE /posts/{id}': [`/posts/${post.id}`],
+    'PUT /posts/{id}/like': [`/posts/${post.id}/like`],
+    'DELETE /posts/{id}/like': [`/posts/${post.id}/like`],
+    'GET /posts/{id}/comments': [`/posts/${post.id}/comments`],
+    'POST /posts/{id}/comments': [`/posts/${post.id}/comments`, { text: 'Hello' }],
+    'GET /comments/{id}': [`/comments/${comment.id}`],
+    'DELETE /comments/{id}': [`/comments/${comment.id}`],
+    'POST /reports': ['/reports', { type: 'post', id: post.id, reason: 'spam' }],
+    'PUT /blocks/{userId}': [`/blocks/${mira.user.id}`],
+    'GET /blocks': [],
+    'DELETE /blocks/{userId}': [`/blocks/${mira.user.id}`],
+    'GET /announcements': [],
+    'GET /announcements/latest': [],
+    'GET /announcements/{id}': [`/announcements/${news.id}`],
+    'GET /insights': [],
     'GET /help': [],
     'GET /notifications': [],
     'GET /notifications/unread': [],
@@ -71,16 +115,27 @@ test("no route of the app's shows anything of another's, and no log holds a secr
   );
 
   const personal = [
-    asha.user.id,
     asha.user.email,
+    photo.id,
+    '314159',
     card.id,
     card.code,
     card.pin,
     '987654',
-    '982654',
+    '1296813',
     '9,87,654',
   ];
-  const corporate = ['Only ours', 'OURS', 'deal%3F', '"liveOffers":1', domain];
+  const corporate = [
+    'Only ours',
+    'OURS',
+    'deal%3F',
+    '"liveOffers":1',
+    domain,
+    'Our secret',
+    'Mira S',
+    post.id,
+    asha.user.id,
+  ];
   const shownToAsha = [];
   for (const [route, probe] of Object.entries(probes)) {
     const [method, template] = route.split(' ');
@@ -105,6 +160,7 @@ test("no route of the app's shows anything of another's, and no log holds a secr
     expect(JSON.stringify(shownToAsha)).toContain(secret);
   expect(await asha.get('/me')).toEqual(asha.user);
   expect(await asha.all('/giftcard-orders')).toEqual([card]);
+  expect(await mira.get(`/comments/${comment.id}`)).toEqual(comment);
 
   await mailbox.stop();
   await server.start(`mira@${domain}`);

@@ -91,6 +91,17 @@ export function clientOf(server, mailbox) {
           { productId, denomination, payMethod: 'card', expectedPrice, points },
           { 'idempotency-key': key },
         ),
+      post: (text = 'Shipped it', fields) => employee.do('POST', '/posts', { text, ...fields }),
+      comment: ({ id }, text, ...named) =>
+        employee.do('POST', `/posts/${id}/comments`, {
+          text,
+          mentionUserIds: named.map(({ user }) => user.id),
+        }),
+      upload: (bytes, key) =>
+        employee.call('POST', '/photos', bytes, {
+          'content-type': 'image/jpeg',
+          ...(key && { 'idempotency-key': key }),
+        }),
       /** Earns confirmed points through a merchant of its own at 10%. */
       async earn(points) {
         const click_ref = await employee.click(await client.merchant({ cashback_rate_pct: 10 }));
@@ -135,6 +146,24 @@ export function clientOf(server, mailbox) {
       const domain = `${unique('company')}.example`;
       await load('companies', [{ name: domain, email_domains: domain }]);
       return domain;
+    },
+    /** A new company with these people on its roster, signed in, by their first names in lower case. */
+    async team(...people) {
+      const domain = await client.company();
+      const rows = people.map(person => (typeof person === 'string' ? { name: person } : person));
+      const mailboxOf = ({ name, mailbox }) => mailbox ?? name.split(' ')[0].toLowerCase();
+      await load(
+        'people',
+        rows.map(row => ({
+          email: `${mailboxOf(row)}@${domain}`,
+          name: row.name,
+          manager_email: row.manager ? `${row.manager}@${domain}` : '',
+        })),
+      );
+      const team = { domain };
+      for (const row of rows)
+        team[mailboxOf(row)] = await client.signIn(`${mailboxOf(row)}@${domain}`);
+      return team;
     },
     newEmail: async () => `asha@${await client.company()}`,
     newEmployee: async () => client.signIn(await client.newEmail()),

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../contract/calendar';
 import { keepHouse } from '../housekeeping';
-import { addEntry } from '../ledger/entries';
+import { addEntries } from '../ledger/entries';
 import { advanceClock, setClock, startBackend } from '../testing/backend';
 
 const backend = await startBackend();
@@ -75,12 +75,14 @@ test("erasure empties the reasons in a person's ledger, and keeps the points", a
   const [{ wallet_id: walletId }] = await backend.query(
     `select wallet_id from users where id = '${asha.user.id}'`,
   );
-  await addEntry(backend.database.db, {
-    walletId,
-    type: 'award',
-    points: 777,
-    reason: 'Thanks, Asha Rao',
-  });
+  await addEntries(backend.database.db, [
+    {
+      walletId,
+      type: 'award',
+      points: 777,
+      reason: 'Thanks, Asha Rao',
+    },
+  ]);
   await asha.call('POST', '/me/deletion-request');
   await tidyAfter(15);
   expect(await backend.dump()).not.toContain('Asha Rao');

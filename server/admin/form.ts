@@ -41,12 +41,12 @@ export function readForm<Of extends Columns>(
  */
 export async function saveForm(
   context: Context,
-  { actor, headers, body }: Pick<FastifyRequest, 'actor' | 'headers' | 'body'>,
+  { actor, headers, url, body }: Pick<FastifyRequest, 'actor' | 'headers' | 'url' | 'body'>,
   save: (change: Change) => Promise<Deed & { subjectId: string }>,
 ): Promise<{ ok: true; id: string }> {
   const hash = (...parts: unknown[]) => context.keys.hashRequest(JSON.stringify(parts));
   const key = headers['idempotency-key'];
-  const hashes = key ? { keyHash: hash(actor, key), bodyHash: hash(key, body) } : undefined;
+  const hashes = key ? { keyHash: hash(actor, key), bodyHash: hash(key, url, body) } : undefined;
   let id = '';
 
   await applyChange(context, { actor, source: 'console' }, async change => {

@@ -16,6 +16,13 @@ const LIMITS = {
   // A whole office may be behind one address on launch day.
   newcomersFromAddress: { uses: 20_000, windowMs: 10 * MINUTE_MS },
   purchases: { uses: 60, windowMs: HOUR_MS },
+  posts: { uses: 60, windowMs: HOUR_MS },
+  comments: { uses: 300, windowMs: HOUR_MS },
+  likes: { uses: 2000, windowMs: HOUR_MS },
+  photos: { uses: 200, windowMs: HOUR_MS },
+  reports: { uses: 60, windowMs: HOUR_MS },
+  blocks: { uses: 60, windowMs: HOUR_MS },
+  announcements: { uses: 100, windowMs: HOUR_MS },
   paymentChecks: { uses: 1, windowMs: 4000 },
 };
 

@@ -16,9 +16,10 @@ import { sessions } from './tables';
 const VERIFIED_TOKENS_KEPT = 10_000;
 
 export interface Caller extends Claims {
-  /** These two are read with the session check, so a cached catalog page needs no query of its own. */
+  /** These three are read with the session check, so that what is cached needs no query of its own. */
   catalogVersion: number;
   lastExpiry: string;
+  namesVersion: string;
   hasLeft: boolean;
   isAdmin: boolean;
 }
@@ -53,6 +54,7 @@ function createAuthenticate({ database: { db }, keys, report }: Context) {
     .select({
       id: sessions.id,
       catalogVersion: sql<number>`(select catalog_version from ${instance})`,
+      namesVersion: sql<string>`(select names_version from ${instance})`,
       lastExpiry:
         sql`(select coalesce(max(expires_at), 'epoch') from offers where expires_at <= ${now})`.mapWith(
           value => new Date(value as string).toISOString(),
@@ -96,9 +98,9 @@ function createAuthenticate({ database: { db }, keys, report }: Context) {
     }
     const session = await liveSessions.load(claims.sessionId);
     if (!session) throw signInAgain();
-    const { catalogVersion, lastExpiry, status, assignedRole } = session;
+    const { catalogVersion, lastExpiry, namesVersion, status, assignedRole } = session;
     const [hasLeft, isAdmin] = [status === 'left', assignedRole === 'admin'];
-    const caller = { ...claims, catalogVersion, lastExpiry, hasLeft, isAdmin };
+    const caller = { ...claims, catalogVersion, lastExpiry, namesVersion, hasLeft, isAdmin };
     if (access === 'participant' || (access === 'employee' && hasLeft)) requireParticipant(caller);
     return caller;
   };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addEntry, reverseEntry } from '../ledger/entries';
+import { addEntries, reverseEntry } from '../ledger/entries';
 import { startBackend } from '../testing/backend';
 
 const backend = await startBackend();
@@ -153,12 +153,14 @@ test('random clicks, reports, redemptions and corrections agree with a simple mo
           const [{ wallet_id: walletId }] = await backend.query(
             `select wallet_id from users where id = '${people[who].user.id}'`,
           );
-          await addEntry(backend.database.db, {
-            walletId,
-            type: step.do,
-            points: step.points,
-            reason: 'Why',
-          });
+          await addEntries(backend.database.db, [
+            {
+              walletId,
+              type: step.do,
+              points: step.points,
+              reason: 'Why',
+            },
+          ]);
           model.add(who, step.points);
         } else if (step.do === 'reverse') {
           const entries = await people[who].all('/points/ledger');

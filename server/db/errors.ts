@@ -31,3 +31,5 @@ export function violates(error: unknown, constraint: string): boolean {
 
 /** A parameter that does not fit its type. */
 export const isBadValue = (error: unknown) => reportOf(error)?.code?.startsWith('22') === true;
+
+export const isForeignKeyFault = (error: unknown) => reportOf(error)?.code === '23503';

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { DAY_MS } from '../../contract/calendar';
 import { embeddedStorage } from '../../testing/storage';
 import { keepHouse } from '../housekeeping';
-import { addEntry } from '../ledger/entries';
+import { addEntries } from '../ledger/entries';
 import { advanceClock, startBackend } from '../testing/backend';
 
 const storage = embeddedStorage();
@@ -25,12 +25,14 @@ test("after an erasure, no file that a backup would copy holds the person's emai
   const [{ wallet_id: walletId }] = await backend.query(
     `select wallet_id from users where id = '${leaver.user.id}'`,
   );
-  await addEntry(backend.database.db, {
-    walletId,
-    type: 'award',
-    points: 1,
-    reason: 'Well done, zyxleaver',
-  });
+  await addEntries(backend.database.db, [
+    {
+      walletId,
+      type: 'award',
+      points: 1,
+      reason: 'Well done, zyxleaver',
+    },
+  ]);
   // Statistics take a sample, and old log files are kept for reuse.
   for (const locale of ['fr', 'en', 'fr-CA']) {
     await leaver.call('PATCH', '/me', { locale });

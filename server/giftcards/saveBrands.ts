@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { CardUse } from '../../contract/giftcards.rules';
 import { isAnyOf, lookUp, upsertMany } from '../db/helpers';
+import { TOTAL } from '../imports/csv';
 import { distinctInputs, orStored, tally, type Change, type Input } from '../records/change';
 import { searchValues } from '../search/columns';
 import { brandKey } from '../text';
@@ -28,6 +29,11 @@ export async function saveBrands(change: Change, inputs: BrandInput[]): Promise<
 
   const rows = [...given].flatMap(([key, input]) => {
     const before = stored.get(key);
+    // One cell makes a whole row here, so a row of totals or of marks would pass for a new brand.
+    if (!before && (TOTAL.test(input.brand) || !/[\p{L}\p{N}]/u.test(input.brand))) {
+      change.outcome.skipped.push({ line: input.line, reason: 'no card has this brand' });
+      return [];
+    }
     const facts = {
       discountBasisPoints: orStored(input.discountBasisPoints, before?.discountBasisPoints) ?? 0,
       logoUrl: orStored(input.logoUrl, before?.logoUrl),

@@ -23,7 +23,7 @@ const FILE = z.unknown().meta({ type: 'string', format: 'binary' });
 type RequestTo<Of extends Route> = FastifyRequest<{
   Params: z.output<Of['params']>;
   Querystring: z.output<Of['query']>;
-  Body: Of extends { upload: object } ? Buffer | undefined : z.output<Of['body']>;
+  Body: Of extends { upload: object } ? Buffer : z.output<Of['body']>;
   Headers: Of extends { key: keyof typeof KEY_HEADERS }
     ? z.output<(typeof KEY_HEADERS)[Of['key']]>
     : unknown;
@@ -45,7 +45,7 @@ function addRoute(app: App, name: string, route: Route, handle: Handler<Route>):
     method,
     url,
     config: { access },
-    bodyLimit: upload?.maxBytes,
+    bodyLimit: (upload ?? route).maxBytes,
     schema: {
       summary,
       ...(params && { params }),
@@ -76,6 +76,11 @@ export function addRoutes<Table extends RouteTable>(
       scope.removeAllContentTypeParsers();
       scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, parsed) => {
         parsed(null, bytes);
+      });
+      // A request with no body reaches no parser.
+      scope.addHook('preValidation', (request, _reply, next) => {
+        request.body ??= Buffer.alloc(0);
+        next();
       });
       addRoute(scope, name, route, handle);
       done();

@@ -11,11 +11,11 @@ async function contentPolicyOf(folder: string, sheet: string[]): Promise<string>
   const origins = await readFile(join(folder, 'origins.json'), 'utf8').catch(() => '[]');
   return [
     "default-src 'self'",
-    `connect-src ${["'self'", ...sheet, ...(JSON.parse(origins) as string[])].join(' ')}`,
+    `connect-src ${["'self' blob:", ...sheet, ...(JSON.parse(origins) as string[])].join(' ')}`,
     ...['script-src', 'frame-src'].map(kind => [kind, "'self'", ...sheet].join(' ')),
     // Both write their styles inline, and brands' logos come from their own hosts.
     "style-src 'self' 'unsafe-inline'",
-    "img-src 'self' https: data:",
+    "img-src 'self' https: data: blob:",
     "frame-ancestors 'none'",
     "base-uri 'none'",
     "form-action 'none'",

@@ -80,7 +80,7 @@ function locateColumns(header: string[], line: number, wanted: WantedColumn[]): 
   });
 }
 
-const TOTAL = /^(grand |sub|sub-|sous-)?totals?( général)? ?:?$/i;
+export const TOTAL = /^(grand |sub|sub-|sous-)?totals?( général)? ?:?$/i;
 
 function rowReader(header: string[], headerLine: number, wanted: WantedColumn[]) {
   const positions = locateColumns(header, headerLine, wanted);

@@ -29,7 +29,7 @@ export function serveImports(app: App, context: Context, kinds: Record<ImportKin
       } = request;
       if (!kindsFor(actor.role).includes(kind)) throw forbidden();
       const run = (onProgress?: (progress: Progress) => void) =>
-        importFile(context, [kind, kinds[kind]], body ?? Buffer.alloc(0), {
+        importFile(context, [kind, kinds[kind]], body, {
           actor,
           dryRun: dryRun === 'true',
           dates,

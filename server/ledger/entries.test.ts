@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { startBackend } from '../testing/backend';
-import { addEntry, reverseEntry } from './entries';
+import { addEntries, reverseEntry } from './entries';
 
 const backend = await startBackend();
 const { db, transaction } = backend.database;
@@ -23,7 +23,7 @@ test('points that are taken back after they were spent are owed, and later credi
   const { asha, walletId, productId, earned } = await spender();
   await transaction(tx => reverseEntry(tx, earned, { points: 1000, reason: 'Returned' }));
   expect(await asha.get('/points')).toEqual({ balance: 0, pending: 0, owed: 1000 });
-  await addEntry(db, { walletId, type: 'award', points: 5500, reason: 'Thanks' });
+  await addEntries(db, [{ walletId, type: 'award', points: 5500, reason: 'Thanks' }]);
   expect(await asha.get('/points')).toEqual({ balance: 4500, pending: 0, owed: 0 });
   expect((await asha.redeem(productId, 500)).body.error).toBe('not_enough_points');
   expect((await asha.all('/points/ledger')).slice(0, 2)).toMatchObject([

@@ -18,13 +18,20 @@ export const selectTotals = (db: Db) =>
     } satisfies Record<keyof Points, unknown>)
     .from(wallets);
 
-/** Resolves to the entry's id. An adjustment may be negative. */
-export async function addEntry(
+/** Resolves to the entries' ids. An adjustment may be negative. */
+export async function addEntries(
   tx: Db,
-  entry: { walletId: string; type: 'adjustment' | 'award'; points: number; reason: string },
-): Promise<number> {
-  const values = { ...entry, status: 'confirmed', confirmedAt: new Date() } as const;
-  return only(await tx.insert(entries).values(values).returning({ id: entries.id })).id;
+  all: { walletId: string; type: 'adjustment' | 'award'; points: number; reason: string }[],
+): Promise<number[]> {
+  if (all.length === 0) return [];
+  const values = all.map(entry => ({
+    ...entry,
+    status: 'confirmed' as const,
+    confirmedAt: new Date(),
+  }));
+  return (await tx.insert(entries).values(values).returning({ id: entries.id })).map(
+    ({ id }) => id,
+  );
 }
 
 /**

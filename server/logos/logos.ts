@@ -3,13 +3,12 @@ import { createHash } from 'node:crypto';
 import { DAY_MS } from '../../contract/calendar';
 import { only } from '../db/helpers';
 import type { Db } from '../db/types';
-import { invalidField } from '../errors';
 import { link } from '../imports/cells/links';
 import { optional } from '../imports/columns';
+import { readPicture } from '../pictures';
 import { logos } from './tables';
 
 const SIDE = 256;
-const MAX_PIXELS = 40_000_000;
 
 export const isUploaded = (url: string | null | undefined) =>
   /^\/logos\/[0-9a-f-]{36}$/.test(url ?? '');
@@ -21,24 +20,7 @@ export const logoColumn = optional((cell, settings) =>
 
 /** Resolves to the logo's path. It is drawn anew, so nothing of the file but its pixels is kept. */
 export async function storeLogo(db: Db, file: Buffer): Promise<string> {
-  const { default: sharp } = await import('sharp');
-  sharp.block({ operation: ['VipsForeignLoad'] });
-  sharp.unblock({
-    operation: ['Jpeg', 'Png', 'Webp'].map(format => `VipsForeignLoad${format}Buffer`),
-  });
-  let png;
-  try {
-    png = await sharp(file, { limitInputPixels: MAX_PIXELS })
-      .autoOrient()
-      .resize(SIDE, SIDE, { fit: 'inside', withoutEnlargement: true })
-      .png()
-      .toBuffer();
-  } catch {
-    throw invalidField(
-      'logoUrl',
-      'This is not a whole JPEG, PNG or WebP picture of at most 40 megapixels',
-    );
-  }
+  const png = await (await readPicture(file, SIDE, 'logoUrl')).draw().png().toBuffer();
   const createdAt = new Date();
   const digest = createHash('sha256').update(png).digest('hex').slice(0, 32);
   const { id } = only(

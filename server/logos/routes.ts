@@ -9,7 +9,7 @@ import { logos } from './tables';
 export function serveLogos(app: App, { database: { db } }: Context): void {
   addRoutes(app, logoRoutes, {
     'POST /admin/logos': async ({ body }) => ({
-      url: await storeLogo(db, body ?? Buffer.alloc(0)),
+      url: await storeLogo(db, body),
     }),
 
     async 'GET /logos/:id'({ params }, reply) {

@@ -1,7 +1,5 @@
-import { customType, pgTable, uuid } from 'drizzle-orm/pg-core';
-import { createdAt } from '../db/columns';
-
-const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
+import { pgTable, uuid } from 'drizzle-orm/pg-core';
+import { bytes, createdAt } from '../db/columns';
 
 /** In the database, so that one backup holds everything and any server can serve them. */
 export const logos = pgTable('logos', {

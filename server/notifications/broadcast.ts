@@ -1,8 +1,9 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { isAnyOf } from '../db/helpers';
+import { inBatches, isAnyOf } from '../db/helpers';
 import type { Db } from '../db/types';
 import { users } from '../people/tables';
 import { notify, type Content } from './notify';
+import { notifications } from './tables';
 import type { WordingName } from './wording';
 
 /**
@@ -32,4 +33,21 @@ export async function broadcast<Name extends WordingName>(
     return content ? { ...content, userId, onceKey } : [];
   });
   await notify(db, name, notices, { isBulk: true });
+}
+
+/** Gives every notification with this key these facts. With none, it takes them all back. */
+export async function reword(db: Db, onceKey: string, facts: object | undefined): Promise<void> {
+  const json = sql`${JSON.stringify(facts ?? {})}::text::jsonb`;
+  const outdated = await db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(
+      and(eq(notifications.onceKey, onceKey), facts && sql`not ${notifications.facts} @> ${json}`),
+    );
+  for await (const batch of inBatches(outdated.map(({ id }) => id))) {
+    const change = facts
+      ? db.update(notifications).set({ facts: sql`${notifications.facts} || ${json}` })
+      : db.delete(notifications);
+    await change.where(isAnyOf(notifications.id, batch));
+  }
 }

@@ -3,15 +3,13 @@ import { index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-c
 import { NOTIFICATION_TYPES } from '../../contract/notifications.rules';
 import { sessions } from '../auth/tables';
 import { count, createdAt, instant } from '../db/columns';
-import { users } from '../people/tables';
+import { personId, users } from '../people/tables';
 
 export const notifications = pgTable(
   'notifications',
   {
     id: count('id').primaryKey().generatedAlwaysAsIdentity(),
-    userId: uuid('user_id')
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: personId('user_id'),
     type: text('type', { enum: NOTIFICATION_TYPES }).notNull(),
     /** Names a wording, so that the title can be in whatever language its reader has then. */
     wording: text('wording').notNull(),

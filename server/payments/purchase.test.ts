@@ -193,6 +193,9 @@ test('the catalog is searched and filtered, and a brand may come before its card
   const asha = await backend.newEmployee();
   const brand = { brand: 'Café Nord', discount_pct: '7.5 %', use: 'In store', terms: 'One\nTwo' };
   expect((await backend.load('giftcard-brands', [brand])).notes).toHaveLength(1);
+  expect(await backend.load('giftcard-brands', 'brand,discount_pct\nTotal,12\n```')).toMatchObject({
+    added: 0,
+  });
   expect(await asha.all('/giftcard-products?q=nord')).toEqual([]);
 
   await backend.cards(1, { brand: 'CAFE NORD', category: 'Coffee' });

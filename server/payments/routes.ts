@@ -85,7 +85,7 @@ export function serveOrders(app: App, context: Context): void {
       return orders.find(walletId, id);
     },
 
-    async 'POST /webhooks/razorpay'({ headers, body = Buffer.alloc(0) }) {
+    async 'POST /webhooks/razorpay'({ headers, body }) {
       if (!razorpay) throw notFound('route');
       if (!razorpay.isSignedWebhook(body, String(headers['x-razorpay-signature'])))
         throw invalidField('x-razorpay-signature', 'It does not match');

@@ -1,18 +1,11 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { DAY_MS, daysFromToday, type Day } from '../../contract/calendar';
+import { daysFromToday, mondayOf, type Day } from '../../contract/calendar';
 import { only } from '../db/helpers';
 import type { Db } from '../db/types';
 import { users, weeklyUse } from './tables';
 
 const WEEKS_SHOWN = 12;
 const ACTIVE_WITHIN_DAYS = 30;
-
-function mondayOf(day: Day, weeksBack = 0): Day {
-  const date = new Date(day);
-  return new Date(date.getTime() - (((date.getUTCDay() + 6) % 7) + 7 * weeksBack) * DAY_MS)
-    .toISOString()
-    .slice(0, 10);
-}
 
 /** For people who have not been seen today. It passes over a row that an import has locked: the next request tries again. */
 export async function noteActive(db: Db, userIds: string[], today: Day): Promise<void> {

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { emailDomain } from '../../contract/auth.rules';
 import { peopleRoutes } from '../../contract/people';
 import { readForm, saveForm } from '../admin/form';
+import { companyFor, ownedBy } from '../admin/scope';
 import { readTable } from '../admin/table';
-import type { Actor } from '../audit/log';
 import { companyDomains } from '../companies/tables';
 import type { App, Context } from '../context';
 import type { Db } from '../db/types';
@@ -30,13 +30,6 @@ const SORTS = {
   email: { by: email },
   lastActiveOn: { by: sql`coalesce(${lastActiveOn}, ${NEVER_ACTIVE})`, order: 'desc' },
 } as const;
-
-function companyFor({ companyId: own }: Actor, asked: string | undefined): string {
-  if (own && asked && asked !== own) throw notFound('company');
-  const companyId = own ?? asked;
-  if (!companyId) throw invalidField('companyId', 'Name a company');
-  return companyId;
-}
 
 async function checkDomain(db: Db, companyId: string, address: string): Promise<void> {
   const domain = emailDomain(address);
@@ -80,13 +73,10 @@ export function servePeople(app: App, context: Context): void {
 
     'PATCH /admin/people/:id': request =>
       saveForm(context, request, async change => {
-        const { companyId } = request.actor;
         const [stored] = await change.db
           .select({ id, name, email })
           .from(users)
-          .where(
-            and(eq(id, request.params.id), companyId ? eq(users.companyId, companyId) : undefined),
-          );
+          .where(and(eq(id, request.params.id), ownedBy(request.actor, users.companyId)));
         if (!stored) throw notFound('person');
         await savePeople(change, [
           { ...stored, ...readForm(context, personColumns, request.body), line: 0 },

@@ -84,3 +84,18 @@ export const weeklyUse = pgTable(
   { companyId: companyId(), monday: date('monday').notNull(), people: integer('people').notNull() },
   t => [primaryKey({ columns: [t.companyId, t.monday] })],
 );
+
+/** A column whose row is erased with that person. */
+export const personId = (name: string) =>
+  uuid(name)
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
+export const blocks = pgTable(
+  'blocks',
+  { blockerId: personId('blocker_id'), blockedId: personId('blocked_id') },
+  t => [
+    primaryKey({ columns: [t.blockerId, t.blockedId] }),
+    index('blocks_by_blocked').on(t.blockedId),
+  ],
+);

@@ -55,6 +55,7 @@ export async function startBackend(given, options) {
     /** Every row of every table, as text. */
     async dump() {
       await catchUp('deal-news');
+      await catchUp('announcement');
       const tables = await query("select tablename from pg_tables where schemaname = 'public'");
       const rows = tables.map(({ tablename }) => `select t::text as row from ${tablename} t`);
       return (await query(`${rows.join(' union all ')} order by 1`))

@@ -66,6 +66,13 @@ export function wholeRupees(cell: string): number {
   return rupees;
 }
 
+export const wholeNumber = (max: number) => (cell: string) => {
+  const number = hundredths(short(cell), cell) / 100;
+  if (!Number.isInteger(number) || number > max)
+    throw new BadCell(`${quote(cell)} is not a whole number from 0 to ${max}`);
+  return number;
+};
+
 /** A percentage, in basis points. Zero is no rate at all. */
 export function rate(cell: string): number | null {
   const basisPoints = hundredths(short(cell).replace(/ ?%$/, ''), cell);

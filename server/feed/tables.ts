@@ -1,0 +1,71 @@
+import { index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { companyId } from '../companies/tables';
+import { count, createdAt, id } from '../db/columns';
+import { personId } from '../people/tables';
+import { photos } from '../photos/tables';
+
+const written = () => ({
+  id: id(),
+  seq: count('seq').generatedAlwaysAsIdentity(),
+  companyId: companyId(),
+  authorId: personId('author_id'),
+  idempotencyKey: text('idempotency_key'),
+  /** A keyed hash of the request, to tell its repeat from another use of its key. */
+  requestHash: text('request_hash').notNull(),
+  text: text('text').notNull(),
+  searchText: text('search_text').notNull(),
+  createdAt: createdAt(),
+});
+
+/** Triggers keep the two counts, and delete a post's photo with it. */
+export const posts = pgTable(
+  'posts',
+  {
+    ...written(),
+    photoId: uuid('photo_id')
+      .unique()
+      .references(() => photos.id, { onDelete: 'cascade' }),
+    likeCount: integer('like_count').notNull().default(0),
+    commentCount: integer('comment_count').notNull().default(0),
+  },
+  t => [
+    index('posts_newest').on(t.companyId, t.seq),
+    unique('posts_key').on(t.authorId, t.idempotencyKey),
+  ],
+);
+
+const postId = () =>
+  uuid('post_id')
+    .notNull()
+    .references(() => posts.id, { onDelete: 'cascade' });
+
+export const credits = pgTable(
+  'credits',
+  { postId: postId(), userId: personId('user_id'), position: integer('position').notNull() },
+  t => [primaryKey({ columns: [t.postId, t.userId] }), index('credits_by_user').on(t.userId)],
+);
+
+export const likes = pgTable(
+  'likes',
+  { postId: postId(), userId: personId('user_id'), createdAt: createdAt() },
+  t => [
+    primaryKey({ columns: [t.postId, t.userId] }),
+    index('likes_by_user').on(t.userId, t.createdAt),
+  ],
+);
+
+export const comments = pgTable(
+  'comments',
+  {
+    ...written(),
+    postId: postId(),
+    mentionUserIds: uuid('mention_user_ids').array().notNull(),
+    /** Whose name stands at each mark in the text. See mentions.ts. */
+    markedIds: uuid('marked_ids').array().notNull(),
+  },
+  t => [
+    index('comments_by_post').on(t.postId, t.seq),
+    index('comments_newest').on(t.companyId, t.seq),
+    unique('comments_key').on(t.authorId, t.idempotencyKey),
+  ],
+);

@@ -1,0 +1,48 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  index,
+  pgTable,
+  text,
+  unique,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
+import { REPORT_TYPES } from '../../contract/moderation.rules';
+import { companyId } from '../companies/tables';
+import { createdAt, id } from '../db/columns';
+import { comments, posts } from '../feed/tables';
+import { personId } from '../people/tables';
+
+const target = (name: string, key: () => AnyPgColumn) =>
+  uuid(name).references(key, { onDelete: 'cascade' });
+
+/** A report copies nothing, and goes when what it reports does. */
+export const reports = pgTable(
+  'reports',
+  {
+    id: id(),
+    companyId: companyId(),
+    reporterId: personId('reporter_id'),
+    type: text('type', { enum: REPORT_TYPES }).notNull(),
+    targetId: uuid('target_id').notNull(),
+    postId: target('post_id', () => posts.id),
+    commentId: target('comment_id', () => comments.id),
+    reason: text('reason').notNull(),
+    isOpen: boolean('is_open').notNull().default(true),
+    createdAt: createdAt(),
+  },
+  t => [
+    unique('reports_once').on(t.reporterId, t.targetId),
+    index('reports_waiting')
+      .on(t.companyId, t.createdAt, t.id)
+      .where(sql`${t.isOpen}`),
+    index('reports_of_post').on(t.postId),
+    index('reports_of_comment').on(t.commentId),
+    check(
+      'reports_have_a_target',
+      sql`${t.targetId} is not distinct from coalesce(${t.postId}, ${t.commentId})`,
+    ),
+  ],
+);
