@@ -2,11 +2,22 @@ import { typeset } from '../../contract/typeset';
 import { common } from './common';
 import { giftcards } from './giftcards';
 import { imports } from './imports';
+import { moderation } from './moderation';
 import { offers } from './offers';
 import { operations } from './operations';
 import { people } from './people';
+import { work } from './work';
 
-const ALL = { ...common, ...offers, ...people, ...operations, ...imports, ...giftcards };
+const ALL = {
+  ...common,
+  ...offers,
+  ...people,
+  ...operations,
+  ...imports,
+  ...giftcards,
+  ...work,
+  ...moderation,
+};
 
 export type English = { [Key in keyof typeof ALL]: (typeof ALL)[Key]['en'] };
 

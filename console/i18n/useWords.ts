@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { MessageKey } from '.';
 import type { ConsoleRole } from '../../contract/access';
 import { formatFor } from '../../contract/format';
-import { INTL_LOCALES, type Locale } from '../../contract/rules';
+import { type Locale } from '../../contract/rules';
 import { refusalOf } from '../api/client';
 
 type Under<Prefix extends string, Key = MessageKey> = Key extends `${Prefix}.${infer Rest}`
@@ -17,12 +17,6 @@ export function useWords() {
     t,
     locale,
     ...formatFor(locale),
-    shortDay: (day: string) =>
-      new Date(day).toLocaleDateString(INTL_LOCALES[locale], {
-        day: 'numeric',
-        month: 'short',
-        timeZone: 'UTC',
-      }),
     options: <Prefix extends string>(prefix: Prefix, values: readonly Under<Prefix>[]) =>
       values.map(value => ({ value, label: t(`${prefix}.${value}` as 'role.admin') })),
     actor: ({ actor, role }: { actor: string | null; role: ConsoleRole }) =>

@@ -10,11 +10,14 @@ import { PaymentsPage } from './giftcards/PaymentsPage';
 import { StockPage } from './giftcards/StockPage';
 import { ImportsPage } from './imports/ImportsPage';
 import { JobsPage } from './JobsPage';
+import { ModerationPage } from './ModerationPage';
 import { MerchantsPage } from './offers/MerchantsPage';
 import { OffersPage, QueuePage, StalePage } from './offers/OffersPage';
 import { LookUpPage } from './people/LookUpPage';
 import { PeoplePage } from './people/PeoplePage';
 import { StaffPage } from './people/StaffPage';
+import { AnnouncementsPage } from './work/AnnouncementsPage';
+import { AwardsPage } from './work/AwardsPage';
 
 interface Entry {
   path: string;
@@ -29,6 +32,10 @@ const { curator, operator, console: everyone } = CONSOLE_ACCESS;
 /** In the menu's order. A role's first page is its home. */
 export const PAGES: Entry[] = [
   { path: '/people', name: 'page.people', roles: ['admin'], Page: PeoplePage },
+  { path: '/announcements', name: 'page.announcements', roles: ['admin'], Page: AnnouncementsPage },
+  { path: '/awards', name: 'page.awards', roles: ['admin'], Page: AwardsPage },
+  { path: '/moderation', name: 'page.moderation', roles: ['admin'], Page: ModerationPage },
+  { path: '/companies/:id/awards', roles: operator, Page: AwardsPage },
   { path: '/companies', name: 'page.companies', roles: operator, Page: CompaniesPage },
   { path: '/companies/:id', roles: operator, Page: CompanyPage },
   { path: '/person', name: 'page.person', roles: operator, Page: LookUpPage },

@@ -2,7 +2,7 @@ import { Checkbox, NativeSelect, Textarea, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useWindowEvent } from '@mantine/hooks';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { refusalOf } from '../api/client';
 import { useWords } from '../i18n/useWords';
 import { Dialog, type Close } from './Dialog';
@@ -11,12 +11,19 @@ import { LogoField, useIsUploading } from './LogoField';
 
 type Values = Record<string, string | boolean>;
 
+/** A field that draws itself, and keeps its value as text. */
+type Custom = (field: {
+  value: string;
+  error: ReactNode;
+  onChange: (value: string) => void;
+}) => ReactNode;
+
 export interface Field<Name> {
   name: Name;
   label: string;
   hint?: string;
   required?: boolean;
-  as?: 'email' | 'date' | 'lines' | 'check' | 'logo' | Option[];
+  as?: 'email' | 'date' | 'lines' | 'check' | 'logo' | Option[] | Custom;
 }
 
 interface Props<Form extends Values> {
@@ -54,7 +61,12 @@ export function FormDialog<Form extends Values>({
     onError(error) {
       const faults = Object.entries(refusalOf(error)?.fields ?? {});
       form.setErrors(
-        Object.fromEntries(faults.map(([name, cause]) => [name, <span lang="en">{cause}</span>])),
+        Object.fromEntries(
+          faults.map(([name, cause]) => [
+            name.split('/')[0] ?? name,
+            <span lang="en">{cause}</span>,
+          ]),
+        ),
       );
     },
   });
@@ -71,6 +83,12 @@ export function FormDialog<Form extends Values>({
       required,
       ...form.getInputProps(name, { type: as === 'check' ? 'checkbox' : 'input' }),
     };
+    if (typeof as === 'function') {
+      const onChange = (value: string) => form.setFieldValue(name, value);
+      return (
+        <div key={name}>{as({ value: String(all[name]), error: form.errors[name], onChange })}</div>
+      );
+    }
     if (Array.isArray(as)) return <NativeSelect key={name} {...shared} data={as} />;
     if (as === 'check') return <Checkbox key={name} {...shared} />;
     if (as === 'lines') return <Textarea key={name} {...shared} rows={3} resize="vertical" />;

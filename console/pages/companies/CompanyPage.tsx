@@ -1,5 +1,5 @@
 import { Button } from '@mantine/core';
-import { useParams } from 'react-router';
+import { Link, useParams } from 'react-router';
 import { useRead } from '../../api/hooks';
 import { useWords } from '../../i18n/useWords';
 import { useDialog } from '../../parts/Dialog';
@@ -19,6 +19,9 @@ export function CompanyPage() {
       {company => (
         <>
           <Heading title={company.name} hint={company.emailDomains.join(', ')}>
+            <Button component={Link} to="awards" variant="default">
+              {t('page.awards')}
+            </Button>
             <Button
               variant="default"
               onClick={() => open(close => <CompanyForm company={company} onClose={close} />)}
