@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { initials } from '../../contract/format';
-import { serverUrl } from '../services/serverUrl';
+import { pictureUrl } from '../services/pictureUrl';
 import { Text } from './Text';
 import { brandColor, radius, size } from './theme';
 import { useColors } from './useTheme';
@@ -11,16 +11,18 @@ interface Props {
   large?: boolean;
   /** In the proportions of a gift card. */
   card?: boolean;
+  /** A person's is round, and a little smaller. */
+  person?: boolean;
 }
 
 /** The brand's logo. A monogram stands in until it has loaded, and where there is none. */
-export function BrandMark({ brand: { name, logoUrl }, large, card }: Props) {
+export function BrandMark({ brand: { name, logoUrl }, large, card, person }: Props) {
   const colors = useColors();
   const [loadedUrl, setLoadedUrl] = useState<string>();
-  const side = large ? size.markLarge : size.mark;
+  const side = large ? size.markLarge : person ? size.avatar : size.mark;
   const shape = card
     ? { width: side * 1.6, height: side, borderRadius: radius.small }
-    : { width: side, height: side, borderRadius: side / 4 };
+    : { width: side, height: side, borderRadius: person ? radius.round : side / 4 };
   const showsLogo = Boolean(logoUrl) && loadedUrl === logoUrl;
   return (
     <View
@@ -43,7 +45,7 @@ export function BrandMark({ brand: { name, logoUrl }, large, card }: Props) {
       )}
       {logoUrl && (
         <Image
-          source={{ uri: logoUrl.startsWith('/') ? serverUrl() + logoUrl : logoUrl }}
+          source={{ uri: pictureUrl(logoUrl) }}
           resizeMode="contain"
           onLoad={() => setLoadedUrl(logoUrl)}
           accessibilityIgnoresInvertColors

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { radius, size, space } from './theme';
+import { radius, size, space, type Color } from './theme';
 import { Touchable } from './Touchable';
 import { useTapGuard } from './useTapGuard';
 import { useColors } from './useTheme';
@@ -46,12 +46,13 @@ interface IconButtonProps {
   icon: IconName;
   onPress: () => void;
   disabled?: boolean;
+  color?: Color;
 }
 
-export function IconButton({ icon, ...rest }: IconButtonProps) {
+export function IconButton({ icon, color = 'tint', ...rest }: IconButtonProps) {
   return (
     <Touchable style={styles.icon} {...rest}>
-      <Icon name={icon} size={space.xl} color={rest.disabled ? 'outline' : 'tint'} />
+      <Icon name={icon} size={space.xl} color={rest.disabled ? 'outline' : color} />
     </Touchable>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ComponentRef, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from './Icon';
 import { Text, textStyle } from './Text';
@@ -6,13 +6,18 @@ import { focusRing, radius, size, space, type, type Variant } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 import { themed, useColors } from './useTheme';
 
+export type FieldHandle = ComponentRef<typeof TextInput>;
+
 interface Props extends TextInputProps {
   label: string;
   error: string | undefined;
   variant?: Variant;
+  /** Where the place says what it is for. A screen reader still says the label. */
+  isLabelHidden?: boolean;
+  ref?: Ref<FieldHandle>;
 }
 
-export function Field({ label, error, variant = 'body', style, ...input }: Props) {
+export function Field({ label, error, variant = 'body', isLabelHidden, style, ...input }: Props) {
   const colors = useColors();
   const styles = useStyles();
   const [isFocused, setFocused] = useState(false);
@@ -20,9 +25,11 @@ export function Field({ label, error, variant = 'body', style, ...input }: Props
   const borderColor = isFocused ? colors.tint : error ? colors.bad : colors.outline;
   return (
     <View style={styles.field}>
-      <Text variant="label" aria-hidden>
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text variant="label" aria-hidden>
+          {label}
+        </Text>
+      )}
       <TextInput
         aria-label={label}
         autoCapitalize="none"

@@ -6,6 +6,7 @@ import {
   useState,
   type ReactElement,
   type ReactNode,
+  type RefObject,
 } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { ListQuery, Query } from '../redux/reads/define';
@@ -17,6 +18,11 @@ import { space } from './theme';
 
 /** Rows that a refresh adds above do not move a reader who is further down. */
 const KEEP_PLACE = { minIndexForVisible: 0 };
+
+/** How far down the reader has left the top. */
+const AWAY = 40;
+
+export type ListHandle<Item> = FlatList<Item>;
 
 interface Shared<Item> {
   header: ReactNode;
@@ -30,6 +36,9 @@ interface Shared<Item> {
   actions?: ReactNode;
   /** Items stand apart, not as rows of one group. */
   apart?: boolean;
+  listRef?: RefObject<ListHandle<Item> | null>;
+  /** Told as the reader leaves the top, and comes back to it. */
+  onAwayFromTop?: (isAway: boolean) => void;
 }
 
 interface ListProps<Item> extends Shared<Item> {
@@ -45,7 +54,8 @@ export function List<Item extends { id: string }>(props: ListProps<Item>) {
   const { inline, pinned } = useActions(props.actions);
   const [isPulled, setPulled] = useState(false);
   const [isScrolled, setScrolled] = useState(false);
-  const list = useRef<FlatList<Item>>(null);
+  const ownRef = useRef<FlatList<Item>>(null);
+  const list = props.listRef ?? ownRef;
   useScrollToTop(list);
 
   const refetch = () => Promise.all([query, ...also].map(each => each.refetch()));
@@ -87,9 +97,10 @@ export function List<Item extends { id: string }>(props: ListProps<Item>) {
         ListFooterComponent={footer}
         onEndReached={onEndReached}
         onEndReachedThreshold={1}
-        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
-          setScrolled(contentOffset.y > layoutMeasurement.height)
-        }
+        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+          setScrolled(contentOffset.y > layoutMeasurement.height);
+          props.onAwayFromTop?.(contentOffset.y > AWAY);
+        }}
         maintainVisibleContentPosition={isScrolled ? KEEP_PLACE : undefined}
         refreshing={isPulled}
         onRefresh={() => void refresh()}

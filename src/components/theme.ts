@@ -13,6 +13,7 @@ const light = {
   toast: '#111114',
   logoGround: '#FFFFFF',
   bars: '#000000',
+  scrim: '#00000080',
   tint: '#0059D6',
   tintWash: '#E4EEFD',
   tintSolid: '#0059D6',
@@ -42,6 +43,7 @@ const dark: Palette = {
   toast: '#48484D',
   logoGround: '#FFFFFF',
   bars: '#000000',
+  scrim: '#000000A6',
   tint: '#70ADFF',
   tintWash: '#12294B',
   tintSolid: '#0B5BD3',
@@ -92,7 +94,14 @@ export function brandColor(name: string): string {
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
 export const radius = { small: 6, group: 14, card: 18, round: 999 } as const;
-export const size = { target: 44, control: 52, mark: 48, markLarge: 64, icon: 20 } as const;
+export const size = {
+  target: 44,
+  control: 52,
+  avatar: 40,
+  mark: 48,
+  markLarge: 64,
+  icon: 20,
+} as const;
 
 export const pill = (colors: Palette) =>
   ({

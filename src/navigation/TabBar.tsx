@@ -34,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             aria-selected={isCurrent}
             label={t(`tab.${name}`)}
             onPress={press}
-            style={[styles.tab, isLarge && styles.half, isLarge && isCurrent && styles.current]}
+            style={[styles.tab, isLarge && styles.padded, isLarge && isCurrent && styles.current]}
           >
             {!isLarge && (
               <View style={[styles.icon, isCurrent && styles.current]}>
@@ -59,8 +59,9 @@ const useStyles = themed(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: 'center', gap: space.xs / 2, paddingVertical: space.s },
-  half: { flexBasis: '50%' },
-  icon: { paddingHorizontal: space.l, paddingVertical: space.xs },
+  // Each is as wide as its word, and shares what is left.
+  tab: { flexGrow: 1, alignItems: 'center', gap: space.xs / 2, paddingVertical: space.s },
+  padded: { paddingHorizontal: space.m },
+  icon: { paddingHorizontal: space.m + 2, paddingVertical: space.xs },
   current: { borderRadius: radius.round, backgroundColor: colors.tintWash },
 }));

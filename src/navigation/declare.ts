@@ -14,7 +14,8 @@ export type Tabs = Record<
 export type Stack = {
   [Name in keyof StackScreens]: {
     component: ComponentType<ScreenProps<Name>>;
-    link: Link;
+    /** None for a screen that makes sense only from another. */
+    link?: Link;
   };
 };
 

@@ -5,26 +5,44 @@ import { account } from './account';
 import { auth } from './auth';
 import { cashback } from './cashback';
 import type { SignedOutStack, Stack, Tabs } from './declare';
+import { feed } from './feed';
 import { giftcards } from './giftcards';
+import { insights } from './insights';
+import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { offers } from './offers';
 import { rewards } from './rewards';
+import { work } from './work';
 
 export const SIGNED_OUT: SignedOutStack = auth.signedOut;
 
 /** In the order of the tab bar. */
-export const TABS: Tabs = { ...offers.tabs, ...cashback.tabs, ...rewards.tabs, ...account.tabs };
+export const TABS: Tabs = {
+  ...offers.tabs,
+  ...cashback.tabs,
+  ...rewards.tabs,
+  ...feed.tabs,
+  ...account.tabs,
+};
 
 const STACK: Stack = {
   ...offers.stack,
   ...cashback.stack,
   ...giftcards.stack,
+  ...feed.stack,
+  ...work.stack,
+  ...insights.stack,
+  ...moderation.stack,
   ...notifications.stack,
   ...account.stack,
 };
 
-const linksOf = <Link>(screens: Record<string, { link: Link }>) =>
-  Object.fromEntries(Object.entries(screens).map(([name, { link }]) => [name, link]));
+const linksOf = <Link>(screens: Record<string, { link?: Link }>) =>
+  Object.fromEntries(
+    Object.entries(screens).flatMap(([name, { link }]) =>
+      link === undefined ? [] : [[name, link]],
+    ),
+  );
 
 /** The tabs always lie under a linked screen. */
 function mapOf(tabs: Partial<Tabs>, stack: Partial<Stack>) {

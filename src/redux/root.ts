@@ -3,7 +3,9 @@ import { followOtherTabs } from './auth/otherTabs';
 import { revokeLeftSessions } from './auth/revoke';
 import { runSessions } from './auth/session';
 import { serveDevice } from './device/saga';
+import { keepDrafts, sendUploads } from './drafts/sagas';
 import { contained, launch } from './effects';
+import { sendLikes } from './feed/sendLikes';
 import { keepCards } from './giftcards/cards';
 import { runCheckout } from './giftcards/checkout';
 import { runPayments } from './giftcards/payment';
@@ -29,6 +31,9 @@ const SESSION_SAGAS = [
   keepCards,
   runCheckout,
   runPayments,
+  keepDrafts,
+  sendUploads,
+  sendLikes,
   registerDevice,
   markOpenedAsRead,
   followOtherTabs,

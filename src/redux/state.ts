@@ -1,5 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { sessionSlice } from './auth/slice';
+import { draftsSlice } from './drafts/slice';
+import { likesSlice } from './feed/likes';
 import { walletSlice } from './giftcards/slice';
 import { notificationsSlice } from './notifications/slice';
 import { cacheReducer } from './reads/cache';
@@ -10,6 +12,8 @@ export const reducer = combineSlices(
   { api: cacheReducer },
   sessionSlice,
   notificationsSlice,
+  draftsSlice,
+  likesSlice,
   syncSlice,
   toastSlice,
   walletSlice,

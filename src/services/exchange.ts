@@ -4,6 +4,7 @@ import { ERROR_STATUS } from '../../contract/errors';
 import type { Input, Reply, RouteName } from '../../contract/routes';
 import type { ErrorDetails } from '../../contract/shared';
 import type { Failure, Result } from './failure';
+import { fetchWithProgress } from './fetchWithProgress';
 import { noteStep } from './report';
 import { serverUrl } from './serverUrl';
 
@@ -13,6 +14,8 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 export interface SendOptions {
   idempotencyKey?: string;
   timeoutMs?: number;
+  /** Of an upload, from 0 to 1. */
+  onProgress?: (share: number) => void;
 }
 
 interface Parts extends AddressParts {
@@ -41,7 +44,12 @@ function failureOf(status: number, body: unknown): Failure {
 export async function exchange<Name extends RouteName>(
   route: Name,
   input: Input<Name>,
-  { idempotencyKey, timeoutMs, accessToken }: SendOptions & { accessToken?: string } = {},
+  {
+    idempotencyKey,
+    timeoutMs,
+    onProgress,
+    accessToken,
+  }: SendOptions & { accessToken?: string } = {},
 ): Promise<Result<Reply<Name>>> {
   const [method, template = ''] = route.split(' ');
   const parts = input as Parts;
@@ -52,7 +60,8 @@ export async function exchange<Name extends RouteName>(
     timeoutMs ?? (file ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS),
   );
   try {
-    const response = await fetch(serverUrl() + addressOf(template, parts), {
+    const request = onProgress ? fetchWithProgress(onProgress) : fetch;
+    const response = await request(serverUrl() + addressOf(template, parts), {
       method,
       signal: controller.signal,
       body: file ?? JSON.stringify(body),

@@ -1,6 +1,10 @@
 import { Platform, type TextInputProps } from 'react-native';
 
-export { KeyboardAwareScrollView, KeyboardProvider } from 'react-native-keyboard-controller';
+export {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+} from 'react-native-keyboard-controller';
 
 /** On Android, `one-time-code` waits for a text message. */
 export const emailedCodeHint = (): TextInputProps['autoComplete'] =>

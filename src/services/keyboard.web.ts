@@ -2,6 +2,7 @@ import { createElement } from 'react';
 import { ScrollView, type ScrollViewProps, type TextInputProps } from 'react-native';
 
 export { Fragment as KeyboardProvider } from 'react';
+export { KeyboardAvoidingView } from 'react-native';
 
 // A browser keeps the focused field in view by itself.
 export const KeyboardAwareScrollView = (props: ScrollViewProps & { bottomOffset?: number }) =>

@@ -36,6 +36,12 @@ export interface KeptSession {
   user: StoredUser;
 }
 
+/** What was being written, by its name, and the photos in it that the server has, by their place on the device. */
+export interface Drafts {
+  texts: Record<string, object>;
+  uploaded: Record<string, { id: string; url: string; at: number }>;
+}
+
 interface Stored {
   tokens: StoredTokens;
   user: StoredUser;
@@ -50,6 +56,7 @@ interface Stored {
   toRevoke: string[];
   language: Locale;
   pushDeclined: true;
+  drafts: Drafts;
   /** In a browser only. See keptSession.ts. */
   keptSession: KeptSession;
   sharesSession: true;
@@ -68,6 +75,7 @@ const PLACES: Record<keyof Stored, ['secret' | 'plain' | 'settings', string, 'ou
   toRevoke: ['secret', 'perks.v2.toRevoke', 'outlivesUser'],
   language: ['settings', 'perks.v1.language', 'outlivesUser'],
   pushDeclined: ['plain', 'perks.v2.pushDeclined'],
+  drafts: ['plain', 'perks.v2.drafts'],
   keptSession: ['settings', 'perks.v2.keptSession', 'outlivesUser'],
   sharesSession: ['plain', 'perks.v2.sharesSession'],
 };

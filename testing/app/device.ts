@@ -27,6 +27,9 @@ const blank = () => ({
   launchPush: null,
   /** Each payment sheet that was opened: its options, and how to end it. */
   sheets: [],
+  /** The device's pictures by their address, and what the camera and the gallery would give. */
+  files: new Map(),
+  picks: { camera: [], gallery: [] },
   isOnline: true,
   /** "METHOD /path" of each request that the app made. */
   requests: [],
@@ -51,6 +54,8 @@ export const device = {
 };
 
 export async function deviceFetch(url, init) {
+  if (url.startsWith('file:'))
+    return new Response(device.files.get(url), { headers: { 'content-type': 'image/jpeg' } });
   const request = `${init.method} ${new URL(url).pathname}`;
   device.requests.push(request);
   if (!device.isOnline) throw new TypeError('Network request failed');
@@ -98,6 +103,8 @@ async function request(name) {
 }
 
 export const permissions = {
+  PERMISSIONS: { IOS: { CAMERA: 'camera' }, ANDROID: { CAMERA: 'camera' } },
+  request,
   checkNotifications: async () => ({ status: await check('notifications') }),
   requestNotifications: async () => ({ status: await request('notifications') }),
 };
@@ -123,3 +130,30 @@ export const messaging = {
 export const razorpay = {
   open: options => new Promise((succeed, fail) => device.sheets.push({ options, succeed, fail })),
 };
+
+const pick = source => async () =>
+  device.picks[source].length > 0
+    ? { assets: device.picks[source].map(uri => ({ uri })) }
+    : { didCancel: true };
+
+export const imagePicker = { launchCamera: pick('camera'), launchImageLibrary: pick('gallery') };
+
+/** It reports half of an upload as sent, and then goes over the device's network. */
+export class DeviceXhr {
+  upload = {};
+  headers = {};
+  open = (method, url) => Object.assign(this, { method, url });
+  setRequestHeader = (name, value) => (this.headers[name] = value);
+  abort = () => this.onabort();
+  async send(body) {
+    this.upload.onprogress({ loaded: 1, total: 2 });
+    const response = await deviceFetch(this.url, {
+      method: this.method,
+      headers: this.headers,
+      body,
+    }).catch(() => undefined);
+    if (!response) return this.onerror();
+    Object.assign(this, { status: response.status, responseText: await response.text() });
+    this.onload();
+  }
+}

@@ -14,7 +14,7 @@ import { fcmStandIn } from '../fcm';
 import { startMailbox } from '../mailbox';
 import { razorpayStandIn } from '../razorpay';
 import { embeddedStorage, runOnEmbedded } from '../storage';
-import { device, deviceFetch } from './device';
+import { device, deviceFetch, DeviceXhr } from './device';
 
 export { device };
 
@@ -40,7 +40,11 @@ beforeAll(async () => {
       razorpay,
       moveClock: server.moveClock,
     });
-    Object.assign(globalThis, { __SERVER_URL__: server.url, fetch: deviceFetch });
+    Object.assign(globalThis, {
+      __SERVER_URL__: server.url,
+      fetch: deviceFetch,
+      XMLHttpRequest: DeviceXhr,
+    });
   }
   await start();
   /** For data that no route makes. The server stops meanwhile, and comes back at another address. */

@@ -31,14 +31,14 @@ async function cardOwner() {
   return asha;
 }
 
-test('seven requests that get a 401 together cause one refresh, and the user stays signed in', async () => {
+test('eight requests that get a 401 together cause one refresh, and the user stays signed in', async () => {
   const asha = await cardOwner();
   const replies = holdReplies(/^GET/);
   launchAs(withLapsedToken(asha));
-  await waitFor(() => expect(replies.held).toBe(7));
+  await waitFor(() => expect(replies.held).toBe(8));
   replies.release();
   await screen.findByLabelText('Your balance: 2,000 points');
-  await waitFor(() => expect(replies.held).toBe(14));
+  await waitFor(() => expect(replies.held).toBe(16));
   expect(device.count(REFRESH)).toBe(1);
   expect(device.keychain.get('perks.v1.tokens')).not.toContain(asha.refreshToken);
 

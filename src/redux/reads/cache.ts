@@ -1,5 +1,10 @@
 /** RTK Query's reducer, with two rules added: copies of a record agree, and the cache has a size. */
-import { isFulfilled, isRejectedWithValue, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  isFulfilled,
+  isRejectedWithValue,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 import { isRefusal, type Failure } from '../../services/failure';
 import { api } from '../api';
@@ -50,6 +55,15 @@ function bounded(entries: Entries): Entries {
   ]);
 }
 
+const withFields = (entries: Entries, record: Fields) =>
+  mapValues(entries, entry => {
+    const data = withRecord(entry.data, record);
+    return data === entry.data ? entry : { ...entry, data };
+  });
+
+/** A write's answer, for the record's copies, where asking for every list again would be too much. */
+export const recordLearned = createAction<Fields & { id: string }>('reads/recordLearned');
+
 function afterAnswer(entries: Entries, action: UnknownAction): Entries {
   const { queryCacheKey, originalArgs } = (
     action.meta as { arg: Entry & { queryCacheKey: string } }
@@ -57,10 +71,7 @@ function afterAnswer(entries: Entries, action: UnknownAction): Entries {
   const id = originalArgs?.params?.id;
   const answer = action.payload as Fields;
   if (id !== undefined && answer.id === id) {
-    return mapValues(entries, entry => {
-      const data = withRecord(entry.data, answer);
-      return data === entry.data ? entry : { ...entry, data };
-    });
+    return withFields(entries, answer);
   }
   if (id !== undefined && isRefusal(answer as unknown as Failure, 'not_found')) {
     return mapValues(entries, (entry, key) =>
@@ -77,6 +88,11 @@ export const isAnswer = (action: UnknownAction): action is UnknownAction =>
 
 export function cacheReducer(state: Cache | undefined, action: UnknownAction): Cache {
   const cache = api.reducer(state, action);
+  if (recordLearned.match(action))
+    return {
+      ...cache,
+      queries: withFields(cache.queries as Entries, action.payload) as Cache['queries'],
+    };
   if (!isAnswer(action)) return cache;
   return {
     ...cache,

@@ -5,7 +5,7 @@ import { REPLY_SHAPES } from '../../../contract/replyShapes';
 import { savedAnswers } from '../../services/storage';
 import { answersRestored, api } from '../api';
 import { onEvery, onThrottled, selectState, wait } from '../effects';
-import { isAnswer } from './cache';
+import { isAnswer, recordLearned } from './cache';
 import { SECRET_ROUTES } from './define';
 import { isSearch, latestFirst, listIn, type Entries, type Entry } from './entries';
 
@@ -65,31 +65,34 @@ export function* keepAnswers() {
   /** What the device holds. A length is worked out when it is first needed. */
   let saved = new Map<string, Entry & { chars?: number }>(Object.entries(yield* entriesNow()));
 
-  yield* onThrottled(SAVE_EVERY_MS)(isAnyOf(isAnswer, api.util.resetApiState), function* () {
-    const kept: typeof saved = new Map();
-    const changed = new Map<string, string>();
-    let room = MAX_TOTAL_CHARS;
-    for (const [key, entry] of latestFirst(yield* entriesNow())) {
-      if (entry.data === undefined || isSearch(entry)) continue;
-      const before = saved.get(key);
-      const isSame =
-        before?.data === entry.data && before.fulfilledTimeStamp === entry.fulfilledTimeStamp;
-      const text = isSame ? undefined : textOf(entry);
-      const chars = text?.length ?? before?.chars ?? textOf(entry).length;
-      if (chars > Math.min(room, MAX_ENTRY_CHARS)) continue;
-      room -= chars;
-      kept.set(key, { ...entry, chars });
-      if (text) changed.set(key, text);
-    }
-    for (const key of saved.keys()) if (!kept.has(key)) void savedAnswers.remove(FORMAT + key);
-    for (const [key, text] of changed) {
-      // On a full device, no copy is better than one that is known to be wrong.
-      void savedAnswers
-        .save(FORMAT + key, text)
-        .then(isSaved => isSaved || savedAnswers.remove(FORMAT + key));
-    }
-    saved = kept;
-  });
+  yield* onThrottled(SAVE_EVERY_MS)(
+    isAnyOf(isAnswer, recordLearned, api.util.resetApiState),
+    function* () {
+      const kept: typeof saved = new Map();
+      const changed = new Map<string, string>();
+      let room = MAX_TOTAL_CHARS;
+      for (const [key, entry] of latestFirst(yield* entriesNow())) {
+        if (entry.data === undefined || isSearch(entry)) continue;
+        const before = saved.get(key);
+        const isSame =
+          before?.data === entry.data && before.fulfilledTimeStamp === entry.fulfilledTimeStamp;
+        const text = isSame ? undefined : textOf(entry);
+        const chars = text?.length ?? before?.chars ?? textOf(entry).length;
+        if (chars > Math.min(room, MAX_ENTRY_CHARS)) continue;
+        room -= chars;
+        kept.set(key, { ...entry, chars });
+        if (text) changed.set(key, text);
+      }
+      for (const key of saved.keys()) if (!kept.has(key)) void savedAnswers.remove(FORMAT + key);
+      for (const [key, text] of changed) {
+        // On a full device, no copy is better than one that is known to be wrong.
+        void savedAnswers
+          .save(FORMAT + key, text)
+          .then(isSaved => isSaved || savedAnswers.remove(FORMAT + key));
+      }
+      saved = kept;
+    },
+  );
 
   yield* onEvery(cacheDistrusted.match, function* () {
     yield* put(api.util.resetApiState());

@@ -16,9 +16,9 @@ export function useWrite<Name extends WriteRoute>(route: Name) {
   const [failure, setFailure] = useState<Failure>();
   const unsettled = useRef<{ text: string; key: string }>(undefined);
 
-  async function attempt(input: Input<Name>): Promise<Result<Reply<Name>>> {
+  async function attempt(input: Input<Name>, ownKey?: string): Promise<Result<Reply<Name>>> {
     const text = JSON.stringify(input);
-    const key = unsettled.current?.text === text ? unsettled.current.key : nanoid(32);
+    const key = ownKey ?? (unsettled.current?.text === text ? unsettled.current.key : nanoid(32));
     setFailure(undefined);
     const result = await new Promise<Result<unknown>>(answer =>
       dispatch(writeRequested({ route, input, idempotencyKey: key, answer })),
@@ -29,8 +29,16 @@ export function useWrite<Name extends WriteRoute>(route: Name) {
   }
 
   return {
-    /** Resolves to nothing for a second tap, and when the user has left the screen meanwhile. */
-    send: (input: Input<Name>) => run(() => attempt(input)),
+    /**
+     * Resolves to nothing for a second tap, and when the user has left the screen meanwhile. A
+     * draft brings its own key, which outlives the screen, and is told of its success whoever is watching.
+     */
+    send: (input: Input<Name>, draft?: { key: string; onSent: () => void }) =>
+      run(async () => {
+        const result = await attempt(input, draft?.key);
+        if (result.data) draft?.onSent();
+        return result;
+      }),
     isBusy,
     failure,
     dismiss: () => setFailure(undefined),

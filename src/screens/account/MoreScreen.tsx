@@ -26,6 +26,23 @@ export function MoreScreen() {
             />
           </Group>
         )}
+        {user?.status === 'active' && (
+          <Group>
+            <TextRow
+              icon="volume-2"
+              title={t('work.title')}
+              detail={t('work.hint')}
+              onPress={() => navigation.navigate('Work')}
+            />
+            {user.role === 'manager' && (
+              <TextRow
+                icon="bar-chart-2"
+                title={t('insights.title')}
+                onPress={() => navigation.navigate('Insights')}
+              />
+            )}
+          </Group>
+        )}
         <Group>
           <TextRow
             icon="bell"

@@ -29,6 +29,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             title={t('help.title')}
             onPress={() => navigation.navigate('Help')}
           />
+          {user.status === 'active' && (
+            <TextRow
+              icon="slash"
+              title={t('block.list')}
+              onPress={() => navigation.navigate('Blocked')}
+            />
+          )}
         </Group>
         <LanguageChoice />
         <AlertSwitches user={user} />

@@ -28,7 +28,7 @@ test('acceptance check 12: Canadian French changes the tabs and screens, and is 
   await tap('Français (Canada)', 'radio');
   await see('Langue');
   await tap('Retour');
-  expect(tabs()).toEqual(['Accueil', 'Remises', 'Récompenses', 'Plus']);
+  expect(tabs()).toEqual(['Accueil', 'Remises', 'Récompenses', 'Fil', 'Plus']);
   await openTab('Remises');
   await see('Remises en argent');
   await see(/votre magasinage .* des rabais/);

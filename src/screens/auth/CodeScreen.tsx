@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { CODE_LENGTH, CODE_LIFE_MINUTES, normalizeCode } from '../../../contract/auth.rules';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
+import { Form } from '../../components/Form';
 import { Group } from '../../components/Group';
 import { FailureNotice, News } from '../../components/Notice';
 import { Footnote } from '../../components/Page';
@@ -20,7 +21,6 @@ import { emailedCodeHint } from '../../services/keyboard';
 import { shelves } from '../../services/shelves';
 import type { SentCode } from '../../services/storage';
 import type { ScreenProps } from '../../utils/routes';
-import { Form } from './Form';
 import { useCodeRequest, useSecondsUntil } from './useCodeRequest';
 
 function Resend({ email, resendAt }: SentCode) {

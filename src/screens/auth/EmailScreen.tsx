@@ -3,6 +3,7 @@ import { isEmail, normalizeEmail } from '../../../contract/auth.rules';
 import { Button } from '../../components/Button';
 import { DeletionNotice } from '../../components/DeletionNotice';
 import { Field } from '../../components/Field';
+import { Form } from '../../components/Form';
 import { LanguageChoice } from '../../components/LanguageChoice';
 import { Notice } from '../../components/Notice';
 import { Footnote } from '../../components/Page';
@@ -13,7 +14,6 @@ import { useAppSelector } from '../../redux/hooks';
 import { faultsField } from '../../services/failure';
 import type { ScreenProps } from '../../utils/routes';
 import { CardFan } from './CardFan';
-import { Form } from './Form';
 import { useCodeRequest, useSecondsUntil } from './useCodeRequest';
 
 function Wait({ until }: { until: number }) {

@@ -37,7 +37,7 @@ test('the mailed code opens Home, and the user is still signed in after a restar
   await see('No offers yet');
   relaunch();
   await see('Your perks');
-  expect(tabs()).toEqual(['Home', 'Cashback', 'Rewards', 'More']);
+  expect(tabs()).toEqual(['Home', 'Cashback', 'Rewards', 'Feed', 'More']);
 });
 
 test('a pasted code keeps its leading zero and loses its spaces, and a wrong one says so', async () => {

@@ -17,7 +17,9 @@ import { useWords } from '../../components/useWords';
 import { useAppSelector } from '../../redux/hooks';
 import { useCategories, useMerchants, useOffers } from '../../redux/offers/endpoints';
 import { usePoints } from '../../redux/rewards/endpoints';
+import { useLatestAnnouncement } from '../../redux/work/endpoints';
 import { FoundBrands } from './FoundBrands';
+import { LatestNews } from './LatestNews';
 import { TopBrands } from './TopBrands';
 
 function BalancePill({ balance }: { balance: number }) {
@@ -49,6 +51,7 @@ export function HomeScreen() {
   const categories = useCategories({});
   const merchants = useMerchants({ query: { q, category } });
   const points = usePoints({});
+  const news = useLatestAnnouncement({});
 
   const isFiltered = q !== '' || category !== '';
   const brands =
@@ -82,6 +85,7 @@ export function HomeScreen() {
         selected={category}
         onSelect={setCategory}
       />
+      {!isFiltered && <LatestNews query={news} />}
       {brands.length > 0 &&
         (isFiltered ? (
           <FoundBrands key={`${q} ${category}`} brands={brands} more={merchants.more} />
@@ -95,7 +99,7 @@ export function HomeScreen() {
     <Screen place="tab">
       <OfferList
         query={offers}
-        also={[categories, merchants, points]}
+        also={[categories, merchants, points, news]}
         header={header}
         title={hasOnlyBrands ? undefined : t(isFiltered ? 'cashback.offers' : 'home.latest')}
         empty={

@@ -12,6 +12,7 @@ export const common = {
   'common.points_one': { en: '{{number}} point', fr: '{{number}} point' },
   'common.points_other': { en: '{{number}} points', fr: '{{number}} points' },
   'common.dismiss': { en: 'Dismiss', fr: 'Fermer' },
+  'common.cancel': { en: 'Cancel', fr: 'Annuler' },
   'common.language': { en: 'Language', fr: 'Langue' },
   'common.systemSettings': { en: 'Open phone settings', fr: 'Ouvrir les réglages' },
 

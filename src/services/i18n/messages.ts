@@ -3,12 +3,17 @@ import { account } from './account';
 import { auth } from './auth';
 import { cashback } from './cashback';
 import { common } from './common';
+import { feed } from './feed';
 import { giftcards } from './giftcards';
+import { insights } from './insights';
+import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { offers } from './offers';
 import { payments } from './payments';
+import { photos } from './photos';
 import { rewards } from './rewards';
 import { settings } from './settings';
+import { work } from './work';
 
 const ALL = {
   ...common,
@@ -19,6 +24,11 @@ const ALL = {
   ...rewards,
   ...giftcards,
   ...payments,
+  ...feed,
+  ...photos,
+  ...moderation,
+  ...work,
+  ...insights,
   ...notifications,
   ...settings,
 };

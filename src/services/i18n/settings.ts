@@ -36,8 +36,8 @@ export const settings = {
     fr: 'Que voit mon entreprise ?',
   },
   'answer.employer': {
-    en: 'Whether you use the app. Never your orders, your balance or your cards.',
-    fr: 'Si vous utilisez l’appli. Jamais vos commandes, votre solde ni vos cartes.',
+    en: 'Whether you use the app, and what you do in the feed. Never your orders, your balance or your cards.',
+    fr: 'Si vous utilisez l’appli, et ce que vous faites dans le fil. Jamais vos commandes, votre solde ni vos cartes.',
   },
   'question.leaving': {
     en: 'What if I leave my company?',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { pageStyles } from '../../components/Page';
-import { useTextScale } from '../../services/accessibility';
-import { KeyboardAwareScrollView } from '../../services/keyboard';
+import { useTextScale } from '../services/accessibility';
+import { KeyboardAwareScrollView } from '../services/keyboard';
+import { pageStyles } from './Page';
 
 /** Room under the focused field for two lines of error and the button, at the usual text size. */
 const ROOM_BELOW_FIELD = 150;

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './Button';
+import { Text } from './Text';
+import { radius, space } from './theme';
+import { themed } from './useTheme';
+import { useWords } from './useWords';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A few choices at the foot of the screen. It is open while it is drawn. */
+export function Sheet({ title, onClose, children }: Props) {
+  const styles = useStyles();
+  const { t } = useWords();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.scrim, { paddingTop: top + space.xxl }]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <ScrollView
+          style={styles.sheet}
+          contentContainerStyle={[styles.content, { paddingBottom: bottom + space.l }]}
+        >
+          <Text variant="section" heading={2}>
+            {title}
+          </Text>
+          {children}
+          <Button look="secondary" label={t('common.cancel')} onPress={onClose} />
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themed(colors => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
+  },
+  sheet: {
+    width: '100%',
+    maxWidth: 480,
+    flexGrow: 0,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.line,
+    backgroundColor: colors.ground,
+  },
+  content: { gap: space.l, padding: space.l },
+}));

@@ -1,0 +1,3 @@
+import { defineRead } from '../reads/define';
+
+export const { useRead: useInsights } = defineRead('GET /insights');

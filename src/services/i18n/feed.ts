@@ -1,0 +1,60 @@
+export const feed = {
+  'tab.Feed': { en: 'Feed', fr: 'Fil' },
+
+  'feed.title': { en: 'Feed', fr: 'Fil de l’équipe' },
+  'feed.post': { en: 'Post', fr: 'Publication' },
+  'feed.empty': { en: 'No posts yet', fr: 'Rien de publié' },
+  'feed.emptyHint': {
+    en: 'Be the first: share something that you or a colleague got done.',
+    fr: 'Lancez-vous : racontez une réussite, la vôtre ou celle de collègues.',
+  },
+  'feed.new_one': { en: '{{count}} new post', fr: '{{count}} nouveauté' },
+  'feed.new_other': { en: '{{count}} new posts', fr: '{{count}} nouveautés' },
+  'feed.readOn': { en: 'Read more', fr: 'Lire la suite' },
+  'feed.credit': { en: 'Credit to {{names}}', fr: 'Bravo à {{names}}' },
+  'feed.photoBy': { en: 'Photo from {{name}}', fr: 'Photo de {{name}}' },
+  'feed.like': { en: 'Like', fr: 'J’aime' },
+  'feed.liked': { en: 'Liked', fr: 'Vous aimez' },
+  'feed.likeFailed': { en: 'Your like was not saved.', fr: 'Votre choix n’a pas été enregistré.' },
+  'feed.comment': { en: 'Comment', fr: 'Commenter' },
+  'feed.comments_one': { en: '{{count}} comment', fr: '{{count}} commentaire' },
+  'feed.comments_other': { en: '{{count}} comments', fr: '{{count}} commentaires' },
+
+  'comment.label': { en: 'Your comment', fr: 'Votre commentaire' },
+  'comment.placeholder': { en: 'Comment, or @ someone', fr: 'Commenter, ou @nom' },
+  'comment.send': { en: 'Send', fr: 'Envoyer' },
+  'comment.none': { en: 'No comments yet', fr: 'Aucun commentaire' },
+  'comment.gone': { en: 'That comment was removed.', fr: 'Ce commentaire a été supprimé.' },
+  'comment.unsent': {
+    en: 'Your comment was not sent.',
+    fr: 'Votre commentaire n’a pas été envoyé.',
+  },
+  'comment.copied': { en: 'Comment copied', fr: 'Commentaire copié' },
+
+  'mention.nobody': { en: 'No colleague has that name.', fr: 'Personne ne porte ce nom.' },
+  'mention.limit': {
+    en: 'You can name up to {{max}} colleagues.',
+    fr: 'Vous pouvez citer {{max}} collègues au plus.',
+  },
+  'mention.left': {
+    en: 'Someone you named has left the company. Remove them to go on.',
+    fr: 'Une personne citée a quitté l’entreprise. Retirez-la pour continuer.',
+  },
+
+  'compose.title': { en: 'Share an achievement', fr: 'Partager une réussite' },
+  'compose.resume': { en: 'Finish your draft', fr: 'Reprendre le brouillon' },
+  'compose.audience': {
+    en: 'Everyone in your company will see it.',
+    fr: 'Toute votre entreprise la verra.',
+  },
+  'compose.text': { en: 'What happened?', fr: 'Que s’est-il passé ?' },
+  'compose.blank': { en: 'Write a few words.', fr: 'Écrivez quelques mots.' },
+  'compose.credit': { en: 'Give credit to', fr: 'Dire bravo à' },
+  'compose.creditHint': { en: 'A colleague’s name', fr: 'Un nom' },
+  'compose.credited': { en: 'Credited', fr: 'Bravo à' },
+  'compose.uncredit': { en: 'Remove', fr: 'Retirer' },
+  'compose.post': { en: 'Post', fr: 'Publier' },
+  'compose.waiting': { en: 'Waiting for the photo', fr: 'Photo en attente' },
+  'compose.failed': { en: 'Your draft is kept.', fr: 'Votre brouillon est conservé.' },
+  'compose.discard': { en: 'Discard the draft', fr: 'Jeter le brouillon' },
+} as const;
