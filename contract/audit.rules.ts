@@ -24,6 +24,8 @@ export const AUDIT_ACTIONS = [
   'refund.retry',
   'post.remove',
   'comment.remove',
+  'ad.remove',
+  'message.remove',
   'report.close',
   'announcement.add',
   'announcement.edit',

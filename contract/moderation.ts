@@ -20,7 +20,7 @@ const content = z.object({
   id,
   author: z.string().describe('Their email'),
   text: z.string(),
-  photoUrl: photoUrl.nullable(),
+  photoUrls: z.array(photoUrl),
   createdAt: instant,
 });
 
@@ -67,4 +67,7 @@ export const moderationRoutes = {
   'DELETE /admin/posts/:id': { ...removal, summary: 'Remove a post' },
   'GET /admin/comments': { ...table, summary: "A company's comments", reply: pageOf(content) },
   'DELETE /admin/comments/:id': { ...removal, summary: 'Remove a comment' },
+  'GET /admin/ads': { ...table, summary: "A company's listed ads", reply: pageOf(content) },
+  'DELETE /admin/ads/:id': { ...removal, summary: 'Remove an ad' },
+  'DELETE /admin/messages/:id': { ...removal, summary: 'Remove a message that was reported' },
 } satisfies RouteTable;

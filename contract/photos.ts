@@ -9,7 +9,7 @@ export const photoUrl = z
 export const photoRoutes = {
   'POST /photos': {
     access: 'participant',
-    summary: 'Store a JPEG, PNG or WebP picture, for one post',
+    summary: 'Store a JPEG, PNG or WebP picture, for one post or ad',
     upload: { types: ['image/jpeg', 'image/png', 'image/webp'], maxBytes: MAX_UPLOAD_BYTES },
     key: 'optional',
     status: 201,

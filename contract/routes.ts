@@ -4,9 +4,11 @@ import type { Access } from './access';
 import { accountRoutes } from './account';
 import { lookUpRoutes } from './account.admin';
 import { consoleRoutes } from './admin';
+import { adRoutes } from './ads';
 import { auditRoutes } from './audit';
 import { authRoutes } from './auth';
 import { cashbackRoutes } from './cashback';
+import { chatRoutes } from './chat';
 import { companyRoutes } from './companies';
 import { feedRoutes } from './feed';
 import { giftCardRoutes } from './giftcards';
@@ -59,6 +61,8 @@ export const ROUTES = {
   ...workRoutes,
   ...workAdminRoutes,
   ...insightRoutes,
+  ...adRoutes,
+  ...chatRoutes,
 };
 
 type Routes = typeof ROUTES;

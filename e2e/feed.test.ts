@@ -190,10 +190,11 @@ test('two colleagues and an admin: a photo, a mention, a reward, a report and it
 });
 
 test("an operator funds a company's pool", async () => {
-  const { page, errors, press, field, row, look } = await openConsole(
+  const { page, errors, visit, press, field, row, look } = await openConsole(
     demo,
     'operator@perks.example',
   );
+  await visit('page.companies');
   await page.getByRole('link', { name: 'Globex' }).click();
   await page.getByRole('link', { name: 'Awards' }).click();
   await press('pool.fund');

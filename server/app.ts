@@ -12,6 +12,7 @@ import { handleError } from './http/errorHandler';
 import { publishOpenApi } from './http/openapi';
 import { serveWebApp } from './http/webApp';
 import { MAX_JSON_BYTES } from './limits';
+import { Request } from './live/routes';
 
 const UPLOAD_TIMEOUT_MS = 300_000;
 
@@ -22,6 +23,7 @@ export async function buildApp(context: Context, trustProxy: string[]): Promise<
     requestTimeout: UPLOAD_TIMEOUT_MS,
     trustProxy: trustProxy.length > 0 && trustProxy,
     frameworkErrors: handleError,
+    http: { IncomingMessage: Request },
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);

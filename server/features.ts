@@ -2,6 +2,7 @@
 import type { ImportKind } from '../contract/imports.rules';
 import { serveLookUp } from './account/lookUpRoutes';
 import { serveAccount } from './account/routes';
+import { serveAds, serveChat } from './ads/routes';
 import { serveAuth } from './auth/routes';
 import { ordersFile } from './cashback/ordersFile';
 import { serveCashback } from './cashback/routes';
@@ -90,6 +91,8 @@ export const SERVICES: ((app: App, context: Context) => void)[] = [
   serveWork,
   serveWorkAdmin,
   serveInsights,
+  serveAds,
+  serveChat,
   (app, context) => serveImports(app, context, FILES),
 ];
 

@@ -1,5 +1,6 @@
 import { lte } from 'drizzle-orm';
 import { eraseDueAccounts } from './account/erasure';
+import { dropEmptyThreads } from './ads/threads';
 import { rateCounters, sessions, signInCodes } from './auth/tables';
 import type { Context } from './context';
 import type { Database } from './db/types';
@@ -18,6 +19,7 @@ export async function keepHouse(database: Database): Promise<void> {
     await database.db.delete(table).where(lte(table.expiresAt, new Date()));
   }
   await dropOldNotifications(database.db);
+  await dropEmptyThreads(database.db);
   await dropUnusedPhotos(database.db);
   await dropUnusedLogos(database.db);
   await database.maintain?.();

@@ -31,6 +31,9 @@ test("no route of the app's shows anything of another's, and no log holds a secr
   const mira = await server.signIn(`mira.s@${domain}`);
   const post = await mira.post('Our secret launch');
   const comment = await mira.comment(post, 'Our secret date');
+  const ad = await mira.advertise({ title: 'Our secret desk' });
+  const thread = await asha.approach(ad, 2718.28);
+  const bid = (await asha.get(`/threads/${thread.id}`)).lastMessage;
   const admin = await server.admin(domain);
   await server.asOperator('POST', `/admin/companies/${asha.user.company.id}/funding`, {
     points: 1e6,
@@ -95,6 +98,20 @@ test("no route of the app's shows anything of another's, and no log holds a secr
     'GET /announcements/latest': [],
     'GET /announcements/{id}': [`/announcements/${news.id}`],
     'GET /insights': [],
+    'GET /ads': [],
+    'GET /ads/{id}': [`/ads/${ad.id}`],
+    'POST /ads': ['/ads', { ...ad, photoIds: [...ad.photoIds, photo.id] }],
+    'PATCH /ads/{id}': [`/ads/${ad.id}`, { price: 1 }],
+    'DELETE /ads/{id}': [`/ads/${ad.id}`],
+    'POST /ads/{id}/threads': [`/ads/${ad.id}/threads`],
+    'GET /threads': [],
+    'GET /threads/unread': [],
+    'GET /threads/{id}': [`/threads/${thread.id}`],
+    'POST /threads/{id}/read': [`/threads/${thread.id}/read`],
+    'GET /threads/{id}/messages': [`/threads/${thread.id}/messages`],
+    'POST /threads/{id}/messages': [`/threads/${thread.id}/messages`, { body: 'Hello' }],
+    'POST /messages/{id}/accept': [`/messages/${bid.id}/accept`],
+    'POST /messages/{id}/decline': [`/messages/${bid.id}/decline`],
     'GET /help': [],
     'GET /notifications': [],
     'GET /notifications/unread': [],
@@ -118,6 +135,8 @@ test("no route of the app's shows anything of another's, and no log holds a secr
     asha.user.email,
     photo.id,
     '314159',
+    '2718.28',
+    thread.id,
     card.id,
     card.code,
     card.pin,
@@ -161,6 +180,12 @@ test("no route of the app's shows anything of another's, and no log holds a secr
   expect(await asha.get('/me')).toEqual(asha.user);
   expect(await asha.all('/giftcard-orders')).toEqual([card]);
   expect(await mira.get(`/comments/${comment.id}`)).toEqual(comment);
+
+  expect(await mira.get(`/ads/${ad.id}`)).toEqual(ad);
+  expect(await mira.all(`/threads/${thread.id}/messages`)).toMatchObject([
+    { body: 'Hello' },
+    { offerStatus: 'open' },
+  ]);
 
   await mailbox.stop();
   await server.start(`mira@${domain}`);

@@ -7,6 +7,12 @@ import { OPERATOR_TOKEN } from './storage';
 const realFetch = globalThis.fetch;
 
 let made = 0;
+/** A PNG of one pixel. */
+export const DOT = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==',
+  'base64',
+);
+
 export const unique = prefix => `${prefix}${++made}x`;
 
 /** The operator and employees of a running server, as they would use it over HTTP. */
@@ -102,6 +108,16 @@ export function clientOf(server, mailbox) {
           'content-type': 'image/jpeg',
           ...(key && { 'idempotency-key': key }),
         }),
+      /** The fields of an ad, with a photo that is uploaded for it. */
+      adFields: async fields => ({
+        ...{ title: 'Desk', description: 'Teak', price: 3000, category: 'furniture' },
+        photoIds: [(await employee.upload(DOT)).body.id],
+        ...fields,
+      }),
+      advertise: async fields => employee.do('POST', '/ads', await employee.adFields(fields)),
+      approach: ({ id }, offerAmount) => employee.do('POST', `/ads/${id}/threads`, { offerAmount }),
+      say: ({ id }, body) => employee.do('POST', `/threads/${id}/messages`, { body }),
+      messages: ({ id }) => employee.all(`/threads/${id}/messages`),
       /** Earns confirmed points through a merchant of its own at 10%. */
       async earn(points) {
         const click_ref = await employee.click(await client.merchant({ cashback_rate_pct: 10 }));

@@ -3,6 +3,12 @@ export const moderation = {
   'moderation.reports': { en: 'Reported', fr: 'Signalements' },
   'moderation.posts': { en: 'Posts', fr: 'Publications' },
   'moderation.comments': { en: 'Comments', fr: 'Commentaires' },
+  'moderation.ads': { en: 'Ads', fr: 'Petites annonces' },
+  'moderation.kind': { en: 'Kind', fr: 'Type' },
+  'reported.post': { en: 'Post', fr: 'Publication' },
+  'reported.comment': { en: 'Comment', fr: 'Commentaire' },
+  'reported.ad': { en: 'Ad', fr: 'Petite annonce' },
+  'reported.message': { en: 'Message', fr: 'Message' },
   'moderation.none': { en: 'Nothing is waiting.', fr: 'Rien n’est en attente.' },
   'moderation.author': { en: 'Author', fr: 'Auteur' },
   'moderation.content': { en: 'Content', fr: 'Contenu' },
@@ -24,5 +30,7 @@ export const moderation = {
 
   'action.post.remove': { en: 'Removed a post', fr: 'Publication supprimée' },
   'action.comment.remove': { en: 'Removed a comment', fr: 'Commentaire supprimé' },
+  'action.ad.remove': { en: 'Removed an ad', fr: 'Petite annonce supprimée' },
+  'action.message.remove': { en: 'Removed a message', fr: 'Message supprimé' },
   'action.report.close': { en: 'Closed a report', fr: 'Signalement clos' },
 } as const;

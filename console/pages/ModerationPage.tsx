@@ -13,14 +13,16 @@ type Written = RowOf<'GET /admin/posts'>;
 const REMOVALS = {
   post: 'DELETE /admin/posts/:id',
   comment: 'DELETE /admin/comments/:id',
+  ad: 'DELETE /admin/ads/:id',
+  message: 'DELETE /admin/messages/:id',
 } as const;
 
-function Content({ text, photoUrl }: Written) {
+function Content({ text, photoUrls }: Written) {
   const { t } = useWords();
   return (
-    <Group wrap="nowrap" align="start" gap="sm" miw={200}>
-      {photoUrl && (
-        <Anchor href={photoUrl} target="_blank" rel="noreferrer" flex="none">
+    <Group align="start" gap="sm" miw={200}>
+      {photoUrls.map(photoUrl => (
+        <Anchor key={photoUrl} href={photoUrl} target="_blank" rel="noreferrer" flex="none">
           <Image
             src={thumbnailOf(photoUrl)}
             alt={t('moderation.photo')}
@@ -29,7 +31,7 @@ function Content({ text, photoUrl }: Written) {
             radius="md"
           />
         </Anchor>
-      )}
+      ))}
       <Text size="sm" style={{ whiteSpace: 'pre-line', overflowWrap: 'anywhere' }}>
         {text}
       </Text>
@@ -74,7 +76,7 @@ export function ModerationPage() {
       view: (row: Written) => <Content {...row} />,
     },
   ] as const;
-  const tableOf = (type: 'post' | 'comment') => (
+  const tableOf = (type: Exclude<ReportType, 'message'>) => (
     <Table
       route={`GET /admin/${type}s`}
       input={{}}
@@ -99,7 +101,11 @@ export function ModerationPage() {
               name={t('moderation.reports')}
               first={['createdAt', 'asc']}
               empty={t('moderation.none')}
-              columns={[...columns, { label: t('field.reason'), value: reasonOf }]}
+              columns={[
+                ...columns,
+                { label: t('moderation.kind'), value: ({ type }) => t(`reported.${type}`) },
+                { label: t('field.reason'), value: reasonOf },
+              ]}
               actions={row => (
                 <>
                   {ask('keep', row, () =>
@@ -112,6 +118,7 @@ export function ModerationPage() {
           ),
           posts: tableOf('post'),
           comments: tableOf('comment'),
+          ads: tableOf('ad'),
         }}
       />
       {dialog}

@@ -22,6 +22,9 @@ const LIMITS = {
   photos: { uses: 200, windowMs: HOUR_MS },
   reports: { uses: 60, windowMs: HOUR_MS },
   blocks: { uses: 60, windowMs: HOUR_MS },
+  ads: { uses: 200, windowMs: HOUR_MS },
+  approaches: { uses: 120, windowMs: HOUR_MS },
+  messages: { uses: 1200, windowMs: HOUR_MS },
   announcements: { uses: 100, windowMs: HOUR_MS },
   paymentChecks: { uses: 1, windowMs: 4000 },
 };

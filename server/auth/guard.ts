@@ -15,7 +15,10 @@ import { sessions } from './tables';
 
 const VERIFIED_TOKENS_KEPT = 10_000;
 
-export interface Caller extends Claims {
+/** `exp` is when the token ends, in epoch seconds. */
+type Verified = Claims & { exp: number };
+
+export interface Caller extends Verified {
   /** These three are read with the session check, so that what is cached needs no query of its own. */
   catalogVersion: number;
   lastExpiry: string;
@@ -43,7 +46,7 @@ declare module 'fastify' {
   }
 }
 
-function createAuthenticate({ database: { db }, keys, report }: Context) {
+export function createAuthenticate({ database: { db }, keys, report }: Context) {
   const key = keys.accessTokenKey;
   const verify = createVerifier({ key, algorithms: ['HS256'], cache: VERIFIED_TOKENS_KEPT });
 
@@ -90,9 +93,9 @@ function createAuthenticate({ database: { db }, keys, report }: Context) {
   );
 
   return async (accessToken: string, access: AppAccess): Promise<Caller> => {
-    let claims: Claims;
+    let claims: Verified;
     try {
-      claims = verify(accessToken) as Claims;
+      claims = verify(accessToken) as Verified;
     } catch {
       throw signInAgain();
     }

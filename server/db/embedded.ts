@@ -111,6 +111,7 @@ export async function openEmbedded(folder: string): Promise<Database> {
         await prepare?.(db);
         return db.transaction(work);
       }),
+    listen: (channel, onPayload) => client.listen(channel, onPayload),
     async place() {
       // No copy keeps a file's birth, and this file is never rewritten.
       const { ino, birthtimeNs } = await fs.promises.stat(join(dataDir, 'PG_VERSION'), {

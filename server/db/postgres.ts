@@ -11,6 +11,7 @@ import type { Database } from './types';
 const EXCLUSIVE_LOCK = 0x7065726b;
 // These end before the app's 10 s timeout, so that it gets a 503 rather than silence.
 const CONNECT_TIMEOUT_MS = 4000;
+const PROBE_EVERY_MS = 10_000;
 /** PostgreSQL cancels the statement, so a write that was answered 503 does not commit later. */
 const TIMED: pg.PoolConfig = {
   statement_timeout: 4000,
@@ -53,8 +54,42 @@ async function withConnection<Result>(
   }
 }
 
+const listenerOn =
+  (connectionString: string): Database['listen'] =>
+  async (channel, onPayload, onLost) => {
+    const client = new pg.Client({
+      connectionString,
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      ...TIMED,
+    });
+    let isOver = false;
+    async function stop() {
+      if (isOver) return;
+      isOver = true;
+      clearInterval(probing);
+      onLost();
+      await client.end();
+    }
+    // A network that has gone silent shows only when it is asked something.
+    const probing = setInterval(
+      () => void client.query('select').catch(stop),
+      PROBE_EVERY_MS,
+    ).unref();
+    client
+      .on('error', () => void stop())
+      .on('notification', ({ payload = '' }) => onPayload(payload));
+    try {
+      await client.connect();
+      await client.query(`listen ${client.escapeIdentifier(channel)}`);
+    } catch (cause) {
+      void stop();
+      throw databaseUnavailable(cause);
+    }
+    return stop;
+  };
+
 export async function openPostgres(connectionString: string): Promise<Database> {
-  // 24 connections in all, as the manual says.
+  // With the one that listens, 25 connections in all, as the manual says.
   const requests = createPool({ connectionString, max: 8, ...TIMED });
   const redemptions = createPool({ connectionString, max: 8, ...TIMED });
   const searches = createPool({ connectionString, max: 4, ...TIMED });
@@ -92,6 +127,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
           }),
         ),
       ),
+    listen: listenerOn(connectionString),
     place: async () => only((await requests.query<{ place: string }>(PLACE)).rows).place,
     pools: () =>
       Object.entries(pools).map(([name, pool]) => ({

@@ -26,6 +26,15 @@ export interface Database {
     work: (tx: Db) => Promise<Result>,
     prepare?: (db: Db) => Promise<void>,
   ) => Promise<Result>;
+  /**
+   * Hears a channel of NOTIFY, and resolves to what stops that. After `onLost`, which a failure to start
+   * calls too, nothing more is heard.
+   */
+  listen: (
+    channel: string,
+    onPayload: (payload: string) => void,
+    onLost: () => void,
+  ) => Promise<() => Promise<void>>;
   /** Names the place where the data lies. A copy of the data is in another. */
   place: () => Promise<string>;
   /** The embedded database has none. */

@@ -10,9 +10,10 @@ import { readCursor, rowsToFetch, toPage } from '../http/paging';
 import { notify } from '../notifications/notify';
 import { findNamed, personIn } from '../people/colleagues';
 import type { Identity } from '../people/users';
+import { madeBefore } from '../people/written';
 import { searchText } from '../search/words';
 import { markedPeople, markMentions, withNames } from './mentions';
-import { isVisibleTo, madeBefore } from './posts';
+import { isVisibleTo } from './posts';
 import { comments, posts } from './tables';
 
 const visiblePost = (db: Db, reader: Identity, postId: string) =>

@@ -2,10 +2,11 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { NewPost } from '../../contract/feed';
 import type { Context } from '../context';
 import type { Db } from '../db/types';
-import { forbidden, keyReused, notFound } from '../errors';
+import { forbidden, notFound } from '../errors';
 import { notify } from '../notifications/notify';
 import { findNamed, hiddenFrom } from '../people/colleagues';
 import type { Identity } from '../people/users';
+import { madeBefore } from '../people/written';
 import { claimPhotos } from '../photos/photos';
 import { searchText } from '../search/words';
 import { comments, credits, likes, posts } from './tables';
@@ -14,24 +15,6 @@ type Written = typeof posts | typeof comments;
 
 export const isVisibleTo = (table: Written, { userId, companyId }: Identity) =>
   and(eq(table.companyId, companyId), sql`${table.authorId} <> all(${hiddenFrom(userId)})`);
-
-/** The id of what this key has already made. Requests with one key take turns, so the second finds the first's. */
-export async function madeBefore(
-  tx: Db,
-  table: Written,
-  authorId: string,
-  key: string | undefined,
-  requestHash: string,
-) {
-  if (key === undefined) return undefined;
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${authorId}), hashtext(${key}))`);
-  const [earlier] = await tx
-    .select({ id: table.id, requestHash: table.requestHash })
-    .from(table)
-    .where(and(eq(table.authorId, authorId), eq(table.idempotencyKey, key)));
-  if (earlier && earlier.requestHash !== requestHash) throw keyReused();
-  return earlier?.id;
-}
 
 /** Resolves to the post's id. */
 export const addPost = (

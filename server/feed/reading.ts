@@ -96,14 +96,14 @@ export function createReader({ database: { db }, keys }: Context) {
 
   /** A post that was deleted a moment ago is left out. */
   async function asJson({ namesVersion }: Caller, all: Counts[]): Promise<string[]> {
-    const edition = ` ${namesVersion} ${addressesEndAt()}`;
-    const known = all.map(([, seq]) => contents.get(seq + edition));
+    const edition = `${namesVersion} ${addressesEndAt()}`;
+    const known = all.map(([, seq]) => contents.get(`${seq} ${edition}`));
     const missing = all.flatMap(([id], at) => (known[at] ? [] : id));
     const read = missing.length > 0 ? await readContents(missing) : undefined;
     return all.flatMap(([id, seq, likeCount, commentCount, liked], at) => {
       const content = known[at] ?? read?.get(id);
       if (!content) return [];
-      if (!known[at]) contents.set(seq + edition, content);
+      if (!known[at]) contents.set(`${seq} ${edition}`, content);
       return `${content},"likeCount":${likeCount},"commentCount":${commentCount},"liked":${String(liked)}}`;
     });
   }

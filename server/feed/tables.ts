@@ -1,27 +1,20 @@
 import { index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { companyId } from '../companies/tables';
-import { count, createdAt, id } from '../db/columns';
+import { createdAt } from '../db/columns';
 import { personId } from '../people/tables';
+import { written } from '../people/written';
 import { photos } from '../photos/tables';
 
-const written = () => ({
-  id: id(),
-  seq: count('seq').generatedAlwaysAsIdentity(),
-  companyId: companyId(),
-  authorId: personId('author_id'),
-  idempotencyKey: text('idempotency_key'),
-  /** A keyed hash of the request, to tell its repeat from another use of its key. */
-  requestHash: text('request_hash').notNull(),
+const withText = () => ({
+  ...written(),
   text: text('text').notNull(),
   searchText: text('search_text').notNull(),
-  createdAt: createdAt(),
 });
 
 /** Triggers keep the two counts, and delete a post's photo with it. */
 export const posts = pgTable(
   'posts',
   {
-    ...written(),
+    ...withText(),
     photoId: uuid('photo_id')
       .unique()
       .references(() => photos.id, { onDelete: 'cascade' }),
@@ -57,7 +50,7 @@ export const likes = pgTable(
 export const comments = pgTable(
   'comments',
   {
-    ...written(),
+    ...withText(),
     postId: postId(),
     mentionUserIds: uuid('mention_user_ids').array().notNull(),
     /** Whose name stands at each mark in the text. See mentions.ts. */

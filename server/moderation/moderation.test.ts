@@ -72,7 +72,7 @@ test('reports wait for their own admin, who keeps or removes what they are about
       author: ravi.user.email,
       text: 'You too, @Mira',
     }),
-    { type: 'post', reason: 'spam', photoUrl: post.photoUrl },
+    { type: 'post', reason: 'spam', photoUrls: [post.photoUrl] },
   ]);
   expect(JSON.stringify(queue)).not.toMatch(new RegExp(`${asha.user.id}|${asha.user.email}`));
   for (const list of ['reports', 'posts', 'comments'])

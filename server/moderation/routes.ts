@@ -1,4 +1,4 @@
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { moderationRoutes } from '../../contract/moderation';
 import type { ReportType } from '../../contract/moderation.rules';
@@ -6,12 +6,12 @@ import type { QueryOf } from '../../contract/routes';
 import type { PageQuery } from '../../contract/shared';
 import { companyFor, ownedBy } from '../admin/scope';
 import { iso, readTable } from '../admin/table';
+import { isOnSale } from '../ads/reading';
 import { logDeeds } from '../audit/log';
 import { useAllowance } from '../auth/counters';
 import type { App, Context } from '../context';
 import { isForeignKeyFault } from '../db/errors';
 import { invalidField, notFound } from '../errors';
-import { toDelete } from '../feed/posts';
 import { addRoutes } from '../http/routes';
 import { notifications } from '../notifications/tables';
 import { blocks, users } from '../people/tables';
@@ -34,7 +34,7 @@ export function serveModeration(app: App, context: Context): void {
   const { db } = database;
 
   const listOf =
-    (type: ReportType) =>
+    (type: Exclude<ReportType, 'message'>, shownIf?: SQL) =>
     async ({ actor, query }: Request<{ query: Query }>) => {
       const { table, content } = TARGETS[type];
       const page = await readTable(
@@ -44,7 +44,7 @@ export function serveModeration(app: App, context: Context): void {
           id: table.seq,
           columns: { id: table.id, content, createdAt: iso(table.createdAt) },
           sorts: { createdAt: { by: table.seq, order: 'desc' } },
-          scope: eq(table.companyId, companyFor(actor, query.companyId)),
+          scope: and(eq(table.companyId, companyFor(actor, query.companyId)), shownIf),
           searchIn: sql`${table.searchText}`,
         },
         query,
@@ -56,13 +56,12 @@ export function serveModeration(app: App, context: Context): void {
     (type: ReportType) =>
     ({ actor, params: { id } }: Request<{ params: { id: string } }>) =>
       database.transaction(async tx => {
-        const { table } = TARGETS[type];
-        const [removed] = await tx
-          .delete(table)
-          .where(and(toDelete(table, id), ownedBy(actor, table.companyId)))
-          .returning({ personId: table.authorId });
+        const { table, remove } = TARGETS[type];
+        const removed = await remove(tx, id, ownedBy(actor, table.companyId));
         if (!removed) throw notFound(type);
-        await logDeeds(tx, actor, [{ action: `${type}.remove`, subjectId: id, ...removed }]);
+        await logDeeds(tx, actor, [
+          { action: `${type}.remove`, subjectId: id, personId: removed.authorId },
+        ]);
         return { ok: true } as const;
       });
 
@@ -162,5 +161,8 @@ export function serveModeration(app: App, context: Context): void {
     'DELETE /admin/posts/:id': removalOf('post'),
     'GET /admin/comments': listOf('comment'),
     'DELETE /admin/comments/:id': removalOf('comment'),
+    'GET /admin/ads': listOf('ad', isOnSale),
+    'DELETE /admin/ads/:id': removalOf('ad'),
+    'DELETE /admin/messages/:id': removalOf('message'),
   });
 }

@@ -10,6 +10,7 @@ import {
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import { REPORT_TYPES } from '../../contract/moderation.rules';
+import { ads, messages } from '../ads/tables';
 import { companyId } from '../companies/tables';
 import { createdAt, id } from '../db/columns';
 import { comments, posts } from '../feed/tables';
@@ -29,6 +30,8 @@ export const reports = pgTable(
     targetId: uuid('target_id').notNull(),
     postId: target('post_id', () => posts.id),
     commentId: target('comment_id', () => comments.id),
+    adId: target('ad_id', () => ads.id),
+    messageId: target('message_id', () => messages.id),
     reason: text('reason').notNull(),
     isOpen: boolean('is_open').notNull().default(true),
     createdAt: createdAt(),
@@ -40,9 +43,11 @@ export const reports = pgTable(
       .where(sql`${t.isOpen}`),
     index('reports_of_post').on(t.postId),
     index('reports_of_comment').on(t.commentId),
+    index('reports_of_ad').on(t.adId),
+    index('reports_of_message').on(t.messageId),
     check(
       'reports_have_a_target',
-      sql`${t.targetId} is not distinct from coalesce(${t.postId}, ${t.commentId})`,
+      sql`${t.targetId} is not distinct from coalesce(${t.postId}, ${t.commentId}, ${t.adId}, ${t.messageId})`,
     ),
   ],
 );

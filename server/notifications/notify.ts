@@ -26,6 +26,15 @@ export interface Channels {
   isBulk?: boolean;
 }
 
+/** It follows a step named `notice`. */
+const pushNotices = (isBulk?: boolean) =>
+  insertJobs(
+    pushJob,
+    sql`select jsonb_build_object('notificationId', notice.id, 'sessionId', session_id) from notice
+      join sessions on sessions.user_id = notice.user_id join devices on session_id = sessions.id`,
+    isBulk ? -1 : 0,
+  );
+
 /**
  * The `with` clauses that notify, for a cause that is one statement. `rows` selects a user's id, the facts,
  * the route, the actor and the once key.
@@ -41,12 +50,7 @@ export function noticeSteps(
       select *, ${wordingOf(name).type}, ${name} from (${rows}) given
       on conflict (once_key, user_id) where once_key is not null do nothing
       returning id, user_id`,
-    pushes: insertJobs(
-      pushJob,
-      sql`select jsonb_build_object('notificationId', notice.id, 'sessionId', session_id) from notice
-        join sessions on sessions.user_id = notice.user_id join devices on session_id = sessions.id`,
-      isBulk ? -1 : 0,
-    ),
+    pushes: pushNotices(isBulk),
     ...(byMail && {
       mails: insertJobs(
         alertMailJob,
@@ -73,4 +77,31 @@ export async function notify<Name extends WordingName>(
     );
     await tx.execute(sql`with ${sql.join(steps, sql`, `)} select`);
   }
+}
+
+/**
+ * Keeps one unread row for each person and route: a notice takes the place of the one that is there. A row
+ * with a once key is reworded instead, since its mail may still be waiting. The caller holds a lock on the route's subject.
+ */
+export async function notifyInPlace<Name extends WordingName>(
+  tx: Db,
+  name: Name,
+  notices: readonly (Content<Name> & { userId: string })[],
+): Promise<void> {
+  if (notices.length === 0) return;
+  const isUnread = sql`user_id = "userId" and target_route = "targetRoute" and type = ${wordingOf(name).type} and read_at is null`;
+  const { rows } = await tx.execute(sql`
+    with batch as (select * from json_to_recordset(${JSON.stringify(notices)}::text::json)
+      as given("userId" uuid, facts jsonb, "targetRoute" text)),
+    outdated as (delete from notifications using batch where ${isUnread} and once_key is null),
+    notice as (update notifications set wording = ${name}, facts = batch.facts, created_at = now()
+      from batch where ${isUnread} and once_key is not null returning id, user_id, target_route),
+    pushes as (${pushNotices()})
+    select user_id || target_route as place from notice`);
+  const reworded = new Set(rows.map(({ place }) => place));
+  await notify(
+    tx,
+    name,
+    notices.filter(({ userId, targetRoute }) => !reworded.has(userId + targetRoute)),
+  );
 }

@@ -4,7 +4,7 @@ import { keepHouse } from '../housekeeping';
 import { advanceClock, refusal } from '../testing/backend';
 import { startShop } from '../testing/shop';
 
-const { backend, razorcustomer, webhookOf, sweepAfter, bought } = await startShop();
+const { backend, razorpay, customer, webhookOf, sweepAfter, bought } = await startShop();
 
 const idOf = proof => proof.razorpay_payment_id;
 const voidIt = ({ id }, reason = 'The code was already spent') =>

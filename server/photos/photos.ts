@@ -62,6 +62,10 @@ export async function claimPhotos(
   if (claimed.length < ids.length) throw invalidField(field, 'Not an unused upload of yours');
 }
 
+export async function dropPhotos(tx: Db, ids: string[]): Promise<void> {
+  await tx.delete(photos).where(isAnyOf(photos.id, ids));
+}
+
 export async function dropUnusedPhotos(db: Db): Promise<void> {
   const isOld = lt(photos.createdAt, new Date(Date.now() - UNUSED_PHOTO_HOURS * HOUR_MS));
   const some = db

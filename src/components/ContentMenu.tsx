@@ -14,7 +14,11 @@ import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { useWords } from './useWords';
 
-const DELETIONS = { post: 'DELETE /posts/:id', comment: 'DELETE /comments/:id' } as const;
+const DELETIONS = {
+  post: 'DELETE /posts/:id',
+  comment: 'DELETE /comments/:id',
+  ad: 'DELETE /ads/:id',
+} as const;
 
 interface Props {
   type: ReportType;
@@ -33,7 +37,12 @@ function SheetFailure({ failure }: { failure: Failure | undefined }) {
   return <FailureNotice failure={failure} />;
 }
 
-function DeleteSheet({ type, content: { id }, onGone, onClose }: SheetProps) {
+interface DeleteProps extends Pick<SheetProps, 'onGone' | 'onClose'> {
+  type: keyof typeof DELETIONS;
+  content: { id: string };
+}
+
+export function DeleteSheet({ type, content: { id }, onGone, onClose }: DeleteProps) {
   const { t } = useWords();
   const { send, isBusy, failure } = useWrite(DELETIONS[type]);
   async function remove() {
@@ -113,15 +122,16 @@ export function ContentMenu(props: Props) {
   const [open, setOpen] = useState<'menu' | 'delete' | 'report' | 'block'>();
   if (useIsReadOnly()) return null;
 
-  const label = isOwn ? t(`delete.${props.type}`) : t(`menu.${props.type}`, { name });
+  const deletable = isOwn && props.type !== 'message' ? props.type : undefined;
+  const label = deletable ? t(`delete.${deletable}`) : t(`menu.${props.type}`, { name });
   const sheet = { ...props, onClose: () => setOpen(undefined) };
   return (
     <>
       <IconButton
         label={label}
-        icon={isOwn ? 'trash-2' : 'more-horizontal'}
+        icon={deletable ? 'trash-2' : 'more-horizontal'}
         color="muted"
-        onPress={() => setOpen(isOwn ? 'delete' : 'menu')}
+        onPress={() => setOpen(deletable ? 'delete' : 'menu')}
       />
       {open === 'menu' && (
         <Sheet title={name} onClose={sheet.onClose}>
@@ -135,7 +145,7 @@ export function ContentMenu(props: Props) {
           </Group>
         </Sheet>
       )}
-      {open === 'delete' && <DeleteSheet {...sheet} />}
+      {open === 'delete' && deletable && <DeleteSheet {...sheet} type={deletable} />}
       {open === 'report' && <ReportSheet {...sheet} />}
       {open === 'block' && <BlockSheet {...sheet} />}
     </>

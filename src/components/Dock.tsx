@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from '../services/keyboard';
+import { Field } from './Field';
 import { space } from './theme';
 import { themed } from './useTheme';
 
@@ -16,6 +17,19 @@ export function AboveKeyboard({ children }: { children: ReactNode }) {
 
 export function Dock({ children }: { children: ReactNode }) {
   return <View style={useStyles().dock}>{children}</View>;
+}
+
+/** The dock's field, which grows to a few lines. Its child is the button beside it. */
+export function DockField({ children, ...field }: ComponentProps<typeof Field>) {
+  const styles = useStyles();
+  return (
+    <View style={styles.line}>
+      <View style={styles.screen}>
+        <Field isLabelHidden multiline autoCapitalize="sentences" style={styles.input} {...field} />
+      </View>
+      {children}
+    </View>
+  );
 }
 
 /** Choices above the dock's field. Tapping one leaves the keyboard up. */
@@ -37,5 +51,7 @@ const useStyles = themed(colors => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.line,
   },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  input: { maxHeight: 120 },
   panel: { flexGrow: 0, maxHeight: 220 },
 }));

@@ -14,6 +14,7 @@ import { Cell, SectionTitle } from './Group';
 import { More } from './More';
 import { pageStyles, useActions } from './Page';
 import { MessageView, Placeholder, type Message } from './states';
+import { useLargeText } from './Text';
 import { space } from './theme';
 
 /** Rows that a refresh adds above do not move a reader who is further down. */
@@ -36,6 +37,8 @@ interface Shared<Item> {
   actions?: ReactNode;
   /** Items stand apart, not as rows of one group. */
   apart?: boolean;
+  /** Items stand apart, two abreast unless the text is large. */
+  isGrid?: boolean;
   listRef?: RefObject<ListHandle<Item> | null>;
   /** Told as the reader leaves the top, and comes back to it. */
   onAwayFromTop?: (isAway: boolean) => void;
@@ -51,6 +54,7 @@ interface ListProps<Item> extends Shared<Item> {
 export function List<Item extends { id: string }>(props: ListProps<Item>) {
   const { query, header, renderItem, empty, also = [], apart, footer, onEndReached } = props;
   const items = query.data;
+  const columns = !useLargeText() && props.isGrid ? 2 : 1;
   const { inline, pinned } = useActions(props.actions);
   const [isPulled, setPulled] = useState(false);
   const [isScrolled, setScrolled] = useState(false);
@@ -69,11 +73,14 @@ export function List<Item extends { id: string }>(props: ListProps<Item>) {
     <>
       <FlatList
         ref={list}
+        key={columns}
+        numColumns={columns}
+        columnWrapperStyle={columns > 1 ? styles.pair : undefined}
         tabIndex={0}
         data={items}
         renderItem={({ item, index }) =>
-          apart ? (
-            <View style={styles.apart}>{renderItem(item)}</View>
+          (apart ?? props.isGrid) ? (
+            <View style={columns > 1 ? styles.half : styles.apart}>{renderItem(item)}</View>
           ) : (
             <Cell index={index} count={items?.length ?? 0}>
               {renderItem(item)}
@@ -146,4 +153,6 @@ export function PagedList<Item extends { id: string }>({ query, keep, ...rest }:
 const styles = StyleSheet.create({
   header: { marginBottom: space.m },
   apart: { marginBottom: space.l },
+  pair: { marginHorizontal: -space.m / 2, marginBottom: space.m },
+  half: { width: '50%', paddingHorizontal: space.m / 2 },
 });

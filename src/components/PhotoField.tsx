@@ -17,10 +17,18 @@ import { radius, size, space } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 import { useWords } from './useWords';
 
-function ChosenPhoto({ uri, onRemove }: { uri: string; onRemove: () => void }) {
+interface ChosenProps {
+  uri: string;
+  keptUrl: string | undefined;
+  isCover: boolean;
+  onMoveUp: (() => void) | undefined;
+  onRemove: () => void;
+}
+
+function ChosenPhoto({ uri, keptUrl, isCover, onMoveUp, onRemove }: ChosenProps) {
   const { t, percent, failure: describe } = useWords();
   const dispatch = useDispatch();
-  const uploaded = useAppSelector(state => state.drafts.uploaded[uri]);
+  const uploaded = useAppSelector(state => keptUrl ?? state.drafts.uploaded[uri]?.url);
   const sending = useAppSelector(state => state.drafts.sending[uri]) ?? { share: 0 };
   const failure = !uploaded && 'failure' in sending ? sending.failure : undefined;
   const isHopeless = failure === 'lost' || faultsField(failure, 'body');
@@ -32,13 +40,13 @@ function ChosenPhoto({ uri, onRemove }: { uri: string; onRemove: () => void }) {
   return (
     <View style={styles.row}>
       <Photo
-        url={uploaded ? thumbnailOf(uploaded.url) : uri}
+        url={uploaded ? thumbnailOf(uploaded) : uri}
         label={t('photo.one')}
         style={styles.thumbnail}
       />
       <Text variant="detail" color={problem ? 'bad' : 'muted'} style={styles.state}>
         {uploaded
-          ? t('photo.ready')
+          ? t(isCover ? 'photo.cover' : 'photo.ready')
           : (problem ?? t('photo.sending', { share: percent(Math.round(share * 100)) }))}
       </Text>
       {failure && !isHopeless && (
@@ -48,6 +56,7 @@ function ChosenPhoto({ uri, onRemove }: { uri: string; onRemove: () => void }) {
           onPress={() => dispatch(uploadRequested(uri))}
         />
       )}
+      {onMoveUp && <IconButton label={t('photo.up')} icon="arrow-up" onPress={onMoveUp} />}
       <IconButton
         label={t('photo.remove')}
         icon="x"
@@ -63,11 +72,13 @@ function ChosenPhoto({ uri, onRemove }: { uri: string; onRemove: () => void }) {
 interface Props {
   /** Addresses on the device, which the form gives to `useUploads`. */
   photos: string[];
+  /** Those among them that the server had before, with their addresses there. */
+  kept?: Record<string, string>;
   max: number;
   onChange: (photos: string[]) => void;
 }
 
-export function PhotoField({ photos, max, onChange }: Props) {
+export function PhotoField({ photos, kept, max, onChange }: Props) {
   const { t } = useWords();
   const [trouble, setTrouble] = useState<'cameraDenied' | 'unreadable' | 'tooMany'>();
   const room = max - photos.length;
@@ -82,11 +93,21 @@ export function PhotoField({ photos, max, onChange }: Props) {
   return (
     <>
       <Group>
-        {photos.map(uri => (
+        {photos.map((uri, at) => (
           <ChosenPhoto
             key={uri}
             uri={uri}
-            onRemove={() => onChange(photos.filter(each => each !== uri))}
+            keptUrl={kept?.[uri]}
+            isCover={at === 0 && photos.length > 1}
+            onMoveUp={
+              at > 0
+                ? () => onChange([...new Set([...photos.slice(0, at - 1), uri, ...photos])])
+                : undefined
+            }
+            onRemove={() => {
+              setTrouble(undefined);
+              onChange(photos.filter(each => each !== uri));
+            }}
           />
         ))}
         {room > 0 && hasCamera() && (

@@ -27,8 +27,15 @@ export function Sheet({ title, onClose, children }: Props) {
       onRequestClose={onClose}
     >
       <View style={[styles.scrim, { paddingTop: top + space.xxl }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-label={t('common.cancel')}
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <ScrollView
+          tabIndex={0}
           style={styles.sheet}
           contentContainerStyle={[styles.content, { paddingBottom: bottom + space.l }]}
         >

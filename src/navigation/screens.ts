@@ -2,6 +2,7 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { incomingLink, LINK_BASE_PATH, LINK_PREFIXES } from '../services/links';
 import type { StackParams } from '../utils/routes';
 import { account } from './account';
+import { ads } from './ads';
 import { auth } from './auth';
 import { cashback } from './cashback';
 import type { SignedOutStack, Stack, Tabs } from './declare';
@@ -31,6 +32,7 @@ const STACK: Stack = {
   ...giftcards.stack,
   ...feed.stack,
   ...work.stack,
+  ...ads.stack,
   ...insights.stack,
   ...moderation.stack,
   ...notifications.stack,

@@ -2,6 +2,8 @@ import { applyLanguages, followAccount, restoreLanguage } from './account/langua
 import { followOtherTabs } from './auth/otherTabs';
 import { revokeLeftSessions } from './auth/revoke';
 import { runSessions } from './auth/session';
+import { followLive } from './chat/live';
+import { keepOutbox, markThreadsRead, sendMessages } from './chat/outbox';
 import { serveDevice } from './device/saga';
 import { keepDrafts, sendUploads } from './drafts/sagas';
 import { contained, launch } from './effects';
@@ -34,6 +36,10 @@ const SESSION_SAGAS = [
   keepDrafts,
   sendUploads,
   sendLikes,
+  followLive,
+  keepOutbox,
+  sendMessages,
+  markThreadsRead,
   registerDevice,
   markOpenedAsRead,
   followOtherTabs,

@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { sessionSlice } from './auth/slice';
+import { chatSlice } from './chat/slice';
 import { draftsSlice } from './drafts/slice';
 import { likesSlice } from './feed/likes';
 import { walletSlice } from './giftcards/slice';
@@ -14,6 +15,7 @@ export const reducer = combineSlices(
   notificationsSlice,
   draftsSlice,
   likesSlice,
+  chatSlice,
   syncSlice,
   toastSlice,
   walletSlice,

@@ -6,3 +6,5 @@ export function watchForeground(onReturn: () => void): () => void {
   });
   return () => subscription.remove();
 }
+
+export const isInForeground = (): boolean => AppState.currentState !== 'background';

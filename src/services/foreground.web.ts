@@ -9,3 +9,5 @@ export function watchForeground(onReturn: () => void): () => void {
   }
   return () => listening.abort();
 }
+
+export const isInForeground = (): boolean => !document.hidden;

@@ -68,6 +68,9 @@ export function createHttpClient(listener: SessionListener) {
       current = { tokens };
     },
 
+    /** For the socket. It may have run out, and any request then renews it. */
+    accessToken: () => current?.tokens.accessToken,
+
     /** Forgets the tokens at once, and returns them. */
     endSession(): StoredTokens | undefined {
       const ended = current;

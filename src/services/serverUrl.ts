@@ -2,3 +2,5 @@
 declare const __SERVER_URL__: string;
 
 export const serverUrl = () => __SERVER_URL__;
+
+export const liveUrl = () => `${serverUrl().replace(/^http/, 'ws')}/live`;

@@ -1,2 +1,4 @@
 /** The browser build is served by its backend. */
 export const serverUrl = () => '';
+
+export const liveUrl = () => `${location.origin.replace(/^http/, 'ws')}/live`;

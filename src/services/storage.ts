@@ -42,6 +42,13 @@ export interface Drafts {
   uploaded: Record<string, { id: string; url: string; at: number }>;
 }
 
+/** A chat message that the server may not have. */
+export interface Unsent {
+  key: string;
+  threadId: string;
+  body: string;
+}
+
 interface Stored {
   tokens: StoredTokens;
   user: StoredUser;
@@ -57,6 +64,7 @@ interface Stored {
   language: Locale;
   pushDeclined: true;
   drafts: Drafts;
+  outbox: Unsent[];
   /** In a browser only. See keptSession.ts. */
   keptSession: KeptSession;
   sharesSession: true;
@@ -76,6 +84,7 @@ const PLACES: Record<keyof Stored, ['secret' | 'plain' | 'settings', string, 'ou
   language: ['settings', 'perks.v1.language', 'outlivesUser'],
   pushDeclined: ['plain', 'perks.v2.pushDeclined'],
   drafts: ['plain', 'perks.v2.drafts'],
+  outbox: ['secret', 'perks.v2.outbox'],
   keptSession: ['settings', 'perks.v2.keptSession', 'outlivesUser'],
   sharesSession: ['plain', 'perks.v2.sharesSession'],
 };

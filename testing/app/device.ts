@@ -1,4 +1,6 @@
 /** The only thing that the app's tests fake: the phone. Its network carries real requests. */
+import WebSocket from 'ws';
+
 const realFetch = globalThis.fetch;
 
 const blank = () => ({
@@ -31,6 +33,9 @@ const blank = () => ({
   files: new Map(),
   picks: { camera: [], gallery: [] },
   isOnline: true,
+  /** Each socket that the app opened, and whether a proxy refuses them. */
+  sockets: [],
+  blocksSockets: false,
   /** "METHOD /path" of each request that the app made. */
   requests: [],
   /** Stands between the app and the server: (request, send, init) => response. */
@@ -155,5 +160,12 @@ export class DeviceXhr {
     if (!response) return this.onerror();
     Object.assign(this, { status: response.status, responseText: await response.text() });
     this.onload();
+  }
+}
+
+export class DeviceSocket extends WebSocket {
+  constructor(url) {
+    super(device.blocksSockets ? `${url}/blocked` : url);
+    device.sockets.push(this);
   }
 }

@@ -14,7 +14,7 @@ import { fcmStandIn } from '../fcm';
 import { startMailbox } from '../mailbox';
 import { razorpayStandIn } from '../razorpay';
 import { embeddedStorage, runOnEmbedded } from '../storage';
-import { device, deviceFetch, DeviceXhr } from './device';
+import { device, deviceFetch, DeviceSocket, DeviceXhr } from './device';
 
 export { device };
 
@@ -44,6 +44,7 @@ beforeAll(async () => {
       __SERVER_URL__: server.url,
       fetch: deviceFetch,
       XMLHttpRequest: DeviceXhr,
+      WebSocket: DeviceSocket,
     });
   }
   await start();

@@ -1,4 +1,9 @@
-/** Amounts and rates as people write them, read as integer hundredths with no floating point. */
+import {
+  readHundredths,
+  RUPEE_MARK,
+  withoutMark,
+  type NumberFault,
+} from '../../../contract/amounts';
 import { nameKey } from '../../../contract/names';
 import { MAX_DENOMINATION_RUPEES, MAX_ORDER_PAISE } from '../../limits';
 import { quote } from '../../records/change';
@@ -7,28 +12,19 @@ import { text } from './text';
 
 const short = text(40);
 
-/** Each gives the whole part, then the fraction. Grouping is by threes, or in the Indian way. */
-const NUMBER_FORMS = [
-  /^([1-9]\d{0,2}(?:[, '’]\d{2,3})*[, '’]\d{3})(?:\.(\d+))?$/, // 1,00,000.00
-  /^([1-9]\d{0,2}(?:[. ]\d{2,3})*[. ]\d{3})(?:,(\d+))?$/, // 100.000,00
-  /^(\d+)(?:[.,](\d+))?$/, // 2000,50
-  /^()\.(\d+)$/, // .5
-];
+const FAULTS: Record<NumberFault, string> = {
+  ambiguous:
+    'is ambiguous: the point may mark thousands or decimals. Write it with two decimals, or with no point',
+  notANumber: 'is not a number',
+  decimals: 'has more than two decimals',
+};
 
 function hundredths(number: string, cell: string): number {
-  if (/^[1-9]\d{0,2}\.\d{3}$/.test(number)) {
-    throw new BadCell(
-      `${quote(cell)} is ambiguous: the point may mark thousands or decimals. Write it with two decimals, or with no point`,
-    );
-  }
-  const [, whole, fraction = ''] = NUMBER_FORMS.map(form => form.exec(number)).find(Boolean) ?? [];
-  if (whole === undefined) throw new BadCell(`${quote(cell)} is not a number`);
-  if (/[1-9]/.test(fraction.slice(2)))
-    throw new BadCell(`${quote(cell)} has more than two decimals`);
-  return Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0').slice(0, 2));
+  const read = readHundredths(number);
+  if (typeof read === 'string') throw new BadCell(`${quote(cell)} ${FAULTS[read]}`);
+  return read;
 }
 
-const RUPEE_MARK = /₹|₨|inr|rupees?|rs\.?/i;
 const ONLY_RUPEE_MARK = new RegExp(`^(${RUPEE_MARK.source})\\.?$`);
 const FOREIGN_MARK = /(?:us|ca?|au?)?\$|[€£¥]|usd|eur|gbp|cad|aud|sgd|aed/i;
 
@@ -40,10 +36,7 @@ export interface Money {
 
 export function money(cell: string): Money {
   const foreign = FOREIGN_MARK.exec(short(cell))?.[0];
-  const signed = short(cell)
-    .replace(foreign ? FOREIGN_MARK : RUPEE_MARK, '')
-    .replace(/\/-$/, '')
-    .trim();
+  const signed = withoutMark(short(cell), foreign ? FOREIGN_MARK : RUPEE_MARK);
   const [, minus, bracketed, trailing] = /^[-−–](.+)$|^\((.+)\)$|^(.+)-$/.exec(signed) ?? [];
   const negative = minus ?? bracketed ?? trailing;
   const paise = hundredths((negative ?? signed.replace(/^\+/, '')).trim(), cell);

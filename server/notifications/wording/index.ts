@@ -1,12 +1,13 @@
 import { formatFor } from '../../../contract/format';
 import type { Locale } from '../../../contract/rules';
+import { ads } from './ads';
 import { cashback } from './cashback';
 import type { Text, Wording } from './define';
 import { feed } from './feed';
 import { giftcards } from './giftcards';
 import { offers } from './offers';
 
-const WORDINGS = { ...cashback, ...offers, ...giftcards, ...feed };
+const WORDINGS = { ...cashback, ...offers, ...giftcards, ...feed, ...ads };
 
 export type WordingName = keyof typeof WORDINGS;
 export type FactsOf<Name extends WordingName> = Parameters<(typeof WORDINGS)[Name]['en']>[0];

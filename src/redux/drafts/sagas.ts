@@ -2,6 +2,7 @@ import { isAnyOf, nanoid } from '@reduxjs/toolkit';
 import { put } from 'typed-redux-saga';
 import { HOUR_MS } from '../../../contract/calendar';
 import { UNUSED_PHOTO_HOURS } from '../../../contract/photos.rules';
+import type { Failure } from '../../services/failure';
 import { load, save } from '../../services/storage';
 import { launch, onEach, onEvery, onThrottled, selectState, send, wait } from '../effects';
 import { resumed } from '../sync/slice';
@@ -27,13 +28,13 @@ export function* keepDrafts() {
 
 function* upload(uri: string) {
   const { drafts, sync } = yield* selectState();
-  if (drafts.sending[uri] && 'share' in drafts.sending[uri]) return;
-  if (!sync.isOnline)
-    return void (yield* put(uploadMoved({ uri, sending: { failure: { kind: 'offline' } } })));
+  if (drafts.sending[uri] && 'share' in drafts.sending[uri]) return undefined;
+  const fail = (failure: Failure | 'lost') => put(uploadMoved({ uri, sending: { failure } }));
+  if (!sync.isOnline) return yield* fail({ kind: 'offline' });
   yield* put(uploadMoved({ uri, sending: { share: 0 } }));
   const reading = fetch(uri).then(response => response.blob());
   const file = yield* wait(reading.catch(() => undefined));
-  if (!file?.size) return void (yield* put(uploadMoved({ uri, sending: { failure: 'lost' } })));
+  if (!file?.size) return yield* fail('lost');
 
   let onProgress: (share: number) => void = () => undefined;
   const listen = (emit: typeof onProgress) => {
@@ -47,11 +48,7 @@ function* upload(uri: string) {
   const options = { idempotencyKey: nanoid(32), onProgress: (share: number) => onProgress(share) };
   const { data, error } = yield* send('POST /photos', { file }, options);
   progress.cancel();
-  yield* put(
-    data
-      ? uploadEnded({ uri, photo: { ...data, at: Date.now() } })
-      : uploadMoved({ uri, sending: { failure: error } }),
-  );
+  return yield* data ? put(uploadEnded({ uri, photo: { ...data, at: Date.now() } })) : fail(error);
 }
 
 export function* sendUploads() {

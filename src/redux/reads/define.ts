@@ -35,6 +35,13 @@ export interface ListQuery<Item> extends Query<Item[]> {
 /** Of these lists, the offline cache keeps only the age. */
 export const SECRET_ROUTES = new Set<string>();
 
+/** Of these, it keeps nothing. */
+export const UNSAVED_ROUTES = new Set<string>();
+
+interface ReadOptions {
+  isUnsaved?: boolean;
+}
+
 interface Args {
   params?: object;
   query?: object;
@@ -90,7 +97,8 @@ function inject<Data>(
 }
 
 /** One record. Its answer also updates, or removes, its copies in cached lists. */
-export function defineRead<Name extends ReadRoute>(route: Name) {
+export function defineRead<Name extends ReadRoute>(route: Name, { isUnsaved }: ReadOptions = {}) {
+  if (isUnsaved) UNSAVED_ROUTES.add(route);
   const { useAnswer } = inject<Reply<Name>>(route, (http, args) =>
     http.send(route, args as Input<Name>),
   );
@@ -104,7 +112,7 @@ export function defineRead<Name extends ReadRoute>(route: Name) {
   return { useRead };
 }
 
-interface ListOptions {
+interface ListOptions extends ReadOptions {
   /** A short list that is needed to its end. */
   isWhole?: boolean;
   /** Its items must not be written to plain storage. */
@@ -113,10 +121,11 @@ interface ListOptions {
 
 export function defineList<Name extends ListRoute>(
   route: Name,
-  { isWhole, isSecret }: ListOptions = {},
+  { isWhole, isSecret, isUnsaved }: ListOptions = {},
 ) {
   type Item = ItemOf<Name>;
   if (isSecret) SECRET_ROUTES.add(route);
+  if (isUnsaved) UNSAVED_ROUTES.add(route);
 
   const { useAnswer, ask, matchFulfilled } = inject<List<Item>>(
     route,

@@ -6,7 +6,7 @@ import { savedAnswers } from '../../services/storage';
 import { answersRestored, api } from '../api';
 import { onEvery, onThrottled, selectState, wait } from '../effects';
 import { isAnswer, recordLearned } from './cache';
-import { SECRET_ROUTES } from './define';
+import { SECRET_ROUTES, UNSAVED_ROUTES } from './define';
 import { isSearch, latestFirst, listIn, type Entries, type Entry } from './entries';
 
 /** Raise the number when the shape of an entry or of a `List` changes. */
@@ -72,7 +72,12 @@ export function* keepAnswers() {
       const changed = new Map<string, string>();
       let room = MAX_TOTAL_CHARS;
       for (const [key, entry] of latestFirst(yield* entriesNow())) {
-        if (entry.data === undefined || isSearch(entry)) continue;
+        if (
+          entry.data === undefined ||
+          isSearch(entry) ||
+          UNSAVED_ROUTES.has(entry.endpointName ?? '')
+        )
+          continue;
         const before = saved.get(key);
         const isSame =
           before?.data === entry.data && before.fulfilledTimeStamp === entry.fulfilledTimeStamp;

@@ -34,6 +34,11 @@ export function MoreScreen() {
               detail={t('work.hint')}
               onPress={() => navigation.navigate('Work')}
             />
+            <TextRow
+              icon="package"
+              title={t('ads.title')}
+              onPress={() => navigation.navigate('Ads')}
+            />
             {user.role === 'manager' && (
               <TextRow
                 icon="bar-chart-2"

@@ -1,14 +1,12 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import type { Colleague, Comment } from '../../../contract/feed';
 import { MAX_COMMENT_LENGTH, MAX_NAMED } from '../../../contract/feed.rules';
 import { IconButton } from '../../components/Button';
-import { Dock, DockPanel } from '../../components/Dock';
-import { Field, type FieldHandle } from '../../components/Field';
+import { Dock, DockField, DockPanel } from '../../components/Dock';
+import { type FieldHandle } from '../../components/Field';
 import { FailureNotice, Notice, ReadOnlyNotice } from '../../components/Notice';
 import { Footnote } from '../../components/Page';
-import { space } from '../../components/theme';
 import { useWords } from '../../components/useWords';
 import { copyRequested } from '../../redux/device/saga';
 import { useDraft } from '../../redux/drafts/hooks';
@@ -98,37 +96,24 @@ export function CommentBox({
         </DockPanel>
       )}
       {!hasLeft && <FailureNotice failure={failure} />}
-      <View style={styles.line}>
-        <View style={styles.field}>
-          <Field
-            ref={field}
-            label={t('comment.label')}
-            isLabelHidden
-            placeholder={t('comment.placeholder')}
-            error={hasLeft ? t('mention.left') : undefined}
-            value={draft.text}
-            onChangeText={edit}
-            onSelectionChange={({ nativeEvent }) => setCaret(nativeEvent.selection.end)}
-            multiline
-            maxLength={MAX_COMMENT_LENGTH}
-            autoCapitalize="sentences"
-            autoCorrect={!asked}
-            style={styles.input}
-          />
-        </View>
+      <DockField
+        ref={field}
+        label={t('comment.label')}
+        placeholder={t('comment.placeholder')}
+        error={hasLeft ? t('mention.left') : undefined}
+        value={draft.text}
+        onChangeText={edit}
+        onSelectionChange={({ nativeEvent }) => setCaret(nativeEvent.selection.end)}
+        maxLength={MAX_COMMENT_LENGTH}
+        autoCorrect={!asked}
+      >
         <IconButton
           label={t('comment.send')}
           icon="send"
           disabled={isBusy || draft.text.trim() === ''}
           onPress={() => void submit()}
         />
-      </View>
+      </DockField>
     </Dock>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  field: { flex: 1 },
-  input: { maxHeight: 120 },
-});

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import type { Post } from '../../../contract/feed';
+import { Byline } from '../../components/Byline';
 import { Icon, type IconName } from '../../components/Icon';
 import { Photo } from '../../components/Photo';
 import { Text } from '../../components/Text';
@@ -13,7 +14,6 @@ import { useWords } from '../../components/useWords';
 import { useLike } from '../../redux/feed/endpoints';
 import { likeRequested } from '../../redux/feed/likes';
 import { useIsReadOnly } from '../../redux/hooks';
-import { Byline } from './Byline';
 
 /** In the feed, a longer text is cut here, and a taller or wider photo is cropped. */
 const SHORT_LENGTH = 320;

@@ -1,6 +1,7 @@
 import { memo, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { Comment, Post } from '../../../contract/feed';
+import { Byline } from '../../components/Byline';
 import { AboveKeyboard } from '../../components/Dock';
 import { PagedList, type ListHandle } from '../../components/List';
 import { Notice } from '../../components/Notice';
@@ -16,7 +17,6 @@ import type { Query } from '../../redux/reads/define';
 import { isGone } from '../../services/failure';
 import { stretchesOf } from '../../utils/mentions';
 import type { ScreenProps } from '../../utils/routes';
-import { Byline } from './Byline';
 import { CommentBox, UnsentComment } from './CommentBox';
 import { PostCard } from './PostCard';
 

@@ -15,18 +15,14 @@ import {
   tap,
   type,
 } from '../../../testing/app/phone';
+import { DOT } from '../../../testing/client';
 
 const TEXT = 'What happened?';
 const PHOTO = 'file:///cache/photo.jpg';
-/** A PNG of one pixel. */
-const PIXEL = Buffer.from(
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAADElEQVR4nGP4z8AAAAMBAQDJ/pLvAAAAAElFTkSuQmCC',
-  'base64',
-);
 
 async function composing() {
   const team = await backend.team('Asha Rao', 'Ravi Kumar');
-  device.files.set(PHOTO, PIXEL);
+  device.files.set(PHOTO, DOT);
   device.picks.gallery = [PHOTO];
   device.launchUrl = 'perks://feed';
   launchAs(team.asha);
@@ -74,7 +70,7 @@ test('a photo that fails is sent again by a tap, or when the connection returns,
   await see('Ready');
 
   await tap('Remove the photo');
-  device.files.set(PHOTO, PIXEL.subarray(0, 20));
+  device.files.set(PHOTO, DOT.subarray(0, 20));
   await tap('Choose a photo');
   await see('This picture cannot be read. Choose another.');
 });

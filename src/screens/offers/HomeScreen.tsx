@@ -4,15 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Bell } from '../../components/Bell';
 import { Chips } from '../../components/Chips';
 import { DeletionNotice } from '../../components/DeletionNotice';
-import { Icon } from '../../components/Icon';
 import { OfferList } from '../../components/OfferList';
+import { PillButton } from '../../components/PillButton';
 import { Screen, Title } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Freshness } from '../../components/states';
 import { Text } from '../../components/Text';
-import { pill, size, space } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { useColors } from '../../components/useTheme';
+import { size, space } from '../../components/theme';
 import { useWords } from '../../components/useWords';
 import { useAppSelector } from '../../redux/hooks';
 import { useCategories, useMerchants, useOffers } from '../../redux/offers/endpoints';
@@ -22,22 +20,21 @@ import { FoundBrands } from './FoundBrands';
 import { LatestNews } from './LatestNews';
 import { TopBrands } from './TopBrands';
 
-function BalancePill({ balance }: { balance: number }) {
-  const colors = useColors();
+function Shortcuts({ balance }: { balance: number | undefined }) {
   const navigation = useNavigation();
   const { t, points } = useWords();
   return (
-    <Touchable
-      label={t('home.balance', { points: points(balance) })}
-      onPress={() => navigation.navigate('Tabs', { screen: 'Rewards' })}
-    >
-      <View style={pill(colors)}>
-        <Icon name="star" size={space.l} />
-        <Text variant="label" color="tint">
-          {points(balance)}
-        </Text>
-      </View>
-    </Touchable>
+    <View style={styles.shortcuts}>
+      <PillButton icon="package" text={t('ads.title')} onPress={() => navigation.navigate('Ads')} />
+      {balance !== undefined && (
+        <PillButton
+          icon="star"
+          text={points(balance)}
+          label={t('home.balance', { points: points(balance) })}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Rewards' })}
+        />
+      )}
+    </View>
   );
 }
 
@@ -73,7 +70,7 @@ export function HomeScreen() {
         </View>
         <View style={styles.top}>
           <Text color="muted">{company}</Text>
-          {points.data && <BalancePill balance={points.data.balance} />}
+          <Shortcuts balance={points.data?.balance} />
         </View>
       </View>
       <DeletionNotice />
@@ -123,5 +120,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  shortcuts: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
   filters: { gap: space.s },
 });

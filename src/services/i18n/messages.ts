@@ -1,7 +1,9 @@
 import { typeset } from '../../../contract/typeset';
 import { account } from './account';
+import { ads } from './ads';
 import { auth } from './auth';
 import { cashback } from './cashback';
+import { chat } from './chat';
 import { common } from './common';
 import { feed } from './feed';
 import { giftcards } from './giftcards';
@@ -27,6 +29,8 @@ const ALL = {
   ...feed,
   ...photos,
   ...moderation,
+  ...ads,
+  ...chat,
   ...work,
   ...insights,
   ...notifications,

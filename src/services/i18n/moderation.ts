@@ -7,7 +7,16 @@ export const moderation = {
     en: 'Report or block: {{name}}’s comment',
     fr: 'Signaler ou bloquer : commentaire de {{name}}',
   },
+  'menu.ad': {
+    en: 'Report or block: {{name}}’s ad',
+    fr: 'Signaler ou bloquer : annonce de {{name}}',
+  },
+  'menu.message': {
+    en: 'Report or block: {{name}}’s message',
+    fr: 'Signaler ou bloquer : message de {{name}}',
+  },
 
+  'delete.ad': { en: 'Delete your ad', fr: 'Supprimer votre annonce' },
   'delete.post': { en: 'Delete your post', fr: 'Supprimer votre publication' },
   'delete.comment': { en: 'Delete your comment', fr: 'Supprimer votre commentaire' },
   'delete.hint': { en: 'This cannot be undone.', fr: 'C’est définitif.' },
@@ -27,8 +36,8 @@ export const moderation = {
 
   'block.person': { en: 'Block {{name}}', fr: 'Bloquer {{name}}' },
   'block.hint': {
-    en: 'You will not see what the other writes, and they cannot mention you. They are not told. You can undo it in Settings.',
-    fr: 'Vous ne verrez plus vos contenus respectifs, et cette personne ne pourra plus vous citer. Elle n’est pas prévenue. Vous pourrez la débloquer dans les paramètres.',
+    en: 'You will not see what the other writes, and they cannot mention or message you. They are not told. You can undo it in Settings.',
+    fr: 'Vous ne verrez plus vos contenus respectifs, et cette personne ne pourra plus vous citer ni vous écrire. Elle n’est pas prévenue. Vous pourrez la débloquer dans les paramètres.',
   },
   'block.confirm': { en: 'Block', fr: 'Bloquer' },
   'block.done': { en: 'You have blocked {{name}}.', fr: 'Vous avez bloqué {{name}}.' },

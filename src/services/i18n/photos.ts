@@ -1,5 +1,8 @@
 export const photos = {
   'photo.one': { en: 'Your photo', fr: 'Votre photo' },
+  'photo.nth': { en: 'Photo {{place}} of {{total}}', fr: 'Photo {{place}} sur {{total}}' },
+  'photo.cover': { en: 'Cover photo', fr: 'Photo principale' },
+  'photo.up': { en: 'Move the photo up', fr: 'Remonter la photo' },
   'photo.take': { en: 'Take a photo', fr: 'Prendre une photo' },
   'photo.choose': { en: 'Choose a photo', fr: 'Choisir une photo' },
   'photo.remove': { en: 'Remove the photo', fr: 'Retirer la photo' },

@@ -1,10 +1,10 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BrandMark } from '../../components/BrandMark';
-import { ContentMenu } from '../../components/ContentMenu';
-import { Text, useLargeText } from '../../components/Text';
-import { space } from '../../components/theme';
-import { useAgo } from '../../components/useAgo';
+import { BrandMark } from './BrandMark';
+import { ContentMenu } from './ContentMenu';
+import { Text, useLargeText } from './Text';
+import { space } from './theme';
+import { useAgo } from './useAgo';
 
 type Props = ComponentProps<typeof ContentMenu> & { content: { createdAt: string } };
 

@@ -1,0 +1,84 @@
+import { and, eq, gte, inArray, lte, ne, sql, type SQLWrapper } from 'drizzle-orm';
+import type { Ad, AdsQuery } from '../../contract/ads';
+import { toPaise } from '../../contract/amounts';
+import type { Page } from '../../contract/shared';
+import { iso, readTable } from '../admin/table';
+import type { Context } from '../context';
+import type { Db } from '../db/types';
+import { notFound } from '../errors';
+import type { Keys } from '../keys';
+import { hiddenFrom, personIn } from '../people/colleagues';
+import type { Identity } from '../people/users';
+import { photoUrl } from '../photos/photos';
+import { ads } from './tables';
+
+/** Whether this person could answer. The ads of someone who could not are withdrawn for as long as that lasts. */
+export const canTrade = (userId: SQLWrapper, companyId: SQLWrapper) => sql<boolean>`(
+  (select true from users trader where trader.id = ${userId} and trader.company_id = ${companyId} and trader.status = 'active'
+    and trader.assigned_role is distinct from 'admin' and trader.deletion_requested_at is null) is not null)`;
+
+export const isOnSale = sql`${ads.status} in ('active', 'reserved')`;
+
+export const isVisibleAd = ({ userId, companyId }: Identity) =>
+  and(
+    eq(ads.companyId, companyId),
+    ne(ads.status, 'deleted'),
+    sql`${ads.authorId} <> all(${hiddenFrom(userId)})`,
+    canTrade(sql`ads.author_id`, sql`ads.company_id`),
+  );
+
+const COLUMNS = {
+  id: ads.id,
+  title: ads.title,
+  description: ads.description,
+  price: sql<number>`ads.price_paise / 100::float8`,
+  category: ads.category,
+  photoIds: ads.photoIds,
+  status: ads.status,
+  seller: personIn(sql`ads.author_id`),
+  createdAt: iso(ads.createdAt),
+};
+
+const withPhotos = (keys: Keys, ad: Omit<Ad, 'photoUrls'>): Ad => ({
+  ...ad,
+  photoUrls: ad.photoIds.map(id => photoUrl(keys, id)),
+});
+
+export async function listAds(
+  { database, keys }: Context,
+  reader: Identity,
+  query: AdsQuery,
+): Promise<Page<Ad>> {
+  const { category, minPrice, maxPrice, mine } = query;
+  const paise = sql`${ads.pricePaise}::bigint`;
+  const page = await readTable(
+    database,
+    {
+      table: ads,
+      id: ads.seq,
+      columns: COLUMNS,
+      sorts: { newest: { by: ads.seq, order: 'desc' } },
+      scope:
+        mine === 'true'
+          ? eq(ads.authorId, reader.userId)
+          : and(eq(ads.companyId, reader.companyId), isOnSale),
+      where: and(
+        isVisibleAd(reader),
+        category && inArray(ads.category, category),
+        minPrice === undefined ? undefined : gte(paise, toPaise(minPrice)),
+        maxPrice === undefined ? undefined : lte(paise, toPaise(maxPrice)),
+      ),
+    },
+    { ...query, sort: 'newest' },
+  );
+  return { ...page, items: page.items.map(ad => withPhotos(keys, ad)) };
+}
+
+export async function findAd(db: Db, keys: Keys, reader: Identity, id: string): Promise<Ad> {
+  const [ad] = await db
+    .select(COLUMNS)
+    .from(ads)
+    .where(and(eq(ads.id, id), isVisibleAd(reader)));
+  if (!ad) throw notFound('ad');
+  return withPhotos(keys, ad);
+}

@@ -1,0 +1,6 @@
+import type { ComponentProps } from 'react';
+import { Field } from '../../components/Field';
+
+export const AmountField = (props: ComponentProps<typeof Field>) => (
+  <Field inputMode="decimal" maxLength={20} {...props} />
+);
