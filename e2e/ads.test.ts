@@ -28,6 +28,7 @@ test.each(Object.keys(PHONES))(
     await look('grid');
     await last('filter.title');
     await page.getByRole('checkbox', { name: say('adCategory.furniture') }).press('Space');
+    await button('filter.apply').click({ trial: true });
     await look('filters');
     await last('filter.apply');
     await page.getByRole('button', { name: /Teak study desk/ }).click();

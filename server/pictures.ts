@@ -2,6 +2,9 @@ import { invalidField } from './errors';
 
 const MAX_MEGAPIXELS = 64;
 
+let loading: ReturnType<typeof loadSharp> | undefined;
+
+/** Once only: between the two calls, a picture that another thread is reading would be refused. */
 const loadSharp = async () => {
   const { default: sharp } = await import('sharp');
   sharp.block({ operation: ['VipsForeignLoad'] });
@@ -13,7 +16,7 @@ const loadSharp = async () => {
 
 /** A file's pixels, upright and within `side`. Nothing else of the file is kept. A refusal names `field`. */
 export async function readPicture(file: Buffer, side: number, field: string) {
-  const sharp = await loadSharp();
+  const sharp = await (loading ??= loadSharp());
   const refuse = (cause: string) => () => Promise.reject(invalidField(field, cause));
   const notAPicture = refuse('This is not a JPEG, PNG or WebP picture');
 

@@ -111,7 +111,7 @@ export function clientOf(server, mailbox) {
       /** The fields of an ad, with a photo that is uploaded for it. */
       adFields: async fields => ({
         ...{ title: 'Desk', description: 'Teak', price: 3000, category: 'furniture' },
-        photoIds: [(await employee.upload(DOT)).body.id],
+        photoIds: [(await succeed(employee.upload(DOT))).id],
         ...fields,
       }),
       advertise: async fields => employee.do('POST', '/ads', await employee.adFields(fields)),

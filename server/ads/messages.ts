@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import { only } from '../db/helpers';
 import type { Db } from '../db/types';
 import { ApiError, forbidden, invalidField, notFound } from '../errors';
-import { publish } from '../live/signals';
+import { publish, publishing } from '../live/signals';
 import { notify, notifyInPlace } from '../notifications/notify';
 import type { Identity } from '../people/users';
 import { madeBefore } from '../people/written';
@@ -79,10 +79,12 @@ async function write(
   const offer =
     offerAmount !== undefined &&
     ({ offerPaise: toPaise(offerAmount), offerStatus: 'open' } as const);
+  const id = crypto.randomUUID();
   const { message } = only(
     await tx
       .insert(messages)
       .values({
+        id,
         ...once,
         ...offer,
         threadId,
@@ -92,9 +94,11 @@ async function write(
         body,
         createdAt,
       })
-      .returning({ message: messageJson }),
+      .returning({
+        message: messageJson,
+        published: publishing([{ userIds: [otherId, userId], threadId, messageId: id }]),
+      }),
   );
-  await publish(tx, [{ userIds: [otherId, userId], threadId, messageId: message.id }]);
   const notice = {
     userId: otherId,
     actorId: userId,
@@ -104,24 +108,36 @@ async function write(
   return { message, notice };
 }
 
-export const sendMessage = (
+/** A repeat is rare, so it is looked for only once the write has failed, as it must on its key. */
+export async function sendMessage(
   { database, keys }: Context,
   sender: Identity,
   threadId: string,
   content: NewMessage,
   idempotencyKey?: string,
-): Promise<Message> =>
-  database.transaction(async tx => {
-    const requestHash = keys.hashRequest(JSON.stringify([threadId, content]));
-    const earlier = await madeBefore(tx, messages, sender.userId, idempotencyKey, requestHash);
-    if (earlier) return findMessage(tx, sender, earlier);
-    const { message, notice } = await write(tx, sender, threadId, content, {
+): Promise<Message> {
+  const requestHash = keys.hashRequest(JSON.stringify([threadId, content]));
+  try {
+    return await database.transaction(async tx => {
+      const { message, notice } = await write(tx, sender, threadId, content, {
+        idempotencyKey,
+        requestHash,
+      });
+      await notifyInPlace(tx, message.kind === 'offer' ? 'adOffer' : 'adMessage', [notice]);
+      return message;
+    });
+  } catch (error) {
+    const earlier = await madeBefore(
+      database.db,
+      messages,
+      sender.userId,
       idempotencyKey,
       requestHash,
-    });
-    await notifyInPlace(tx, message.kind === 'offer' ? 'adOffer' : 'adMessage', [notice]);
-    return message;
-  });
+    );
+    if (!earlier) throw error;
+    return findMessage(database.db, sender, earlier);
+  }
+}
 
 /** Resolves to the id of this buyer's thread, new or not. */
 export const approach = (

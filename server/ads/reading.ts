@@ -56,6 +56,7 @@ export async function listAds(
     {
       table: ads,
       id: ads.seq,
+      searchIn: sql`${ads.searchText}`,
       columns: COLUMNS,
       sorts: { newest: { by: ads.seq, order: 'desc' } },
       scope:

@@ -9,7 +9,7 @@ import { ApiError, forbidden, notFound } from '../errors';
 import type { Identity } from '../people/users';
 import { madeBefore } from '../people/written';
 import { claimPhotos, dropPhotos } from '../photos/photos';
-import { searchValues } from '../search/columns';
+import { searchText } from '../search/words';
 import { declineOffers, lockThreads, tellBuyers } from './news';
 import { findAd, isOnSale, isVisibleAd } from './reading';
 import { ads } from './tables';
@@ -65,7 +65,7 @@ export const addAd = (
       ...{ id, companyId, authorId, idempotencyKey, requestHash },
       ...ad,
       pricePaise: toPaise(ad.price),
-      ...searchValues(ad.title, ad.description),
+      searchText: searchText(ad.title, ad.description),
       createdAt: new Date(),
     });
     return findAd(tx, keys, seller, id);
@@ -98,7 +98,7 @@ export const changeAd = (
       .set({
         ...fields,
         pricePaise: price === undefined ? undefined : toPaise(price),
-        ...searchValues(ad.title, ad.description),
+        searchText: searchText(ad.title, ad.description),
       })
       .where(eq(ads.id, id));
 
@@ -120,7 +120,7 @@ export async function takeDown(
   const title = byAdmin ? '' : ad.title;
   await tx
     .update(ads)
-    .set({ status: 'deleted', title, description: '', photoIds: [], ...searchValues('') })
+    .set({ status: 'deleted', title, description: '', photoIds: [], searchText: '' })
     .where(eq(ads.id, ad.id));
   await dropPhotos(tx, ad.photoIds);
   await tx.execute(sql`delete from reports where ad_id = ${ad.id}`);

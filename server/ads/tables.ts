@@ -15,7 +15,6 @@ import { companyId } from '../companies/tables';
 import { id, instant } from '../db/columns';
 import { users } from '../people/tables';
 import { written } from '../people/written';
-import { searchColumns, searchIndex } from '../search/columns';
 
 /** Its author is the seller. A deleted one keeps only what its threads show. */
 export const ads = pgTable(
@@ -28,14 +27,14 @@ export const ads = pgTable(
     category: text('category', { enum: AD_CATEGORIES }).notNull(),
     photoIds: uuid('photo_ids').array().notNull(),
     status: text('status', { enum: AD_STATUSES }).notNull().default('active'),
-    ...searchColumns(),
+    /** A search reads only its company's listed ads, so it needs no index. */
+    searchText: text('search_text').notNull(),
   },
   t => [
     index('ads_listed')
       .on(t.companyId, t.seq)
       .where(sql`${t.status} in ('active', 'reserved')`),
     unique('ads_key').on(t.authorId, t.idempotencyKey),
-    searchIndex('ads_search', t),
   ],
 );
 

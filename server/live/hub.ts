@@ -16,15 +16,25 @@ export type Describe = (change: Change, userId: string) => Promise<LiveEvent>;
 interface Member {
   socket: WebSocket;
   token: string;
-  hasAnswered: boolean;
   /** Events leave in the order of their commits. */
   turn: Promise<unknown>;
+}
+
+/** Each socket keeps its own time, so that thousands do not beat at once. */
+function keepAlive(socket: WebSocket): void {
+  let hasAnswered = true;
+  const beat = setInterval(() => {
+    if (!hasAnswered) socket.terminate();
+    hasAnswered = false;
+    socket.ping();
+    socket.send(JSON.stringify({ type: 'beat' } satisfies LiveEvent));
+  }, BEAT_MS);
+  socket.on('pong', () => (hasAnswered = true)).on('close', () => clearInterval(beat));
 }
 
 export function createHub(context: Context, describe: Describe) {
   const authenticate = createAuthenticate(context);
   const people = new Map<string, Set<Member>>();
-  const everyone = () => [...people.values()].flatMap(members => [...members]);
   let listening: ReturnType<Context['database']['listen']> | undefined;
 
   /** A socket that may have missed something is closed, so that its client catches up. */
@@ -57,7 +67,8 @@ export function createHub(context: Context, describe: Describe) {
 
   function onLost(): void {
     listening = undefined;
-    for (const { socket } of everyone()) socket.close(TRY_AGAIN_LATER);
+    for (const members of people.values())
+      for (const { socket } of members) socket.close(TRY_AGAIN_LATER);
   }
 
   async function admit(socket: WebSocket, token: string): Promise<void> {
@@ -72,32 +83,21 @@ export function createHub(context: Context, describe: Describe) {
       members.delete(oldest);
       oldest.socket.close(TOO_MANY);
     }
-    const member = { socket, token, hasAnswered: true, turn: Promise.resolve() };
+    const member = { socket, token, turn: Promise.resolve() };
     people.set(userId, members.add(member));
     const expiry = setTimeout(() => socket.close(CLOSED_UNAUTHORIZED), exp * 1000 - Date.now());
-    socket
-      .on('pong', () => (member.hasAnswered = true))
-      .on('close', () => {
-        clearTimeout(expiry);
-        if (members.delete(member) && members.size === 0) people.delete(userId);
-      });
+    socket.on('close', () => {
+      clearTimeout(expiry);
+      if (members.delete(member) && members.size === 0) people.delete(userId);
+    });
+    keepAlive(socket);
     send(member, { type: 'ready' });
   }
-
-  const beat = setInterval(() => {
-    for (const member of everyone()) {
-      if (!member.hasAnswered) member.socket.terminate();
-      member.hasAnswered = false;
-      member.socket.ping();
-      send(member, { type: 'beat' });
-    }
-  }, BEAT_MS).unref();
 
   return {
     join: (socket: WebSocket, token: string) =>
       admit(socket, token).catch((error: unknown) => drop(socket, error)),
     async close(): Promise<void> {
-      clearInterval(beat);
       const stop = await listening?.catch(() => undefined);
       await stop?.();
     },

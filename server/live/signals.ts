@@ -14,9 +14,10 @@ export interface Change {
 /** With no change, it only has these people's sockets check their sessions. */
 export type Signal = { userIds: string[] } & (Change | { threadId?: undefined });
 
+/** For a statement that publishes as it goes. */
+export const publishing = (signals: Signal[]) =>
+  sql`(select count(pg_notify(${CHANNEL}, value::text)) from json_array_elements(${JSON.stringify(signals)}::text::json))`;
+
 export async function publish(tx: Db, signals: Signal[]): Promise<void> {
-  if (signals.length === 0) return;
-  await tx.execute(
-    sql`select pg_notify(${CHANNEL}, value::text) from json_array_elements(${JSON.stringify(signals)}::text::json)`,
-  );
+  if (signals.length > 0) await tx.execute(sql`select ${publishing(signals)}`);
 }

@@ -26,6 +26,12 @@ export interface Channels {
   isBulk?: boolean;
 }
 
+const insertNotices = (name: WordingName, rows: SQL) => sql`
+  insert into notifications (user_id, facts, target_route, actor_id, once_key, type, wording)
+  select *, ${wordingOf(name).type}, ${name} from (${rows}) given
+  on conflict (once_key, user_id) where once_key is not null do nothing
+  returning id, user_id`;
+
 /** It follows a step named `notice`. */
 const pushNotices = (isBulk?: boolean) =>
   insertJobs(
@@ -45,11 +51,7 @@ export function noticeSteps(
   { byMail, isBulk }: Channels = {},
 ): Record<string, SQL> {
   return {
-    notice: sql`
-      insert into notifications (user_id, facts, target_route, actor_id, once_key, type, wording)
-      select *, ${wordingOf(name).type}, ${name} from (${rows}) given
-      on conflict (once_key, user_id) where once_key is not null do nothing
-      returning id, user_id`,
+    notice: insertNotices(name, rows),
     pushes: pushNotices(isBulk),
     ...(byMail && {
       mails: insertJobs(
@@ -90,18 +92,18 @@ export async function notifyInPlace<Name extends WordingName>(
 ): Promise<void> {
   if (notices.length === 0) return;
   const isUnread = sql`user_id = "userId" and target_route = "targetRoute" and type = ${wordingOf(name).type} and read_at is null`;
-  const { rows } = await tx.execute(sql`
+  await tx.execute(sql`
     with batch as (select * from json_to_recordset(${JSON.stringify(notices)}::text::json)
-      as given("userId" uuid, facts jsonb, "targetRoute" text)),
+      as given("userId" uuid, facts jsonb, "targetRoute" text, "actorId" uuid)),
     outdated as (delete from notifications using batch where ${isUnread} and once_key is null),
-    notice as (update notifications set wording = ${name}, facts = batch.facts, created_at = now()
+    reworded as (update notifications set wording = ${name}, facts = batch.facts, created_at = now()
       from batch where ${isUnread} and once_key is not null returning id, user_id, target_route),
+    added as (${insertNotices(
+      name,
+      sql`select "userId", facts, "targetRoute", "actorId", null::text from batch
+        where ("userId", "targetRoute") not in (select user_id, target_route from reworded)`,
+    )}),
+    notice as (select id, user_id from reworded union all table added),
     pushes as (${pushNotices()})
-    select user_id || target_route as place from notice`);
-  const reworded = new Set(rows.map(({ place }) => place));
-  await notify(
-    tx,
-    name,
-    notices.filter(({ userId, targetRoute }) => !reworded.has(userId + targetRoute)),
-  );
+    select`);
 }

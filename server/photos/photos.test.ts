@@ -1,9 +1,12 @@
+import { setImmediate } from 'node:timers/promises';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS } from '../../contract/calendar';
 import { thumbnailOf } from '../../contract/photos.rules';
+import { DOT } from '../../testing/client';
 import { noisyPicture, plainPicture } from '../../testing/pictures';
 import { keepHouse } from '../housekeeping';
+import { readPicture } from '../pictures';
 import { advanceClock, refusal, startBackend } from '../testing/backend';
 
 const backend = await startBackend();
@@ -135,4 +138,13 @@ test('an upload that nothing uses is cleared away after a day', async () => {
     );
   }
   expect(counts).toEqual([2, 1]);
+});
+
+test('pictures that arrive together are all read', async () => {
+  const reads = [];
+  for (let n = 0; n < 1000; n++) {
+    reads.push(readPicture(DOT, 10, 'body').then(({ width }) => width, String));
+    await setImmediate();
+  }
+  expect(new Set(await Promise.all(reads))).toEqual(new Set([1]));
 });

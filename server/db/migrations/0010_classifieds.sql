@@ -13,7 +13,6 @@ CREATE TABLE "ads" (
 	"photo_ids" uuid[] NOT NULL,
 	"status" text DEFAULT 'active' NOT NULL,
 	"search_text" text NOT NULL,
-	"search_grams" smallint[] NOT NULL,
 	CONSTRAINT "ads_key" UNIQUE("author_id","idempotency_key")
 );
 --> statement-breakpoint
@@ -62,7 +61,6 @@ ALTER TABLE "threads" ADD CONSTRAINT "threads_ad_id_ads_id_fk" FOREIGN KEY ("ad_
 ALTER TABLE "threads" ADD CONSTRAINT "threads_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "ads_listed" ON "ads" USING btree ("company_id","seq") WHERE "ads"."status" in ('active', 'reserved');--> statement-breakpoint
-CREATE INDEX "ads_search" ON "ads" USING gin ("search_grams");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_standing_offer" ON "messages" USING btree ("thread_id") WHERE "messages"."offer_status" in ('open', 'accepted');--> statement-breakpoint
 CREATE INDEX "threads_by_buyer" ON "threads" USING btree ("buyer_id");--> statement-breakpoint
 CREATE INDEX "threads_by_seller" ON "threads" USING btree ("seller_id");--> statement-breakpoint

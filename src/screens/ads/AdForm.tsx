@@ -85,7 +85,7 @@ export function AdForm({
 
   async function submit() {
     setTried(true);
-    if (isUnfit || typeof price === 'string' || category === null || !addedIds) return;
+    if (isUnfit || typeof price === 'string' || !category || !addedIds) return;
     const photoIds = photos.map(photo => addedIds[added.indexOf(photo)] ?? photo);
     const answer = await save({
       title,
@@ -95,7 +95,7 @@ export function AdForm({
       photoIds,
     });
     // After a refusal of the photos, the server no longer has them, so they are sent again.
-    if (answer?.data ?? faultsField(answer?.error, 'photoIds')) forgetUploads();
+    if (answer && (!answer.error || faultsField(answer.error, 'photoIds'))) forgetUploads();
   }
 
   if (useIsReadOnly())

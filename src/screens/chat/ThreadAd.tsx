@@ -38,7 +38,7 @@ export function ThreadAd({ thread }: { thread: Thread }) {
     <Text
       variant="detail"
       color={ad && ad.status !== 'deleted' ? 'tint' : 'muted'}
-      numberOfLines={1}
+      numberOfLines={2}
     >
       {subject}
     </Text>
@@ -47,7 +47,7 @@ export function ThreadAd({ thread }: { thread: Thread }) {
     <View style={styles.head}>
       {!isLarge && <AdThumbnail ad={ad} />}
       <View style={styles.words}>
-        <Text variant="strong" heading={1} numberOfLines={1}>
+        <Text variant="strong" heading={1} numberOfLines={2}>
           {name}
         </Text>
         {ad && ad.status !== 'deleted' ? (
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     paddingBottom: space.s,
   },
   words: { flex: 1 },
-  link: { marginVertical: -space.m },
+  link: { marginVertical: -space.m, paddingVertical: space.m },
 });

@@ -30,7 +30,7 @@ function ThreadRow({ thread }: { thread: Thread }) {
       onPress={() => navigation.navigate('Thread', { id })}
     >
       <Text variant="strong">{name}</Text>
-      <Text variant="detail" color="muted" numberOfLines={1}>
+      <Text variant="detail" color="muted" numberOfLines={2}>
         {subject}
       </Text>
       <Text variant={unread > 0 ? 'label' : 'detail'} numberOfLines={2}>

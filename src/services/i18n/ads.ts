@@ -27,7 +27,7 @@ export const ads = {
 
   'adCategory.electronics': { en: 'Electronics', fr: 'Électronique' },
   'adCategory.furniture': { en: 'Furniture', fr: 'Meubles' },
-  'adCategory.appliances': { en: 'Appliances', fr: 'Électroménager' },
+  'adCategory.appliances': { en: 'Appliances', fr: 'Appareils ménagers' },
   'adCategory.vehicles': { en: 'Vehicles', fr: 'Véhicules' },
   'adCategory.books': { en: 'Books', fr: 'Livres' },
   'adCategory.kids': { en: 'Kids', fr: 'Enfants' },
