@@ -1,7 +1,7 @@
 const LAYERS = ['navigation', 'screens', 'components', 'redux', 'services', 'utils'];
 const TESTS = '\\.test\\.tsx?$|(^|/)testing/';
 const ZOD_FREE =
-  '^contract/(\\w+\\.rules|rules|calendar|errors|access|address|format|typeset|locale|names|typed|points|replyShapes)\\.ts$';
+  '^contract/(\\w+\\.rules|rules|calendar|errors|access|address|format|typeset|locale|names|typed|points|amounts|replyShapes)\\.ts$';
 const rule = (name, from, to) => ({
   name,
   severity: 'error',

@@ -29,8 +29,10 @@ test.each(Object.keys(PHONES))(
     await last('filter.title');
     await page.getByRole('checkbox', { name: say('adCategory.furniture') }).press('Space');
     await button('filter.apply').click({ trial: true });
+    await page.getByRole('checkbox', { checked: true }).waitFor();
     await look('filters');
     await last('filter.apply');
+    await page.getByText('City bicycle').waitFor({ state: 'detached' });
     await page.getByRole('button', { name: /Teak study desk/ }).click();
     await page.getByText('120 by 60').waitFor();
     await look('ad');

@@ -135,6 +135,7 @@ test.each(Object.keys(PHONES))('the whole loop, with every screen audited: %s', 
   await page.getByRole('switch', { name: say('notify.deal') }).press('Space');
   await page.getByRole('switch', { checked: false }).waitFor();
   await look('switches');
+  expect(await page.getByRole('switch', { checked: false }).count()).toBe(1);
   await button('help.title').click();
   await button('help.write').waitFor();
   await look('help');

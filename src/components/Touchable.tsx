@@ -5,7 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { pressBySpace, READS_ROWS_ITSELF } from '../services/accessibility';
+import { READS_ROWS_ITSELF } from '../services/accessibility';
 import { size } from './theme';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -24,7 +24,6 @@ export function Touchable({ label, isSummary, role = 'button', style, ...rest }:
       role={role}
       aria-label={isSummary && READS_ROWS_ITSELF ? undefined : label}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-      {...(role !== 'button' && !rest.disabled && pressBySpace(rest.onPress))}
       {...rest}
     />
   );

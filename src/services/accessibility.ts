@@ -18,6 +18,3 @@ export const tabRoles = () =>
 export function announce(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
-
-/** A phone's keyboard support presses any control by itself. */
-export const pressBySpace: (onPress: (() => void) | undefined) => object = () => ({});

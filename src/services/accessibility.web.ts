@@ -16,12 +16,3 @@ export function announce(message: string): void {
   document.getElementById('announcer')?.replaceChildren(node);
   setTimeout(() => node.remove(), ANNOUNCEMENT_MS);
 }
-
-/** react-native-web presses only buttons with the space bar, which a switch, a radio and a tab also expect. */
-export const pressBySpace = (onPress: (() => void) | undefined): object => ({
-  onKeyDown(event: KeyboardEvent) {
-    if (event.key !== ' ') return;
-    event.preventDefault();
-    if (!event.repeat) onPress?.();
-  },
-});

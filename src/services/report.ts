@@ -1,21 +1,11 @@
 /** Where an error that nothing expected goes, with the steps that led to it. */
 import { Platform } from 'react-native';
+import type { Reporter } from './reportTypes';
 import { startSentry } from './sentry';
 
 /** The bundler writes these in. See appSettings.js. */
 declare const __SENTRY_DSN__: string;
 declare const __RELEASE__: string;
-
-export interface ReporterOptions {
-  dsn: string;
-  release: string;
-  initialScope: { tags: { system: string } };
-}
-
-export interface Reporter {
-  captureException: (error: unknown) => unknown;
-  addBreadcrumb: (crumb: { category: string; message: string }) => void;
-}
 
 let reporter: Promise<Reporter> | undefined;
 

@@ -1,5 +1,5 @@
 import { addBreadcrumb, captureException, init } from '@sentry/react-native';
-import type { Reporter, ReporterOptions } from './report';
+import type { Reporter, ReporterOptions } from './reportTypes';
 import { SAFE_OPTIONS } from './scrub';
 
 export function startSentry(options: ReporterOptions): Promise<Reporter> {

@@ -1,4 +1,4 @@
-import type { Reporter, ReporterOptions } from './report';
+import type { Reporter, ReporterOptions } from './reportTypes';
 import { SAFE_OPTIONS } from './scrub';
 
 /** It is fetched only when reports are on, and the app does not wait for it. */
