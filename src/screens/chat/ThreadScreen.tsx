@@ -109,7 +109,7 @@ function Conversation({ thread, record }: { thread: Thread; record: Query }) {
             <UnsentBubble unsent={item} />
           )
         }
-        start={<Footnote>{t(`chat.began.${thread.role}`, { name })}</Footnote>}
+        start={<Footnote>{t(`began.${thread.role}`, { name })}</Footnote>}
         end={
           <>
             <Freshness queries={[record, query]} />

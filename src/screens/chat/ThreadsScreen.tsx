@@ -21,7 +21,7 @@ function ThreadRow({ thread }: { thread: Thread }) {
   const when = useAgo(thread.activeAt);
   const latest = last
     ? (last.body ?? t('chat.offerOf', { amount: rupees(last.offerAmount ?? 0) }))
-    : t(`chat.began.${role}`, { name });
+    : t(`began.${role}`, { name });
   return (
     <Row
       label={spoken(name, subject, latest, when, unread > 0 && t('chat.unread', { count: unread }))}
