@@ -13,6 +13,7 @@ import { photoUrl } from './photos';
 import { MAX_SEARCH_LENGTH } from './rules';
 import {
   byId,
+  filter,
   id,
   instant,
   named,
@@ -66,13 +67,6 @@ const bound = z.coerce
   .number<number>()
   .min(0)
   .max(1000 * MAX_PRICE);
-/** A parameter that is left empty filters nothing. */
-const filter = <Type extends z.ZodType>(type: Type) =>
-  z
-    .literal('')
-    .transform(() => undefined)
-    .or(type)
-    .optional();
 
 const adsQuery = pageQuery.extend({
   q: typedText(MAX_SEARCH_LENGTH).optional(),

@@ -30,5 +30,8 @@ export function endOfDay(day: Day): Date {
   return new Date(startOfDay(day).getTime() + DAY_MS - 1);
 }
 
+/** Monday is 0. */
+export const weekdayOf = (day: Day) => (new Date(day).getUTCDay() + 6) % 7;
+
 export const mondayOf = (day: Day, weeksBack = 0): Day =>
-  addDays(day, -((new Date(day).getUTCDay() + 6) % 7) - 7 * weeksBack);
+  addDays(day, -weekdayOf(day) - 7 * weeksBack);

@@ -23,6 +23,9 @@ function createFormat(locale: Locale) {
     month: 'short',
     timeZone: 'UTC',
   });
+  const weekdays = new Intl.DateTimeFormat(tag, { weekday: 'short', timeZone: 'UTC' });
+  const shortDay = (date: string) => shortDates.format(new Date(date)).replace(/ /g, '\u00a0');
+  const weekday = (date: string) => weekdays.format(new Date(date));
 
   /** The Indian day of an instant or a date, wherever the reader is. */
   const day = (iso: string) =>
@@ -38,7 +41,13 @@ function createFormat(locale: Locale) {
     },
     day,
     /** Of a date, with no year. */
-    shortDay: (date: string) => shortDates.format(new Date(date)).replace(/ /g, '\u00a0'),
+    shortDay,
+    weekday,
+    /** A time in the coming weeks, by the Indian clock. */
+    slot(iso: string) {
+      const date = istDay(Date.parse(iso));
+      return `${weekday(date)} ${shortDay(date)}, ${istTime(Date.parse(iso))}\u00a0IST`;
+    },
     moment,
     /** With its time only where it comes before the end of its day. */
     deadline: (iso: string) => (endsWithItsDay(iso) ? day(iso) : moment(iso)),

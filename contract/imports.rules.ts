@@ -9,6 +9,7 @@ const KIND_ACCESS = {
   staff: 'operator',
   merchants: 'curator',
   offers: 'curator',
+  restaurants: 'curator',
   giftcards: 'operator',
   'giftcard-brands': 'operator',
   orders: 'curator',

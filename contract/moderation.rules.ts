@@ -1,4 +1,4 @@
-export const REPORT_TYPES = ['post', 'comment', 'ad', 'message'] as const;
+export const REPORT_TYPES = ['post', 'comment', 'ad', 'message', 'review'] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
 
 /** The app sends one of these words, which the console translates. Other callers may write their own reason. */

@@ -69,5 +69,7 @@ export const moderationRoutes = {
   'DELETE /admin/comments/:id': { ...removal, summary: 'Remove a comment' },
   'GET /admin/ads': { ...table, summary: "A company's listed ads", reply: pageOf(content) },
   'DELETE /admin/ads/:id': { ...removal, summary: 'Remove an ad' },
+  'GET /admin/reviews': { ...table, summary: "A company's reviews", reply: pageOf(content) },
+  'DELETE /admin/reviews/:id': { ...removal, summary: 'Remove a review' },
   'DELETE /admin/messages/:id': { ...removal, summary: 'Remove a message that was reported' },
 } satisfies RouteTable;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { distanceM, position } from './places';
 import { MAX_CATEGORY_LENGTH, MAX_SEARCH_LENGTH } from './rules';
 import { byId, id, instant, pageOf, pageQuery, typedText, type RouteTable } from './shared';
 
@@ -31,6 +32,9 @@ const offerSummary = z.object({
 });
 export type OfferSummary = z.infer<typeof offerSummary>;
 
+const nearbyOffer = offerSummary.extend({ distanceM });
+export type NearbyOffer = z.infer<typeof nearbyOffer>;
+
 const offer = offerSummary.extend({
   terms: z.string().nullable(),
   code: z.string().nullable().describe('Null once the offer has expired'),
@@ -56,6 +60,13 @@ export const offerRoutes = {
     summary: "The company's live offers, newest first",
     query: offersQuery,
     reply: pageOf(offerSummary),
+  },
+  'GET /offers/nearby': {
+    access: 'employee',
+    summary:
+      'Live offers within 10 km, nearest first. Its area is kept for nearby alerts, unless they are off',
+    query: pageQuery.extend(position.shape),
+    reply: pageOf(nearbyOffer),
   },
   'GET /offers/:id': {
     access: 'employee',

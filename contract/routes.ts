@@ -10,6 +10,8 @@ import { authRoutes } from './auth';
 import { cashbackRoutes } from './cashback';
 import { chatRoutes } from './chat';
 import { companyRoutes } from './companies';
+import { diningRoutes } from './dining';
+import { diningAdminRoutes } from './dining.admin';
 import { feedRoutes } from './feed';
 import { giftCardRoutes } from './giftcards';
 import { stockRoutes } from './giftcards.admin';
@@ -63,6 +65,8 @@ export const ROUTES = {
   ...insightRoutes,
   ...adRoutes,
   ...chatRoutes,
+  ...diningRoutes,
+  ...diningAdminRoutes,
 };
 
 type Routes = typeof ROUTES;

@@ -50,6 +50,14 @@ export const writtenText = (maxLength: number) =>
     .max(maxLength)
     .refine(text => /[^\s\p{Cf}\ufffc]/u.test(text), 'Write something');
 
+/** A parameter that is left empty filters nothing. */
+export const filter = <Type extends z.ZodType>(type: Type) =>
+  z
+    .literal('')
+    .transform(() => undefined)
+    .or(type)
+    .optional();
+
 export const named = z.object({ id, name: z.string() });
 export const byId = z.object({ id });
 export const ok = z.object({ ok: z.literal(true) });

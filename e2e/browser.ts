@@ -22,7 +22,7 @@ export async function startDemo(command) {
   const [, url] = await demo.printed(/Open +(\S+)/);
   const codeFor = async email =>
     (await demo.printed(new RegExp(`^[^]*code for ${email}: (\\d{6})`)))[1];
-  return { url, codeFor };
+  return { url, codeFor, printed: demo.printed };
 }
 
 export async function openPhone({
@@ -31,6 +31,7 @@ export async function openPhone({
   height = 844,
   textScale = 1,
   colorScheme = 'light',
+  timezoneId,
 } = {}) {
   const browser = await chromium.launch({
     executablePath: findChromium(),
@@ -40,6 +41,7 @@ export async function openPhone({
   const context = await browser.newContext({
     locale,
     colorScheme,
+    timezoneId,
     viewport: { width, height },
     deviceScaleFactor: 2,
     hasTouch: true,

@@ -10,6 +10,12 @@ import { companiesFile } from './companies/companiesFile';
 import { serveCompanies } from './companies/routes';
 import { indexCompanies } from './companies/saveCompanies';
 import type { App, Context } from './context';
+import { serveDiningAdmin } from './dining/adminRoutes';
+import { runBookingClock } from './dining/answers';
+import { tellOfDiscounts } from './dining/discountNews';
+import { mailRestaurants } from './dining/restaurantMail';
+import { restaurantsFile } from './dining/restaurantsFile';
+import { serveDining } from './dining/routes';
 import { serveFeed } from './feed/routes';
 import { indexBrands } from './giftcards/brands';
 import { brandsFile } from './giftcards/brandsFile';
@@ -60,6 +66,7 @@ export const FILES: Record<ImportKind, Kind> = {
   staff: staffFile,
   merchants: merchantsFile,
   offers: offersFile,
+  restaurants: restaurantsFile,
   giftcards: cardsFile,
   'giftcard-brands': brandsFile,
   orders: ordersFile,
@@ -93,6 +100,8 @@ export const SERVICES: ((app: App, context: Context) => void)[] = [
   serveInsights,
   serveAds,
   serveChat,
+  serveDining,
+  serveDiningAdmin,
   (app, context) => serveImports(app, context, FILES),
 ];
 
@@ -106,6 +115,9 @@ export const WORKERS: ((context: Context) => Worker)[] = [
   sendRefunds,
   doPaymentSweep,
   spreadAnnouncements,
+  mailRestaurants,
+  runBookingClock,
+  tellOfDiscounts,
 ];
 
 export const UPGRADES: Record<string, Upgrade> = {

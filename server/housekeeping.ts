@@ -4,6 +4,7 @@ import { dropEmptyThreads } from './ads/threads';
 import { rateCounters, sessions, signInCodes } from './auth/tables';
 import type { Context } from './context';
 import type { Database } from './db/types';
+import { dropUnusedMenus } from './dining/menus';
 import { remindOfExpiry } from './giftcards/reminders';
 import { defineJob } from './jobs/queue';
 import { dropUnusedLogos } from './logos/logos';
@@ -22,6 +23,7 @@ export async function keepHouse(database: Database): Promise<void> {
   await dropEmptyThreads(database.db);
   await dropUnusedPhotos(database.db);
   await dropUnusedLogos(database.db);
+  await dropUnusedMenus(database.db);
   await database.maintain?.();
 }
 

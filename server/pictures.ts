@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+import { MAX_PHOTO_SIDE } from '../contract/photos.rules';
 import { invalidField } from './errors';
 
 const MAX_MEGAPIXELS = 64;
@@ -37,3 +39,36 @@ export async function readPicture(file: Buffer, side: number, field: string) {
       sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } }),
   };
 }
+
+const MAX_BYTES = 500_000;
+const THUMBNAIL_SIDE = 400;
+/** A noisy picture needs its quality, and then its size, stepped down. Each is a quality and a scale. */
+const STEPS = [
+  [82, 1],
+  [65, 1],
+  [50, 1],
+  [50, 0.75],
+  [45, 0.55],
+  [40, 0.4],
+] as const;
+
+export async function encodePhoto(file: Buffer) {
+  const { width, height, draw } = await readPicture(file, MAX_PHOTO_SIDE, 'body');
+  const asJpeg = (side: number, quality: number) =>
+    draw()
+      .flatten({ background: 'white' })
+      .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+      .jpeg({ quality })
+      .toBuffer();
+
+  let jpeg: Buffer = Buffer.alloc(0);
+  for (const [quality, scale] of STEPS) {
+    jpeg = await asJpeg(Math.round(MAX_PHOTO_SIDE * scale), quality);
+    if (jpeg.length <= MAX_BYTES) break;
+  }
+  return { jpeg, thumbnail: await asJpeg(THUMBNAIL_SIDE, 75), ratio: width / height };
+}
+
+/** As an id, so that the same picture is stored once. */
+export const digestOf = (picture: Buffer) =>
+  createHash('sha256').update(picture).digest('hex').slice(0, 32);

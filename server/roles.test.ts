@@ -18,7 +18,7 @@ const CONSOLE = [...ADMINS, 'curator'];
 // prettier-ignore
 const ALLOWED = [
   [['nobody', ...APP, ...CONSOLE], 'GET /health', 'GET /logos/:id', 'POST /auth/start', 'POST /auth/verify', 'POST /auth/refresh', 'POST /auth/revoke',
-    'POST /webhooks/razorpay', 'GET /photos/:id'],
+    'POST /webhooks/razorpay', 'GET /photos/:id', 'GET /menus/:id'],
   [SHOPPERS, 'POST /cashback-clicks', 'POST /photos', 'POST /posts', 'DELETE /posts/:id', 'PUT /posts/:id/like', 'DELETE /posts/:id/like',
     'POST /posts/:id/comments', 'DELETE /comments/:id', 'POST /reports', 'PUT /blocks/:userId'],
   [READERS, 'GET /colleagues', 'GET /posts', 'GET /posts/:id', 'GET /posts/:id/comments', 'GET /comments/:id', 'GET /blocks',
@@ -28,6 +28,12 @@ const ALLOWED = [
   [READERS, 'GET /ads', 'GET /ads/:id', 'GET /threads', 'GET /threads/unread', 'GET /threads/:id', 'POST /threads/:id/read',
     'GET /threads/:id/messages'],
   [ADMINS, 'GET /admin/ads', 'DELETE /admin/ads/:id', 'DELETE /admin/messages/:id'],
+  [READERS, 'GET /offers/nearby', 'GET /restaurants', 'GET /restaurants/:id', 'GET /cuisines', 'GET /restaurants/:id/reviews',
+    'GET /restaurants/:id/review', 'GET /bookings', 'GET /bookings/:id'],
+  [SHOPPERS, 'PUT /restaurants/:id/review', 'DELETE /reviews/:id', 'POST /bookings', 'POST /bookings/:id/cancel'],
+  [ADMINS, 'GET /admin/reviews', 'DELETE /admin/reviews/:id'],
+  [CURATORS, 'GET /admin/restaurants', 'POST /admin/restaurants', 'PATCH /admin/restaurants/:id', 'POST /admin/menus',
+    'GET /admin/bookings', 'POST /admin/bookings/:id/answer', 'POST /admin/bookings/:id/told', 'POST /operator/imports/restaurants'],
   [['manager'], 'GET /insights'],
   [ADMINS, 'GET /admin/reports', 'DELETE /admin/reports/:id', 'GET /admin/posts', 'DELETE /admin/posts/:id', 'GET /admin/comments',
     'DELETE /admin/comments/:id', 'GET /admin/announcements', 'POST /admin/announcements', 'PATCH /admin/announcements/:id',

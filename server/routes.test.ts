@@ -16,7 +16,7 @@ test("no route of the app's shows anything of another's, and no log holds a secr
 
   const merchant = await server.merchant({ category: 'Hushed' });
   await server.load('offers', [
-    offerRow({ merchant, title: 'Only ours', code: 'OURS', companies: domain }),
+    offerRow({ merchant, title: 'Only ours', code: 'OURS', companies: domain, lat: 13, lng: 77 }),
   ]);
   const [offer] = await asha.all('/offers');
   await asha.earn(987_654);
@@ -34,6 +34,18 @@ test("no route of the app's shows anything of another's, and no log holds a secr
   const ad = await mira.advertise({ title: 'Our secret desk' });
   const thread = await asha.approach(ad, 2718.28);
   const bid = (await asha.get(`/threads/${thread.id}`)).lastMessage;
+  const place = await server.restaurant();
+  const review = await mira.do('PUT', `/restaurants/${place.id}/review`, {
+    stars: 2,
+    text: 'Our secret lunch',
+  });
+  const table = { restaurantId: place.id, slotAt: new Date(Date.now() + 9e7), partySize: 2 };
+  const { body: booking } = await asha.call(
+    'POST',
+    '/bookings',
+    { ...table, phone: '16180339' },
+    { 'idempotency-key': 'shared-key' },
+  );
   const admin = await server.admin(domain);
   await server.asOperator('POST', `/admin/companies/${asha.user.company.id}/funding`, {
     points: 1e6,
@@ -112,6 +124,18 @@ test("no route of the app's shows anything of another's, and no log holds a secr
     'POST /threads/{id}/messages': [`/threads/${thread.id}/messages`, { body: 'Hello' }],
     'POST /messages/{id}/accept': [`/messages/${bid.id}/accept`],
     'POST /messages/{id}/decline': [`/messages/${bid.id}/decline`],
+    'GET /offers/nearby': ['/offers/nearby?lat=13.001&lng=77.017'],
+    'GET /restaurants': [],
+    'GET /restaurants/{id}': [`/restaurants/${place.id}`],
+    'GET /cuisines': [],
+    'GET /restaurants/{id}/reviews': [`/restaurants/${place.id}/reviews`],
+    'GET /restaurants/{id}/review': [`/restaurants/${place.id}/review`],
+    'PUT /restaurants/{id}/review': [`/restaurants/${place.id}/review`, { stars: 5 }],
+    'DELETE /reviews/{id}': [`/reviews/${review.id}`],
+    'POST /bookings': ['/bookings', table, { 'idempotency-key': 'shared-key' }],
+    'GET /bookings': [],
+    'GET /bookings/{id}': [`/bookings/${booking.id}`],
+    'POST /bookings/{id}/cancel': [`/bookings/${booking.id}/cancel`],
     'GET /help': [],
     'GET /notifications': [],
     'GET /notifications/unread': [],
@@ -137,6 +161,8 @@ test("no route of the app's shows anything of another's, and no log holds a secr
     '314159',
     '2718.28',
     thread.id,
+    booking.id,
+    '16180339',
     card.id,
     card.code,
     card.pin,
@@ -181,6 +207,7 @@ test("no route of the app's shows anything of another's, and no log holds a secr
   expect(await asha.all('/giftcard-orders')).toEqual([card]);
   expect(await mira.get(`/comments/${comment.id}`)).toEqual(comment);
 
+  expect(await mira.get(`/restaurants/${place.id}/review`)).toEqual({ review });
   expect(await mira.get(`/ads/${ad.id}`)).toEqual(ad);
   expect(await mira.all(`/threads/${thread.id}/messages`)).toMatchObject([
     { body: 'Hello' },

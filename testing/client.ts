@@ -189,6 +189,14 @@ export function clientOf(server, mailbox) {
       await load('merchants', [row]);
       return row.name;
     },
+    async restaurant(fields) {
+      const row = restaurantRow(fields);
+      await load('restaurants', [row]);
+      const all = await actingAs({ accessToken: OPERATOR_TOKEN }).all(
+        '/admin/restaurants?limit=200',
+      );
+      return all.find(({ ref }) => ref.toLowerCase() === row.ref);
+    },
     deliver: ({ headers, body }) => call('POST', '/webhooks/razorpay', { headers, body }),
     asOperator: (method, path, body) => call(method, path, { token: OPERATOR_TOKEN, body }),
     /** Stocks `count` cards of a brand, and returns their rows. */
@@ -224,6 +232,12 @@ export const offerRow = fields => ({
   expires_on: daysFromToday(30),
   verified_on: daysFromToday(0),
   companies: '',
+  ...fields,
+});
+
+export const restaurantRow = fields => ({
+  ...{ ref: unique('place'), name: unique('Place'), cuisine: 'Cafe', address: 'Church Street' },
+  ...{ lat: 12.97, lng: 77.59 },
   ...fields,
 });
 

@@ -23,8 +23,9 @@ export function embeddedStorage() {
 export function runOnEmbedded(dataDir, statements) {
   const program = `
     import { PGlite } from '@electric-sql/pglite';
+    import { cube } from '@electric-sql/pglite/contrib/cube';
     import { pg_trgm } from '@electric-sql/pglite/contrib/pg_trgm';
-    const database = await PGlite.create(process.argv[1], { extensions: { pg_trgm } });
+    const database = await PGlite.create(process.argv[1], { extensions: { cube, pg_trgm } });
     await database.exec(process.argv[2]);
     await database.close();`;
   const args = [

@@ -1,5 +1,6 @@
 import { typeset } from '../../contract/typeset';
 import { common } from './common';
+import { dining } from './dining';
 import { giftcards } from './giftcards';
 import { imports } from './imports';
 import { moderation } from './moderation';
@@ -17,6 +18,7 @@ const ALL = {
   ...giftcards,
   ...work,
   ...moderation,
+  ...dining,
 };
 
 export type English = { [Key in keyof typeof ALL]: (typeof ALL)[Key]['en'] };

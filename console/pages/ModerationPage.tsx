@@ -15,6 +15,7 @@ const REMOVALS = {
   comment: 'DELETE /admin/comments/:id',
   ad: 'DELETE /admin/ads/:id',
   message: 'DELETE /admin/messages/:id',
+  review: 'DELETE /admin/reviews/:id',
 } as const;
 
 function Content({ text, photoUrls }: Written) {
@@ -119,6 +120,7 @@ export function ModerationPage() {
           posts: tableOf('post'),
           comments: tableOf('comment'),
           ads: tableOf('ad'),
+          reviews: tableOf('review'),
         }}
       />
       {dialog}

@@ -4,6 +4,8 @@ import type { MessageKey } from '../i18n';
 import { AuditPage } from './AuditPage';
 import { CompaniesPage } from './companies/CompaniesPage';
 import { CompanyPage } from './companies/CompanyPage';
+import { BookingsPage } from './dining/BookingsPage';
+import { RestaurantsPage } from './dining/RestaurantsPage';
 import { BrandsPage } from './giftcards/BrandsPage';
 import { OrdersPage } from './giftcards/OrdersPage';
 import { PaymentsPage } from './giftcards/PaymentsPage';
@@ -43,6 +45,8 @@ export const PAGES: Entry[] = [
   { path: '/stale', name: 'page.stale', roles: curator, Page: StalePage },
   { path: '/offers', name: 'page.offers', roles: curator, Page: OffersPage },
   { path: '/merchants', name: 'page.merchants', roles: curator, Page: MerchantsPage },
+  { path: '/restaurants', name: 'page.restaurants', roles: curator, Page: RestaurantsPage },
+  { path: '/bookings', name: 'page.bookings', roles: curator, Page: BookingsPage },
   { path: '/stock', name: 'page.stock', roles: operator, Page: StockPage },
   { path: '/brands', name: 'page.brands', roles: operator, Page: BrandsPage },
   { path: '/orders', name: 'page.orders', roles: operator, Page: OrdersPage },

@@ -3,7 +3,8 @@ import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { call } from '../api/client';
 import { useWords } from '../i18n/useWords';
 
-const UPLOAD = { mutationKey: ['logo'] };
+/** A form is not sent while one of these is under way. */
+export const UPLOAD = { mutationKey: ['upload'] };
 
 export const useIsUploading = () => useIsMutating(UPLOAD) > 0;
 

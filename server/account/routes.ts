@@ -31,9 +31,10 @@ export function serveAccount(app: App, context: Context): void {
         throw invalidField('name', "your company's roster gives your name");
       const named = user && name && { name, ...personSearchValues({ ...user, name }) };
       const { locale, emailAlerts, notifications } = body;
+      const area = notifications?.nearby === false && { areaLat: null, areaLng: null };
       await db
         .update(users)
-        .set({ locale, emailAlerts, ...named, mutedTypes: mutedAfter(notifications) })
+        .set({ locale, emailAlerts, ...named, ...area, mutedTypes: mutedAfter(notifications) })
         .where(isThem);
       return findUser(db, caller.userId);
     },

@@ -1,5 +1,6 @@
 /** `npm run check:migrations`: the tables in the code are the ones that the migrations make. */
 import { PGlite } from '@electric-sql/pglite';
+import { cube } from '@electric-sql/pglite/contrib/cube';
 import { pg_trgm } from '@electric-sql/pglite/contrib/pg_trgm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import fs from 'node:fs';
@@ -29,10 +30,10 @@ const SHAPE = `
   union all select format('%s %s', enumtypid::regtype, enumlabel) from pg_enum
   order by 1`;
 
-const database = await PGlite.create({ extensions: { pg_trgm } });
+const database = await PGlite.create({ extensions: { cube, pg_trgm } });
 
 async function shapeAfter(statements) {
-  await database.exec('begin; create extension pg_trgm');
+  await database.exec('begin; create extension pg_trgm; create extension cube');
   for (const statement of statements) await database.exec(statement);
   const { rows } = await database.query(SHAPE);
   await database.exec('rollback');

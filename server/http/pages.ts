@@ -10,6 +10,8 @@ export interface PageContent {
   lines: string[];
   /** Each label, by the `choice` that its button posts. */
   buttons?: Record<string, string>;
+  /** The page is complete without its buttons, so none stands out. */
+  isOptional?: boolean;
 }
 
 const NOT_FOUND: PageContent = {
@@ -26,9 +28,9 @@ const STYLE = `
   body { font: 1rem/1.45 system-ui, sans-serif; max-width: 28rem; margin: auto; padding: 2rem 1rem; overflow-wrap: anywhere }
   h1 { font-size: 1.6rem; line-height: 1.2 }
   button { font: inherit; font-weight: 600; width: 100%; min-height: 3.25rem; margin-top: .75rem; border: 0; border-radius: 14px; background: #0059d6; color: #fff; cursor: pointer }
-  button + button { background: #e4eefd; color: #0059d6 }`;
+  button + button, .optional button { background: #e4eefd; color: #0059d6 }`;
 
-function render({ locale, title, lines, buttons = {} }: PageContent): string {
+function render({ locale, title, lines, buttons = {}, isOptional }: PageContent): string {
   const choices = Object.entries(buttons).map(
     ([choice, label]) => `<button name="choice" value="${choice}">${escape(label)}</button>`,
   );
@@ -42,7 +44,7 @@ function render({ locale, title, lines, buttons = {} }: PageContent): string {
 <main>
   <h1>${escape(title)}</h1>
   ${lines.map(line => `<p>${escape(line)}</p>`).join('')}
-  ${choices.length > 0 ? `<form method="post">${choices.join('')}</form>` : ''}
+  ${choices.length > 0 ? `<form method="post"${isOptional ? ' class="optional"' : ''}>${choices.join('')}</form>` : ''}
 </main>
 </html>`;
 }

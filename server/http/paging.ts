@@ -21,11 +21,18 @@ export function toPage<Row, Item>(
 
 export const badCursor = () => invalidField('cursor', 'Not a cursor of this list');
 
-export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>): Key | undefined {
-  if (!cursor) return undefined;
+/** Undefined for a cursor of another kind of list. */
+export function decodeCursor<Key>(cursor: string, key: z.ZodType<Key>): Key | undefined {
   try {
     return key.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw badCursor();
+    return undefined;
   }
+}
+
+export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>): Key | undefined {
+  if (!cursor) return undefined;
+  const decoded = decodeCursor(cursor, key);
+  if (decoded === undefined) throw badCursor();
+  return decoded;
 }

@@ -1,11 +1,10 @@
 import { and, lt, sql } from 'drizzle-orm';
-import { createHash } from 'node:crypto';
 import { DAY_MS } from '../../contract/calendar';
 import { only } from '../db/helpers';
 import type { Db } from '../db/types';
 import { link } from '../imports/cells/links';
 import { optional } from '../imports/columns';
-import { readPicture } from '../pictures';
+import { digestOf, readPicture } from '../pictures';
 import { logos } from './tables';
 
 const SIDE = 256;
@@ -22,11 +21,10 @@ export const logoColumn = optional((cell, settings) =>
 export async function storeLogo(db: Db, file: Buffer): Promise<string> {
   const png = await (await readPicture(file, SIDE, 'logoUrl')).draw().png().toBuffer();
   const createdAt = new Date();
-  const digest = createHash('sha256').update(png).digest('hex').slice(0, 32);
   const { id } = only(
     await db
       .insert(logos)
-      .values({ id: digest, png, createdAt })
+      .values({ id: digestOf(png), png, createdAt })
       .onConflictDoUpdate({ target: logos.id, set: { createdAt } })
       .returning({ id: logos.id }),
   );

@@ -163,6 +163,8 @@ export function serveModeration(app: App, context: Context): void {
     'DELETE /admin/comments/:id': removalOf('comment'),
     'GET /admin/ads': listOf('ad', isOnSale),
     'DELETE /admin/ads/:id': removalOf('ad'),
+    'GET /admin/reviews': listOf('review'),
+    'DELETE /admin/reviews/:id': removalOf('review'),
     'DELETE /admin/messages/:id': removalOf('message'),
   });
 }

@@ -13,6 +13,7 @@ import { REPORT_TYPES } from '../../contract/moderation.rules';
 import { ads, messages } from '../ads/tables';
 import { companyId } from '../companies/tables';
 import { createdAt, id } from '../db/columns';
+import { reviews } from '../dining/tables';
 import { comments, posts } from '../feed/tables';
 import { personId } from '../people/tables';
 
@@ -32,6 +33,7 @@ export const reports = pgTable(
     commentId: target('comment_id', () => comments.id),
     adId: target('ad_id', () => ads.id),
     messageId: target('message_id', () => messages.id),
+    reviewId: target('review_id', () => reviews.id),
     reason: text('reason').notNull(),
     isOpen: boolean('is_open').notNull().default(true),
     createdAt: createdAt(),
@@ -45,9 +47,10 @@ export const reports = pgTable(
     index('reports_of_comment').on(t.commentId),
     index('reports_of_ad').on(t.adId),
     index('reports_of_message').on(t.messageId),
+    index('reports_of_review').on(t.reviewId),
     check(
       'reports_have_a_target',
-      sql`${t.targetId} is not distinct from coalesce(${t.postId}, ${t.commentId}, ${t.adId}, ${t.messageId})`,
+      sql`${t.targetId} is not distinct from coalesce(${t.postId}, ${t.commentId}, ${t.adId}, ${t.messageId}, ${t.reviewId})`,
     ),
   ],
 );

@@ -7,6 +7,8 @@ import { lockAd, takeDown } from '../ads/selling';
 import { ads, messages } from '../ads/tables';
 import { findMessage } from '../ads/threads';
 import type { Db } from '../db/types';
+import { isVisibleReview } from '../dining/reviews';
+import { reviews } from '../dining/tables';
 import { notFound } from '../errors';
 import { findComment } from '../feed/comments';
 import { markedPeople, withNames } from '../feed/mentions';
@@ -55,7 +57,7 @@ const seenIf =
 
 const deleting =
   (
-    table: typeof posts | typeof comments | typeof messages,
+    table: typeof posts | typeof comments | typeof messages | typeof reviews,
     which: (id: string) => SQL | undefined,
   ): Target['remove'] =>
   async (tx, id, allowed) =>
@@ -104,6 +106,16 @@ export const TARGETS = {
     remove: deleting(messages, id =>
       and(eq(messages.id, id), sql`exists (select from reports where message_id = messages.id)`),
     ),
+  },
+  review: {
+    table: reviews,
+    column: 'reviewId',
+    content: content(
+      'reviews',
+      sql`'text', trim(e'\\n' from (select name from restaurants where id = reviews.restaurant_id) || ' ' || repeat('★', reviews.stars) || e'\\n' || reviews.text)`,
+    ),
+    mustSee: seenIf('review', reviews, isVisibleReview),
+    remove: deleting(reviews, id => eq(reviews.id, id)),
   },
 } as const satisfies Record<ReportType, Target>;
 

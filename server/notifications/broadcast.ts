@@ -15,6 +15,7 @@ export async function broadcast<Name extends WordingName>(
   name: Name,
   onceKey: string,
   byCompany: Map<string, Content<Name>>,
+  isSpared: (userId: string, content: Content<Name>) => boolean = () => false,
 ): Promise<void> {
   const people = await db
     .select({ userId: users.id, companyId: users.companyId })
@@ -30,7 +31,7 @@ export async function broadcast<Name extends WordingName>(
     .orderBy(users.id);
   const notices = people.flatMap(({ userId, companyId }) => {
     const content = byCompany.get(companyId);
-    return content ? { ...content, userId, onceKey } : [];
+    return content && !isSpared(userId, content) ? { ...content, userId, onceKey } : [];
   });
   await notify(db, name, notices, { isBulk: true });
 }

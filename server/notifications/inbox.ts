@@ -97,3 +97,13 @@ export async function dropOldNotifications(db: Db): Promise<void> {
     if (dropped.length === 0) return;
   }
 }
+
+/** Takes back what these people have not yet read about these routes, and any push or mail of it that is still waiting. */
+export async function dropUnread(
+  tx: Db,
+  about: { userId: string; targetRoute: string }[],
+): Promise<void> {
+  await tx.execute(sql`delete from notifications
+    using json_to_recordset(${JSON.stringify(about)}::text::json) as about("userId" uuid, "targetRoute" text)
+    where user_id = "userId" and target_route = "targetRoute" and read_at is null`);
+}

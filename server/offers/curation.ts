@@ -33,7 +33,7 @@ export const revision = sql<string>`md5(row(merchant_id, title, discount_text, t
 
 export function offerTable() {
   const { id, kind, title, discountText, terms, code, url, imageUrl } = offers;
-  const { startsOn, isOpenEnded, verifiedOn, featured } = offers;
+  const { startsOn, isOpenEnded, verifiedOn, featured, lat, lng } = offers;
   const { withdrawn, expired, waiting, scheduled } = offerStates();
   return {
     table: offers,
@@ -46,7 +46,7 @@ export function offerTable() {
     },
     columns: {
       ...{ id, kind, title, discountText, terms, code, url, imageUrl },
-      ...{ startsOn, isOpenEnded, verifiedOn, featured, revision },
+      ...{ startsOn, isOpenEnded, verifiedOn, featured, lat, lng, revision },
       ref: offers.refKey,
       merchant: sql<
         CuratedOffer['merchant']

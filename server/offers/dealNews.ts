@@ -7,6 +7,7 @@ import { inBatches, isAnyOf } from '../db/helpers';
 import type { Db } from '../db/types';
 import { defineJob, type Worker } from '../jobs/queue';
 import { broadcast } from '../notifications/broadcast';
+import { announceNearby } from './nearby';
 import { merchants, offers, unannouncedOffers } from './tables';
 import { isLive } from './visibility';
 
@@ -28,6 +29,7 @@ export async function announceDeals(db: Db): Promise<void> {
       companyIds: offers.companyIds,
       discount: offers.discountText,
       merchant: merchants.name,
+      lat: offers.lat,
     })
     .from(unannouncedOffers)
     .innerJoin(offers, eq(offers.id, unannouncedOffers.offerId))
@@ -55,7 +57,17 @@ export async function announceDeals(db: Db): Promise<void> {
       [company.id, { facts, targetRoute: others > 0 ? 'offers' : `offers/${named.id}` }] as const,
     ];
   });
-  if (news.length > 0) await broadcast(db, 'newDeals', `deals ${today}`, new Map(news));
+  const located = fresh.flatMap(({ id, lat }) => (lat === null ? [] : id));
+  const toldNearby = await announceNearby(db, located, today);
+  // Someone who has just heard of all these offers as nearby ones does not hear of them twice.
+  if (news.length > 0)
+    await broadcast(
+      db,
+      'newDeals',
+      `deals ${today}`,
+      new Map(news),
+      (userId, { facts }) => (toldNearby.get(userId) ?? 0) > facts.others,
+    );
 
   for await (const batch of inBatches(fresh.map(({ id }) => id))) {
     await db.delete(unannouncedOffers).where(isAnyOf(unannouncedOffers.offerId, batch));

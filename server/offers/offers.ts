@@ -2,12 +2,14 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { endOfDay, startOfDay } from '../../contract/calendar';
 import { nameKey } from '../../contract/names';
-import type { Offer, OffersQuery, OfferSummary } from '../../contract/offers';
+import type { NearbyOffer, Offer, OffersQuery, OfferSummary } from '../../contract/offers';
+import { NEARBY_METRES, type Position } from '../../contract/places.rules';
 import { PAGE_SIZE } from '../../contract/rules';
-import type { Page } from '../../contract/shared';
+import type { Page, PageQuery } from '../../contract/shared';
 import type { Database, Db } from '../db/types';
 import { ApiError } from '../errors';
 import { readCursor, rowsToFetch, toPage } from '../http/paging';
+import { readNearest } from '../places/nearest';
 import { searchRows } from '../search/rows';
 import { searchWords } from '../search/words';
 import { merchantColumns, toMerchant, type MerchantRow } from './merchants';
@@ -122,6 +124,29 @@ export function createOfferList({ db, searches }: Database) {
 
   return async (viewpoint: Viewpoint, query: OffersQuery): Promise<Page<OfferSummary>> =>
     toPage(await find(viewpoint, query), query.limit, row => [row.listedOn, row.seq], toSummary);
+}
+
+export async function listNearby(
+  db: Db,
+  viewpoint: Viewpoint,
+  query: PageQuery & Position,
+): Promise<Page<NearbyOffer>> {
+  const where = and(isOpenTo(viewpoint.companyId), isLive(viewpoint));
+  const page = await readNearest(
+    db,
+    { table: offers, from: query, withinM: NEARBY_METRES, where },
+    query,
+    (source, { chord, order }) =>
+      source
+        .select({ ...summaryColumns, chord })
+        .from(offers)
+        .innerJoin(merchants, eq(merchants.id, offers.merchantId))
+        .orderBy(order),
+  );
+  return {
+    ...page,
+    items: page.items.map(row => ({ ...toSummary(row), distanceM: row.distanceM })),
+  };
 }
 
 export async function findOffer(db: Db, viewpoint: Viewpoint, id: string): Promise<Offer> {

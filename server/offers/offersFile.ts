@@ -12,6 +12,7 @@ import {
 } from '../imports/cells/text';
 import { mayBeEmpty, optional, required } from '../imports/columns';
 import { defineKind } from '../imports/kind';
+import { latitude, longitude } from '../places/reading';
 import { saveOffers } from './saveOffers';
 import { offers } from './tables';
 
@@ -35,6 +36,8 @@ export const offerColumns = {
   companies: mayBeEmpty(domains),
   featured: optional(yesOrNo),
   status: optional(status),
+  lat: optional(latitude),
+  lng: optional(longitude),
 };
 
 export const offersFile = defineKind(offers, offerColumns, saveOffers);

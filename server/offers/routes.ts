@@ -2,8 +2,9 @@ import { offerRoutes } from '../../contract/offers';
 import type { App, Context } from '../context';
 import { addRoutes } from '../http/routes';
 import { findMerchant, toMerchant } from './merchants';
-import { createOfferList, findOffer } from './offers';
-import { createPageCache } from './pageCache';
+import { rememberArea } from './nearby';
+import { createOfferList, findOffer, listNearby } from './offers';
+import { createPageCache, viewpointOf } from './pageCache';
 import { createRanking } from './ranking';
 
 export function serveOffers(app: App, { database }: Context): void {
@@ -15,6 +16,13 @@ export function serveOffers(app: App, { database }: Context): void {
   addRoutes(app, offerRoutes, {
     'GET /offers': (request, reply) =>
       cachedPage(request, reply, view => listOffers(view, request.query)),
+    async 'GET /offers/nearby'({ caller, query }) {
+      const [page] = await Promise.all([
+        listNearby(database.searches, viewpointOf(caller), query),
+        query.cursor ? undefined : rememberArea(db, caller.userId, query),
+      ]);
+      return page;
+    },
     'GET /offers/:id': (request, reply) =>
       cached(request, reply, view => findOffer(db, view, request.params.id)),
     'GET /merchants': (request, reply) =>

@@ -4,6 +4,7 @@ import { nameKey } from '../../contract/names';
 import { VERIFIED_FOR_DAYS } from '../../contract/offers.rules';
 import { companyDomains } from '../companies/tables';
 import { inBatches, isAnyOf, upsertMany } from '../db/helpers';
+import { positionFault } from '../places/reading';
 import {
   distinctInputs,
   orStored,
@@ -33,6 +34,8 @@ export interface OfferInput extends Input {
   url: string;
   startsOn?: Day | null;
   imageUrl?: string | null;
+  lat?: number | null;
+  lng?: number | null;
   featured?: boolean | null;
   /** Null for an open-ended offer. */
   expiresOn: { day: Day; at: Date | null } | null;
@@ -141,6 +144,8 @@ export async function saveOffers(change: Change, inputs: OfferInput[]): Promise<
       refKey,
       kind,
       imageUrl: orStored(input.imageUrl, before?.imageUrl),
+      lat: orStored(input.lat, before?.lat),
+      lng: orStored(input.lng, before?.lng),
       featured: orStored(input.featured, before?.featured) ?? false,
       startsOn: orStored(input.startsOn, before?.startsOn),
       expiresOn: end?.day ?? (verifiedOn && addDays(verifiedOn, VERIFIED_FOR_DAYS)),
@@ -154,6 +159,8 @@ export async function saveOffers(change: Change, inputs: OfferInput[]): Promise<
     if (!offer.withdrawnBy && end && offer.startsOn && offer.startsOn > end.day) {
       fault('expiresOn', `the offer expires before it starts on ${offer.startsOn}`);
     }
+    const misplaced = positionFault(offer.lat, offer.lng);
+    if (misplaced) fault(...misplaced);
     if (!tally(change, offer, before)) return [];
     if (merchant.retired)
       outcome.notes.push({ line, reason: 'its merchant is retired, so it shows nowhere' });

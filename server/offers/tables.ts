@@ -3,6 +3,7 @@ import {
   boolean,
   check,
   date,
+  doublePrecision,
   index,
   integer,
   pgEnum,
@@ -11,6 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { count, id, instant } from '../db/columns';
+import { pointOf } from '../places/columns';
 import { isWithdrawer, withdrawnBy } from '../records/withdrawal';
 import { searchColumns, searchIndex } from '../search/columns';
 
@@ -77,6 +79,8 @@ export const offers = pgTable(
     isChecked: boolean('is_checked').notNull().default(false),
     featured: boolean('featured').notNull().default(false),
     imageUrl: text('image_url'),
+    lat: doublePrecision('lat'),
+    lng: doublePrecision('lng'),
     /** A copy of the merchant's, so that no list needs a join to leave it out. */
     merchantRetired: boolean('merchant_retired').notNull().default(false),
     /** What "newest" means. */
@@ -103,6 +107,9 @@ export const offers = pgTable(
     index('offers_withdrawn')
       .on(t.seq)
       .where(sql`${t.withdrawnBy} is not null or ${t.merchantRetired}`),
+    index('offers_nearest')
+      .using('gist', pointOf(t))
+      .where(sql`${t.lat} is not null`),
     index('offers_timed')
       .on(t.expiresAt)
       .where(sql`${t.expiresAt} is not null`),

@@ -3,6 +3,7 @@ import {
   boolean,
   check,
   date,
+  doublePrecision,
   index,
   integer,
   pgEnum,
@@ -45,6 +46,9 @@ export const users = pgTable(
     locale: locale('locale').notNull(),
     emailAlerts: boolean('email_alerts').notNull().default(true),
     mutedTypes: text('muted_types', { enum: NOTIFICATION_TYPES }).array().notNull().default([]),
+    /** Where they last looked for nearby deals, to about 1 km. It is kept only for the alerts. */
+    areaLat: doublePrecision('area_lat'),
+    areaLng: doublePrecision('area_lng'),
     /** Null until their first sign-in to the app. */
     joinedOn: date('joined_on'),
     lastActiveOn: date('last_active_on'),
@@ -56,6 +60,10 @@ export const users = pgTable(
     check(
       'users_status',
       sql`${t.status} = 'left' or (${t.status} = 'active' and ${t.personalEmail} is null)`,
+    ),
+    check(
+      'users_area_is_for_alerts',
+      sql`${t.areaLat} is null or 'nearby' <> all(${t.mutedTypes})`,
     ),
     unique('users_employee').on(t.companyId, t.employeeKey),
     index('users_by_manager').on(t.managerId),

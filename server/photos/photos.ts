@@ -1,47 +1,18 @@
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { DAY_MS, HOUR_MS } from '../../contract/calendar';
-import { MAX_PHOTO_SIDE, UNUSED_PHOTO_HOURS } from '../../contract/photos.rules';
+import { UNUSED_PHOTO_HOURS } from '../../contract/photos.rules';
 import { isAnyOf, only } from '../db/helpers';
 import type { Db } from '../db/types';
 import { invalidField } from '../errors';
 import { sameSecret, type Keys } from '../keys';
-import { readPicture } from '../pictures';
+import { encodePhoto } from '../pictures';
 import { photos } from './tables';
-
-const MAX_BYTES = 500_000;
-const THUMBNAIL_SIDE = 400;
-/** A noisy picture needs its quality, and then its size, stepped down. Each is a quality and a scale. */
-const STEPS = [
-  [82, 1],
-  [65, 1],
-  [50, 1],
-  [50, 0.75],
-  [45, 0.55],
-  [40, 0.4],
-] as const;
-
-async function encode(file: Buffer) {
-  const { width, height, draw } = await readPicture(file, MAX_PHOTO_SIDE, 'body');
-  const asJpeg = (side: number, quality: number) =>
-    draw()
-      .flatten({ background: 'white' })
-      .resize(side, side, { fit: 'inside', withoutEnlargement: true })
-      .jpeg({ quality })
-      .toBuffer();
-
-  let jpeg: Buffer = Buffer.alloc(0);
-  for (const [quality, scale] of STEPS) {
-    jpeg = await asJpeg(Math.round(MAX_PHOTO_SIDE * scale), quality);
-    if (jpeg.length <= MAX_BYTES) break;
-  }
-  return { jpeg, thumbnail: await asJpeg(THUMBNAIL_SIDE, 75), ratio: width / height };
-}
 
 /** Resolves to its id. A repeat of a key gives the first photo. */
 export async function storePhoto(db: Db, ownerId: string, file: Buffer, idempotencyKey?: string) {
   const stored = await db
     .insert(photos)
-    .values({ ownerId, idempotencyKey, ...(await encode(file)), createdAt: new Date() })
+    .values({ ownerId, idempotencyKey, ...(await encodePhoto(file)), createdAt: new Date() })
     .onConflictDoUpdate({ target: [photos.ownerId, photos.idempotencyKey], set: { ownerId } })
     .returning({ id: photos.id });
   return only(stored).id;

@@ -16,6 +16,8 @@ export interface Search {
   words: string[];
   rows: number;
   order: SQL;
+  /** The start of the order, where its index serves only that much. */
+  lead?: SQL;
   /** The conditions that the order's own index serves, such as the cursor. */
   range: SQL | undefined;
   /** All the others. */
@@ -36,7 +38,7 @@ export function holdsWords(text: SQL | Column, words: string[]): SQL | undefined
 /** `select` reads from the table as usual, and sees only the rows that were found. */
 export async function searchRows<Row>(
   db: Db,
-  { table, words, rows, order, range, where, indexed = hasGrams => hasGrams }: Search,
+  { table, words, rows, order, lead = order, range, where, indexed = hasGrams => hasGrams }: Search,
   select: (source: ReturnType<Db['with']>) => Promise<Row[]>,
 ): Promise<Row[]> {
   const isMatch = and(holdsWords(table.searchText, words), range, where);
@@ -47,7 +49,7 @@ export async function searchRows<Row>(
   };
 
   const common = await among(
-    sql`where ${range ?? sql`true`} order by ${order} limit ${rows * SCANNED_PER_ROW}`,
+    sql`where ${range ?? sql`true`} order by ${lead} fetch first (${rows * SCANNED_PER_ROW}) rows with ties`,
   );
   if (common.length === rows) return common;
   const grams = unseen(gramsOfWords(words), 'smallint[]');

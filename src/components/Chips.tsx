@@ -10,10 +10,42 @@ interface Props<Value> {
   options: { value: Value; label: string }[];
   selected: Value;
   onSelect: (value: Value) => void;
+  /** All are in view, on as many lines as that takes. */
+  isWrapped?: boolean;
 }
 
-export function Chips<Value extends string>({ label, options, selected, onSelect }: Props<Value>) {
+export function Chips<Value extends string>({
+  label,
+  options,
+  selected,
+  onSelect,
+  isWrapped,
+}: Props<Value>) {
   const styles = useStyles();
+  const chips = (
+    <View role="radiogroup" aria-label={label} style={isWrapped ? styles.wrapped : styles.chips}>
+      {options.map(option => {
+        const isOn = option.value === selected;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isOn}
+            label={option.label}
+            onPress={() => onSelect(option.value)}
+          >
+            <View style={[styles.pill, isOn && styles.on]}>
+              {isOn && <Icon name="check" color="inverse" size={space.l} />}
+              <Text variant="label" color={isOn ? 'inverse' : 'ink'}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+  if (isWrapped) return chips;
   return (
     <ScrollView
       horizontal
@@ -21,33 +53,14 @@ export function Chips<Value extends string>({ label, options, selected, onSelect
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
     >
-      <View role="radiogroup" aria-label={label} style={styles.chips}>
-        {options.map(option => {
-          const isOn = option.value === selected;
-          return (
-            <Touchable
-              key={option.value}
-              role="radio"
-              aria-checked={isOn}
-              label={option.label}
-              onPress={() => onSelect(option.value)}
-            >
-              <View style={[styles.pill, isOn && styles.on]}>
-                {isOn && <Icon name="check" color="inverse" size={space.l} />}
-                <Text variant="label" color={isOn ? 'inverse' : 'ink'}>
-                  {option.label}
-                </Text>
-              </View>
-            </Touchable>
-          );
-        })}
-      </View>
+      {chips}
     </ScrollView>
   );
 }
 
 const useStyles = themed(colors => ({
   strip: { marginHorizontal: -space.l, flexGrow: 0 },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
   chips: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.l },
   pill: pill(colors),
   on: { backgroundColor: colors.tintSolid },

@@ -5,12 +5,11 @@ import { REPORT_REASONS, type ReportType } from '../../contract/moderation.rules
 import { useAppSelector, useIsReadOnly } from '../redux/hooks';
 import { toastShown } from '../redux/toast/slice';
 import { useWrite } from '../redux/writes/useWrite';
-import { isGone, type Failure } from '../services/failure';
+import { isGone } from '../services/failure';
 import { Button, IconButton } from './Button';
 import { Group } from './Group';
-import { FailureNotice, News } from './Notice';
 import { ActionRow, TextRow } from './Row';
-import { Sheet } from './Sheet';
+import { Sheet, SheetFailure } from './Sheet';
 import { Text } from './Text';
 import { useWords } from './useWords';
 
@@ -18,6 +17,7 @@ const DELETIONS = {
   post: 'DELETE /posts/:id',
   comment: 'DELETE /comments/:id',
   ad: 'DELETE /ads/:id',
+  review: 'DELETE /reviews/:id',
 } as const;
 
 interface Props {
@@ -28,14 +28,6 @@ interface Props {
 }
 
 type SheetProps = Props & { onClose: () => void };
-
-/** A sheet covers the banner and the toast that would say so. */
-function SheetFailure({ failure }: { failure: Failure | undefined }) {
-  const { t } = useWords();
-  if (failure?.kind === 'offline')
-    return <News tone="waiting" icon="wifi-off" text={t('error.offline')} />;
-  return <FailureNotice failure={failure} />;
-}
 
 interface DeleteProps extends Pick<SheetProps, 'onGone' | 'onClose'> {
   type: keyof typeof DELETIONS;

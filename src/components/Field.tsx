@@ -21,7 +21,6 @@ export function Field({ label, error, variant = 'body', isLabelHidden, style, ..
   const colors = useColors();
   const styles = useStyles();
   const [isFocused, setFocused] = useState(false);
-  useAnnouncement(error);
   const borderColor = isFocused ? colors.tint : error ? colors.bad : colors.outline;
   return (
     <View style={styles.field}>
@@ -46,14 +45,21 @@ export function Field({ label, error, variant = 'body', isLabelHidden, style, ..
         ]}
         {...input}
       />
-      {error && (
-        <View style={styles.error}>
-          <Icon name="alert-circle" color="bad" size={space.l} />
-          <Text variant="detail" color="bad">
-            {error}
-          </Text>
-        </View>
-      )}
+      <FieldError error={error} />
+    </View>
+  );
+}
+
+export function FieldError({ error }: Pick<Props, 'error'>) {
+  const styles = useStyles();
+  useAnnouncement(error);
+  if (!error) return null;
+  return (
+    <View style={styles.error}>
+      <Icon name="alert-circle" color="bad" size={space.l} />
+      <Text variant="detail" color="bad">
+        {error}
+      </Text>
     </View>
   );
 }

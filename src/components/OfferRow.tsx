@@ -9,10 +9,14 @@ import { Text } from './Text';
 import { space } from './theme';
 import { useWords } from './useWords';
 
-export function OfferRow({ offer }: { offer: OfferSummary }) {
+export function OfferRow({ offer }: { offer: OfferSummary & { distanceM?: number } }) {
   const navigation = useNavigation();
-  const { t, deadline, percent } = useWords();
+  const { t, deadline, percent, distance } = useWords();
   const { id, merchant, discountText, title } = offer;
+  const where =
+    offer.distanceM === undefined
+      ? merchant.name
+      : `${merchant.name} · ${distance(offer.distanceM)}`;
   const ends = t('offer.ends', { date: deadline(offer.expiresAt) });
   const featured = offer.featured && t('offer.featured');
   const cashback =
@@ -22,12 +26,12 @@ export function OfferRow({ offer }: { offer: OfferSummary }) {
 
   return (
     <Row
-      label={spoken(merchant.name, discountText, title, featured, cashback, ends)}
+      label={spoken(where, discountText, title, featured, cashback, ends)}
       leading={<BrandMark brand={merchant} />}
       onPress={() => navigation.navigate('Offer', { id })}
     >
       <Text variant="detail" color="muted">
-        {merchant.name}
+        {where}
       </Text>
       <Text variant="strong">{discountText}</Text>
       <Text variant="detail">{title}</Text>

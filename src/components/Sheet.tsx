@@ -1,20 +1,32 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Failure } from '../services/failure';
 import { Button } from './Button';
+import { FailureNotice, News } from './Notice';
 import { Text } from './Text';
 import { radius, space } from './theme';
 import { themed } from './useTheme';
 import { useWords } from './useWords';
 
+/** A sheet covers the banner and the toast that would say so. */
+export function SheetFailure({ failure }: { failure: Failure | undefined }) {
+  const { t } = useWords();
+  if (failure?.kind === 'offline')
+    return <News tone="waiting" icon="wifi-off" text={t('error.offline')} />;
+  return <FailureNotice failure={failure} />;
+}
+
 interface Props {
   title: string;
+  /** Where "Cancel" would be misread. */
+  closeLabel?: string;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A few choices at the foot of the screen. It is open while it is drawn. */
-export function Sheet({ title, onClose, children }: Props) {
+export function Sheet({ title, closeLabel, onClose, children }: Props) {
   const styles = useStyles();
   const { t } = useWords();
   const { top, bottom } = useSafeAreaInsets();
@@ -43,7 +55,7 @@ export function Sheet({ title, onClose, children }: Props) {
             {title}
           </Text>
           {children}
-          <Button look="secondary" label={t('common.cancel')} onPress={onClose} />
+          <Button look="secondary" label={closeLabel ?? t('common.cancel')} onPress={onClose} />
         </ScrollView>
       </View>
     </Modal>

@@ -3,6 +3,7 @@ import { formatFor } from '../../contract/format';
 import { nameKey } from '../../contract/names';
 import type { Locale } from '../../contract/rules';
 import type { Failure } from '../services/failure';
+import { distance } from '../utils/places';
 
 /** Translations and formats in the user's language. */
 export function useWords() {
@@ -21,6 +22,7 @@ export function useWords() {
     t,
     ...format,
     points: (count: number) => t('common.points', { count, number: format.number(count) }),
+    distance: (metres: number) => distance(metres, format.number),
     failure,
     /** Why a read has nothing to show. */
     loadFailure: (cause: Failure, isOnline: boolean) =>

@@ -1,4 +1,5 @@
 import { HomeScreen } from '../screens/offers/HomeScreen';
+import { NearbyScreen } from '../screens/offers/NearbyScreen';
 import { OfferScreen } from '../screens/offers/OfferScreen';
 import type { Screens } from './declare';
 
@@ -8,10 +9,14 @@ declare module '../utils/routes' {
   }
   interface StackScreens {
     Offer: { id: string };
+    Nearby: undefined;
   }
 }
 
 export const offers = {
   tabs: { Home: { component: HomeScreen, link: { path: '', alias: ['offers'] }, icon: 'home' } },
-  stack: { Offer: { component: OfferScreen, link: 'offers/:id' } },
+  stack: {
+    Offer: { component: OfferScreen, link: 'offers/:id' },
+    Nearby: { component: NearbyScreen, link: 'nearby' },
+  },
 } satisfies Screens;

@@ -6,6 +6,7 @@ import { ads } from './ads';
 import { auth } from './auth';
 import { cashback } from './cashback';
 import type { SignedOutStack, Stack, Tabs } from './declare';
+import { dining } from './dining';
 import { feed } from './feed';
 import { giftcards } from './giftcards';
 import { insights } from './insights';
@@ -33,6 +34,7 @@ const STACK: Stack = {
   ...feed.stack,
   ...work.stack,
   ...ads.stack,
+  ...dining.stack,
   ...insights.stack,
   ...moderation.stack,
   ...notifications.stack,

@@ -11,6 +11,7 @@ import { sendLikes } from './feed/sendLikes';
 import { keepCards } from './giftcards/cards';
 import { runCheckout } from './giftcards/checkout';
 import { runPayments } from './giftcards/payment';
+import { followLocation } from './location/saga';
 import { followPushes, markOpenedAsRead, registerDevice } from './notifications/sagas';
 import { keepAnswers } from './reads/persist';
 import { keepInSync } from './sync/saga';
@@ -40,6 +41,7 @@ const SESSION_SAGAS = [
   keepOutbox,
   sendMessages,
   markThreadsRead,
+  followLocation,
   registerDevice,
   markOpenedAsRead,
   followOtherTabs,

@@ -4,6 +4,7 @@ import { chatSlice } from './chat/slice';
 import { draftsSlice } from './drafts/slice';
 import { likesSlice } from './feed/likes';
 import { walletSlice } from './giftcards/slice';
+import { locationSlice } from './location/slice';
 import { notificationsSlice } from './notifications/slice';
 import { cacheReducer } from './reads/cache';
 import { syncSlice } from './sync/slice';
@@ -16,6 +17,7 @@ export const reducer = combineSlices(
   draftsSlice,
   likesSlice,
   chatSlice,
+  locationSlice,
   syncSlice,
   toastSlice,
   walletSlice,

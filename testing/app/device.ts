@@ -32,6 +32,8 @@ const blank = () => ({
   /** The device's pictures by their address, and what the camera and the gallery would give. */
   files: new Map(),
   picks: { camera: [], gallery: [] },
+  /** Where it is. With `timeout` a fix fails, and with none it never comes. */
+  fix: undefined,
   isOnline: true,
   /** Each socket that the app opened, and whether a proxy refuses them. */
   sockets: [],
@@ -108,10 +110,21 @@ async function request(name) {
 }
 
 export const permissions = {
-  PERMISSIONS: { IOS: { CAMERA: 'camera' }, ANDROID: { CAMERA: 'camera' } },
+  PERMISSIONS: { IOS: { CAMERA: 'camera', LOCATION_WHEN_IN_USE: 'location' } },
   request,
+  checkMultiple: async ([name]) => ({ [name]: await check(name) }),
+  requestMultiple: async ([name]) => ({ [name]: await request(name) }),
   checkNotifications: async () => ({ status: await check('notifications') }),
   requestNotifications: async () => ({ status: await request('notifications') }),
+};
+
+export const geolocation = {
+  setRNConfiguration: () => undefined,
+  getCurrentPosition(found, failed) {
+    const { fix } = device;
+    if (fix === 'timeout') failed({ code: 3 });
+    else if (fix) found({ coords: { latitude: fix.lat, longitude: fix.lng } });
+  },
 };
 
 export const messaging = {

@@ -32,6 +32,7 @@ jest.mock('react-native-localize', () => ({
     jest.requireActual('./device').device.languages.map(languageTag => ({ languageTag })),
 }));
 jest.mock('react-native-image-picker', () => jest.requireActual('./device').imagePicker);
+jest.mock('@react-native-community/geolocation', () => jest.requireActual('./device').geolocation);
 jest.mock('react-native-razorpay', () => jest.requireActual('./device').razorpay);
 jest.mock('react-native-permissions', () => jest.requireActual('./device').permissions);
 jest.mock('@react-native-firebase/messaging', () => jest.requireActual('./device').messaging);

@@ -30,6 +30,8 @@ export function OfferForm({ offer, onClose }: { offer?: CuratedOffer; onClose: C
         startsOn: offer?.startsOn ?? '',
         expiresOn: offer ? expiryOf(offer) : '',
         companies: offer?.companies.join(', ') ?? '',
+        lat: String(offer?.lat ?? ''),
+        lng: String(offer?.lng ?? ''),
         featured: offer?.featured ?? false,
       }}
       fields={[
@@ -49,6 +51,8 @@ export function OfferForm({ offer, onClose }: { offer?: CuratedOffer; onClose: C
         { name: 'startsOn', label: t('offer.starts'), as: 'date' },
         { name: 'expiresOn', label: t('offer.ends'), hint: t('offer.endsHint') },
         { name: 'companies', label: t('page.companies'), hint: t('offer.companiesHint') },
+        { name: 'lat', label: t('field.lat'), hint: t('offer.latHint') },
+        { name: 'lng', label: t('field.lng') },
         { name: 'featured', label: t('offer.featured'), as: 'check' },
       ]}
       save={({ all, changed, key }) =>

@@ -72,3 +72,10 @@ export function rate(cell: string): number | null {
   if (basisPoints > 10_000) throw new BadCell(`${quote(cell)} is not a rate from 0 to 100%`);
   return basisPoints || null;
 }
+
+/** A rating such as 4.3 or 4.3/5. Zero is no rating at all. */
+export const score = (best: number) => (cell: string) => {
+  const value = hundredths(short(cell).replace(new RegExp(` ?/ ?${best}$`), ''), cell) / 100;
+  if (value > best) throw new BadCell(`${quote(cell)} is not a rating from 0 to ${best}`);
+  return value || null;
+};

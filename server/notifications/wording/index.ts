@@ -3,11 +3,12 @@ import type { Locale } from '../../../contract/rules';
 import { ads } from './ads';
 import { cashback } from './cashback';
 import type { Text, Wording } from './define';
+import { dining } from './dining';
 import { feed } from './feed';
 import { giftcards } from './giftcards';
 import { offers } from './offers';
 
-const WORDINGS = { ...cashback, ...offers, ...giftcards, ...feed, ...ads };
+const WORDINGS = { ...cashback, ...offers, ...giftcards, ...feed, ...ads, ...dining };
 
 export type WordingName = keyof typeof WORDINGS;
 export type FactsOf<Name extends WordingName> = Parameters<(typeof WORDINGS)[Name]['en']>[0];

@@ -39,6 +39,11 @@ export function MoreScreen() {
               title={t('ads.title')}
               onPress={() => navigation.navigate('Ads')}
             />
+            <TextRow
+              icon="coffee"
+              title={t('dining.title')}
+              onPress={() => navigation.navigate('Dining')}
+            />
             {user.role === 'manager' && (
               <TextRow
                 icon="bar-chart-2"

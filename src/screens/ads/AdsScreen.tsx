@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { PagedList } from '../../components/List';
-import { PillButton } from '../../components/PillButton';
+import { PillButton, Pills } from '../../components/PillButton';
 import { Screen, Title } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Freshness } from '../../components/states';
-import { space } from '../../components/theme';
 import { useWords } from '../../components/useWords';
 import { useAds, useUnreadThreads } from '../../redux/ads/endpoints';
 import { useIsReadOnly } from '../../redux/hooks';
@@ -22,7 +21,7 @@ function PostButton() {
 
 export function AdsScreen() {
   const navigation = useNavigation();
-  const { t, number } = useWords();
+  const { t } = useWords();
   const isReadOnly = useIsReadOnly();
   const [q, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -33,8 +32,6 @@ export function AdsScreen() {
 
   const unread = threads.data?.unread ?? 0;
   const applied = categories.length + Number((minPrice ?? maxPrice) !== undefined);
-  const counted = (text: string, count: number) =>
-    count > 0 ? `${text} · ${number(count)}` : text;
 
   const header = (
     <>
@@ -42,10 +39,11 @@ export function AdsScreen() {
       <Freshness queries={[ads]} />
       <View>
         <SearchField label={t('ads.search')} onSearch={setQuery} />
-        <View style={styles.pills}>
+        <Pills>
           <PillButton
             icon="sliders"
-            text={counted(t('filter.title'), applied)}
+            text={t('filter.title')}
+            count={applied}
             onPress={() => setFiltering(true)}
           />
           {!isReadOnly && (
@@ -57,10 +55,11 @@ export function AdsScreen() {
           )}
           <PillButton
             icon="message-circle"
-            text={counted(t('chat.title'), unread)}
+            text={t('chat.title')}
+            count={unread}
             onPress={() => navigation.navigate('Threads')}
           />
-        </View>
+        </Pills>
       </View>
     </>
   );
@@ -114,7 +113,3 @@ export function MyAdsScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s, marginTop: space.xs },
-});

@@ -13,34 +13,34 @@ import { Text } from '../../components/Text';
 import { size, space } from '../../components/theme';
 import { useWords } from '../../components/useWords';
 import { useAppSelector } from '../../redux/hooks';
+import { useLocation } from '../../redux/location/useAround';
 import { useCategories, useMerchants, useOffers } from '../../redux/offers/endpoints';
 import { usePoints } from '../../redux/rewards/endpoints';
 import { useLatestAnnouncement } from '../../redux/work/endpoints';
 import { FoundBrands } from './FoundBrands';
 import { LatestNews } from './LatestNews';
+import { NearbyDeals } from './NearbyDeals';
+import { NextTable } from './NextTable';
+import { Shortcuts } from './Shortcuts';
 import { TopBrands } from './TopBrands';
 
-function Shortcuts({ balance }: { balance: number | undefined }) {
+function Balance({ balance }: { balance: number }) {
   const navigation = useNavigation();
   const { t, points } = useWords();
   return (
-    <View style={styles.shortcuts}>
-      <PillButton icon="package" text={t('ads.title')} onPress={() => navigation.navigate('Ads')} />
-      {balance !== undefined && (
-        <PillButton
-          icon="star"
-          text={points(balance)}
-          label={t('home.balance', { points: points(balance) })}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Rewards' })}
-        />
-      )}
-    </View>
+    <PillButton
+      icon="star"
+      text={points(balance)}
+      label={t('home.balance', { points: points(balance) })}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Rewards' })}
+    />
   );
 }
 
 export function HomeScreen() {
   const { t, category: categoryName } = useWords();
   const company = useAppSelector(state => state.session.user?.company.name);
+  const { position } = useLocation();
   const [q, setQuery] = useState('');
   const [category, setCategory] = useState('');
 
@@ -70,8 +70,9 @@ export function HomeScreen() {
         </View>
         <View style={styles.top}>
           <Text color="muted">{company}</Text>
-          <Shortcuts balance={points.data?.balance} />
+          {points.data && <Balance balance={points.data.balance} />}
         </View>
+        <Shortcuts />
       </View>
       <DeletionNotice />
       <Freshness queries={[offers, categories, merchants]} />
@@ -82,6 +83,7 @@ export function HomeScreen() {
         selected={category}
         onSelect={setCategory}
       />
+      {!isFiltered && <NextTable />}
       {!isFiltered && <LatestNews query={news} />}
       {brands.length > 0 &&
         (isFiltered ? (
@@ -89,6 +91,7 @@ export function HomeScreen() {
         ) : (
           <TopBrands brands={brands} />
         ))}
+      {!isFiltered && position && <NearbyDeals position={position} />}
     </View>
   );
 
@@ -120,6 +123,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  shortcuts: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
   filters: { gap: space.s },
 });

@@ -5,6 +5,7 @@ import { auth } from './auth';
 import { cashback } from './cashback';
 import { chat } from './chat';
 import { common } from './common';
+import { dining } from './dining';
 import { feed } from './feed';
 import { giftcards } from './giftcards';
 import { insights } from './insights';
@@ -13,6 +14,7 @@ import { notifications } from './notifications';
 import { offers } from './offers';
 import { payments } from './payments';
 import { photos } from './photos';
+import { places } from './places';
 import { rewards } from './rewards';
 import { settings } from './settings';
 import { work } from './work';
@@ -31,6 +33,8 @@ const ALL = {
   ...moderation,
   ...ads,
   ...chat,
+  ...dining,
+  ...places,
   ...work,
   ...insights,
   ...notifications,

@@ -15,7 +15,12 @@ export const moderation = {
     en: 'Report or block: {{name}}’s message',
     fr: 'Signaler ou bloquer : message de {{name}}',
   },
+  'menu.review': {
+    en: 'Report or block: {{name}}’s review',
+    fr: 'Signaler ou bloquer : avis de {{name}}',
+  },
 
+  'delete.review': { en: 'Delete your review', fr: 'Supprimer votre avis' },
   'delete.ad': { en: 'Delete your ad', fr: 'Supprimer votre annonce' },
   'delete.post': { en: 'Delete your post', fr: 'Supprimer votre publication' },
   'delete.comment': { en: 'Delete your comment', fr: 'Supprimer votre commentaire' },

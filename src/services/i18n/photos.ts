@@ -23,4 +23,9 @@ export const photos = {
     fr: 'L’appli n’a pas accès à l’appareil photo.',
   },
   'photo.useGallery': { en: 'Use the gallery', fr: 'Ouvrir la galerie' },
+
+  'viewer.larger': { en: 'Enlarge', fr: 'Agrandir' },
+  'viewer.smaller': { en: 'Shrink', fr: 'Réduire' },
+  'viewer.previous': { en: 'Previous', fr: 'Précédent' },
+  'viewer.next': { en: 'Next', fr: 'Suivant' },
 } as const;

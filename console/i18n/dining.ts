@@ -1,0 +1,106 @@
+export const dining = {
+  'page.restaurants': { en: 'Restaurants', fr: 'Restaurants' },
+  'file.restaurants': { en: 'Restaurants', fr: 'Restaurants' },
+  'restaurant.add': { en: 'Add a restaurant', fr: 'Ajouter un restaurant' },
+  'restaurant.edit': { en: 'Edit the restaurant', fr: 'Modifier le restaurant' },
+  'restaurant.none': {
+    en: 'No restaurants yet. Add one, or import a file.',
+    fr: 'Aucun restaurant. Ajoutez-en un, ou importez un fichier.',
+  },
+  'restaurant.cuisine': { en: 'Cuisine', fr: 'Cuisine' },
+  'restaurant.cuisineHint': {
+    en: 'One, or several with commas between them.',
+    fr: 'Une seule, ou plusieurs séparées par des virgules.',
+  },
+  'restaurant.address': { en: 'Address', fr: 'Adresse' },
+  'restaurant.phone': { en: 'Phone', fr: 'Téléphone' },
+  'restaurant.email': {
+    en: 'Email for bookings',
+    fr: 'E-mail des réservations',
+    frCA: 'Courriel des réservations',
+  },
+  'restaurant.emailHint': {
+    en: 'Without one, its bookings wait for a curator.',
+    fr: 'À défaut, ses réservations sont à traiter ici.',
+  },
+  'restaurant.hours': { en: 'Hours', fr: 'Horaires' },
+  'restaurant.hoursHint': {
+    en: 'In Indian time, such as Mo-Fr 12:00-15:00,19:00-23:00; Sa 18:00-02:00. Empty means any time.',
+    fr: 'À l’heure de l’Inde, par exemple Mo-Fr 12:00-15:00,19:00-23:00. Vide, à toute heure.',
+  },
+  'restaurant.discount': { en: 'Discount (%)', fr: 'Réduction (%)', frCA: 'Rabais (%)' },
+  'restaurant.rating': { en: 'Rating', fr: 'Note' },
+  'restaurant.ratingHint': {
+    en: 'Out of 5. It is shown until the first review.',
+    fr: 'Sur 5. Elle s’affiche jusqu’au premier avis.',
+  },
+  'restaurant.withdrawHint': {
+    en: 'It leaves the app. Bookings that were already made stand.',
+    fr: 'Il disparaît de l’application. Les réservations déjà faites sont maintenues.',
+  },
+  'restaurant.restoreHint': { en: 'It is listed again.', fr: 'Il est de nouveau proposé.' },
+  'field.lat': { en: 'Latitude', fr: 'Latitude' },
+  'field.lng': { en: 'Longitude', fr: 'Longitude' },
+  'field.latHint': {
+    en: 'In decimal degrees, such as 12.9716.',
+    fr: 'En degrés décimaux, par exemple 12,9716.',
+  },
+  'offer.latHint': {
+    en: 'With a position, it is a nearby deal too.',
+    fr: 'Avec une position, c’est aussi une offre à proximité.',
+  },
+  'menu.title': { en: 'Menu', fr: 'Carte', frCA: 'Menu' },
+  'menu.hint': {
+    en: 'Up to 12 pages, as JPEG, PNG or WebP.',
+    fr: 'Jusqu’à 12 pages, en JPEG, PNG ou WebP.',
+  },
+  'menu.add': { en: 'Add pages', fr: 'Ajouter des pages' },
+  'menu.page': { en: 'Page {{place}}', fr: 'Page {{place}}' },
+  'menu.remove': { en: 'Remove page {{place}}', fr: 'Retirer la page {{place}}' },
+  'menu.failed': {
+    en: '{{name}} could not be read as a picture of up to 15 MB.',
+    fr: '{{name}} n’est pas une image lisible de 15 Mo au plus.',
+  },
+
+  'page.bookings': { en: 'Bookings', fr: 'Réservations' },
+  'hint.bookings': {
+    en: 'No mail reaches these restaurants. Call each, and give its answer here.',
+    fr: 'Aucun message n’atteint ces restaurants. Appelez-les, puis indiquez leur réponse ici.',
+  },
+  'bookings.waiting': { en: 'Waiting', fr: 'À traiter' },
+  'bookings.all': { en: 'All upcoming', fr: 'Toutes à venir' },
+  'booking.restaurant': { en: 'Restaurant', fr: 'Restaurant' },
+  'booking.diner': { en: 'Diner', fr: 'Client' },
+  'booking.guests': { en: 'Guests', fr: 'Convives' },
+  'booking.requested': { en: 'Requested', fr: 'En attente' },
+  'booking.confirmed': { en: 'Confirmed', fr: 'Confirmée' },
+  'booking.declined': { en: 'Declined', fr: 'Refusée' },
+  'booking.cancelled': { en: 'Cancelled', fr: 'Annulée' },
+  'booking.confirm': { en: 'Confirm', fr: 'Confirmer' },
+  'booking.confirmHint': {
+    en: 'The diner is told that the table is theirs.',
+    fr: 'Le client apprend que la table est à lui.',
+  },
+  'booking.decline': { en: 'Decline', fr: 'Refuser' },
+  'booking.declineHint': {
+    en: 'The diner is told that there is no table.',
+    fr: 'Le client apprend qu’il n’y a pas de table.',
+  },
+  'booking.told': { en: 'I have told them', fr: 'Restaurant prévenu' },
+  'booking.toldHint': {
+    en: 'The diner has cancelled. Tell the restaurant first.',
+    fr: 'Le client a annulé. Prévenez d’abord le restaurant.',
+  },
+  'error.booking_closed': {
+    en: 'This booking was cancelled or answered meanwhile, or its time has passed.',
+    fr: 'Cette réservation vient d’être annulée ou traitée, ou son heure est passée.',
+  },
+
+  'action.restaurant.add': { en: 'Added a restaurant', fr: 'Restaurant ajouté' },
+  'action.restaurant.edit': { en: 'Edited a restaurant', fr: 'Restaurant modifié' },
+  'action.restaurant.withdraw': { en: 'Withdrew a restaurant', fr: 'Restaurant retiré' },
+  'action.restaurant.restore': { en: 'Restored a restaurant', fr: 'Restaurant rétabli' },
+  'action.booking.confirm': { en: 'Confirmed a booking', fr: 'Réservation confirmée' },
+  'action.booking.decline': { en: 'Declined a booking', fr: 'Réservation refusée' },
+  'action.booking.told': { en: 'Passed on a cancellation', fr: 'Annulation transmise' },
+} as const;
