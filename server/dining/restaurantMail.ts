@@ -104,13 +104,14 @@ export function mailRestaurants({ database: { db }, keys, mailer, publicUrl }: C
       .from(restaurants)
       .where(eq(restaurants.id, letter.restaurantId));
     const link = `${publicUrl()}${REQUEST_PATH}/${signedId(keys, REQUEST_PATH, letter.id)}`;
-    const leaveToCurator = (task: FullBooking['task']) =>
-      db
+    async function leaveToCurator(task: FullBooking['task']) {
+      await db
         .update(bookings)
         .set({ task })
         .where(and(isIt, eq(bookings.status, event)));
+    }
     const task = event === 'requested' ? 'ask' : 'cancel';
-    if (!restaurant?.bookingEmail) return void (await leaveToCurator(task));
+    if (!restaurant?.bookingEmail) return leaveToCurator(task);
     try {
       await mailer.send({
         to: restaurant.bookingEmail,

@@ -1,5 +1,6 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from './Icon';
+import { Strip } from './Strip';
 import { Text } from './Text';
 import { pill, space } from './theme';
 import { Touchable } from './Touchable';
@@ -46,22 +47,12 @@ export function Chips<Value extends string>({
     </View>
   );
   if (isWrapped) return chips;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-    >
-      {chips}
-    </ScrollView>
-  );
+  return <Strip>{chips}</Strip>;
 }
 
 const useStyles = themed(colors => ({
-  strip: { marginHorizontal: -space.l, flexGrow: 0 },
   wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
-  chips: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.l },
+  chips: { flexDirection: 'row', gap: space.s },
   pill: pill(colors),
   on: { backgroundColor: colors.tintSolid },
 }));

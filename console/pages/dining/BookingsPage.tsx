@@ -80,11 +80,13 @@ export function BookingsPage() {
         {
           label: t('booking.diner'),
           value: row => row.diner,
-          view: row => <Reachable name={row.diner} phone={row.phone} />,
+          view: row => (
+            <Reachable name={`${row.diner} (${referenceOf(row.id)})`} phone={row.phone} />
+          ),
         },
         { label: t('booking.guests'), as: 'number', value: row => row.partySize },
         { label: t('restaurant.discount'), as: 'number', value: row => row.discountPct },
-        { label: t('field.ref'), value: row => referenceOf(row.id) },
+        { label: t('field.ref'), isDetail: true, value: row => referenceOf(row.id) },
         {
           label: t('field.status'),
           value: status,

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SectionTitle } from '../../components/Group';
 import { Photo } from '../../components/Photo';
 import { PictureViewer } from '../../components/PictureViewer';
+import { Strip } from '../../components/Strip';
 import { radius, space } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { useWords } from '../../components/useWords';
@@ -15,18 +16,13 @@ export function Menu({ urls }: { urls: string[] }) {
   return (
     <View style={styles.menu}>
       <SectionTitle>{t('dining.menu')}</SectionTitle>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-        contentContainerStyle={styles.pages}
-      >
+      <Strip>
         {urls.map((url, at) => (
           <Touchable key={url} label={nameOf(at)} onPress={() => open(at)}>
             <Photo url={url} style={styles.page} />
           </Touchable>
         ))}
-      </ScrollView>
+      </Strip>
       {opened !== undefined && (
         <PictureViewer urls={urls} first={opened} nameOf={nameOf} onClose={() => open(undefined)} />
       )}
@@ -36,7 +32,5 @@ export function Menu({ urls }: { urls: string[] }) {
 
 const styles = StyleSheet.create({
   menu: { gap: space.s },
-  strip: { marginHorizontal: -space.l },
-  pages: { gap: space.s, paddingHorizontal: space.l },
   page: { width: 114, height: 152, borderRadius: radius.group },
 });

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import type { NearbyOffer } from '../../../contract/offers';
 import type { Position } from '../../../contract/places.rules';
 import { BrandMark } from '../../components/BrandMark';
 import { IconButton } from '../../components/Button';
 import { SectionTitle } from '../../components/Group';
+import { Strip } from '../../components/Strip';
 import { Text } from '../../components/Text';
 import { radius, space } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
@@ -56,24 +57,17 @@ export function NearbyDeals({ position }: { position: Position }) {
           onPress={() => navigation.navigate('Nearby')}
         />
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-        contentContainerStyle={styles.cards}
-      >
+      <Strip>
         {offers.slice(0, MOST_SHOWN).map(offer => (
           <Card key={offer.id} offer={offer} />
         ))}
-      </ScrollView>
+      </Strip>
     </View>
   );
 }
 
 const useStyles = themed(colors => ({
   heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  strip: { marginHorizontal: -space.l },
-  cards: { gap: space.s, paddingHorizontal: space.l },
   card: {
     maxWidth: 280,
     flexDirection: 'row',

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { PillButton } from '../../components/PillButton';
-import { space } from '../../components/theme';
+import { Strip } from '../../components/Strip';
 import { useWords } from '../../components/useWords';
 import { isDenied, locationWanted } from '../../redux/location/slice';
 import { useLocation } from '../../redux/location/useAround';
@@ -18,12 +17,7 @@ export function Shortcuts() {
     navigation.navigate('Nearby');
   }
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.pills}
-    >
+    <Strip>
       <PillButton
         icon="coffee"
         text={t('dining.title')}
@@ -33,11 +27,6 @@ export function Shortcuts() {
       {!isDenied(location) && (
         <PillButton icon="map-pin" text={t('nearby.open')} onPress={openNearby} />
       )}
-    </ScrollView>
+    </Strip>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { marginHorizontal: -space.l, flexGrow: 0 },
-  pills: { gap: space.s, paddingHorizontal: space.l },
-});
