@@ -34,6 +34,7 @@ export const AUDIT_ACTIONS = [
   'booking.confirm',
   'booking.decline',
   'booking.told',
+  'feed.fetch',
   'report.close',
   'announcement.add',
   'announcement.edit',

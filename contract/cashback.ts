@@ -4,6 +4,7 @@ import { id, type RouteTable } from './shared';
 const clickRequest = z.object({
   merchantId: id,
   offerId: id.nullish(),
+  quoteId: id.nullish().describe("Leads to that product's page"),
   expectedRatePct: z.number().optional().describe('The rate that the user was shown'),
 });
 export type ClickRequest = z.infer<typeof clickRequest>;

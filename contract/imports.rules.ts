@@ -10,6 +10,7 @@ const KIND_ACCESS = {
   merchants: 'curator',
   offers: 'curator',
   restaurants: 'curator',
+  prices: 'curator',
   giftcards: 'operator',
   'giftcard-brands': 'operator',
   orders: 'curator',

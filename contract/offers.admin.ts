@@ -51,6 +51,7 @@ const offerForm = z
 const curatedMerchant = merchant.extend({
   url: z.string().nullable(),
   trackingUrlTemplate: z.string().nullable(),
+  priceFeedUrl: z.string().nullable(),
   retired: z.boolean(),
 });
 
@@ -62,6 +63,7 @@ const merchantForm = z
     logoUrl: cell,
     cashbackRatePct: cell,
     trackingUrlTemplate: cell,
+    priceFeedUrl: cell,
     retired: z.boolean(),
   })
   .partial();

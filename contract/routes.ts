@@ -28,6 +28,7 @@ import { orderRoutes } from './payments';
 import { paymentRoutes } from './payments.admin';
 import { peopleRoutes } from './people';
 import { photoRoutes } from './photos';
+import { priceRoutes } from './prices';
 import { restoreRoutes } from './restore';
 import { rewardRoutes } from './rewards';
 import { staffRoutes } from './staff';
@@ -67,6 +68,7 @@ export const ROUTES = {
   ...chatRoutes,
   ...diningRoutes,
   ...diningAdminRoutes,
+  ...priceRoutes,
 };
 
 type Routes = typeof ROUTES;

@@ -32,10 +32,11 @@ export async function openPhone({
   textScale = 1,
   colorScheme = 'light',
   timezoneId,
+  flags = [],
 } = {}) {
   const browser = await chromium.launch({
     executablePath: findChromium(),
-    args: [`--blink-settings=defaultFontSize=${16 * textScale}`, '--disable-quic'],
+    args: [`--blink-settings=defaultFontSize=${16 * textScale}`, '--disable-quic', ...flags],
   });
   onTestFinished(() => browser.close());
   const context = await browser.newContext({

@@ -25,6 +25,8 @@ export interface Context {
   fcm?: Fcm;
   /** Without it, Buy is not offered. */
   razorpay?: Razorpay;
+  /** Where the app asks for a barcode's name. */
+  upcItemDbUrl: string;
   /** The address that goes into mails. */
   publicUrl: () => string;
   help: { supportEmail: string | null; privacyUrl: string | null };

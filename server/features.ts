@@ -51,6 +51,9 @@ import { peopleFile } from './people/peopleFile';
 import { servePeople } from './people/routes';
 import { nameEveryone } from './people/users';
 import { servePhotos } from './photos/routes';
+import { fetchFeeds } from './prices/feeds';
+import { pricesFile } from './prices/pricesFile';
+import { servePrices } from './prices/routes';
 import { serveRestore } from './restore/routes';
 import { serveRewards } from './rewards/routes';
 import { serveStaff } from './staff/routes';
@@ -67,6 +70,7 @@ export const FILES: Record<ImportKind, Kind> = {
   merchants: merchantsFile,
   offers: offersFile,
   restaurants: restaurantsFile,
+  prices: pricesFile,
   giftcards: cardsFile,
   'giftcard-brands': brandsFile,
   orders: ordersFile,
@@ -102,6 +106,7 @@ export const SERVICES: ((app: App, context: Context) => void)[] = [
   serveChat,
   serveDining,
   serveDiningAdmin,
+  servePrices,
   (app, context) => serveImports(app, context, FILES),
 ];
 
@@ -118,6 +123,7 @@ export const WORKERS: ((context: Context) => Worker)[] = [
   mailRestaurants,
   runBookingClock,
   tellOfDiscounts,
+  fetchFeeds,
 ];
 
 export const UPGRADES: Record<string, Upgrade> = {

@@ -11,6 +11,7 @@ import { dropUnusedLogos } from './logos/logos';
 import { dropOldNotifications } from './notifications/inbox';
 import { announceDeals } from './offers/dealNews';
 import { dropUnusedPhotos } from './photos/photos';
+import { dropOldQuotes } from './prices/feeds';
 import { remindOfHeldStock } from './restore/restore';
 
 /** Safe to run at any time, and from several processes at once. */
@@ -24,6 +25,7 @@ export async function keepHouse(database: Database): Promise<void> {
   await dropUnusedPhotos(database.db);
   await dropUnusedLogos(database.db);
   await dropUnusedMenus(database.db);
+  await dropOldQuotes(database);
   await database.maintain?.();
 }
 

@@ -34,6 +34,8 @@ const ALLOWED = [
   [ADMINS, 'GET /admin/reviews', 'DELETE /admin/reviews/:id'],
   [CURATORS, 'GET /admin/restaurants', 'POST /admin/restaurants', 'PATCH /admin/restaurants/:id', 'POST /admin/menus',
     'GET /admin/bookings', 'POST /admin/bookings/:id/answer', 'POST /admin/bookings/:id/told', 'POST /operator/imports/restaurants'],
+  [READERS, 'GET /prices', 'GET /prices/:id', 'GET /barcodes/:code'],
+  [CURATORS, 'GET /admin/feeds', 'POST /admin/feeds/:id/fetch', 'POST /operator/imports/prices'],
   [['manager'], 'GET /insights'],
   [ADMINS, 'GET /admin/reports', 'DELETE /admin/reports/:id', 'GET /admin/posts', 'DELETE /admin/posts/:id', 'GET /admin/comments',
     'DELETE /admin/comments/:id', 'GET /admin/announcements', 'POST /admin/announcements', 'PATCH /admin/announcements/:id',

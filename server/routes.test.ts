@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { APP_ACCESS } from '../contract/access';
 import { ROUTES } from '../contract/routes';
-import { offerRow } from '../testing/client';
+import { offerRow, priceRow } from '../testing/client';
 import { plainPicture } from '../testing/pictures';
 import { OPERATOR_TOKEN } from '../testing/storage';
 import { deployment } from './testing/processes';
@@ -34,6 +34,7 @@ test("no route of the app's shows anything of another's, and no log holds a secr
   const ad = await mira.advertise({ title: 'Our secret desk' });
   const thread = await asha.approach(ad, 2718.28);
   const bid = (await asha.get(`/threads/${thread.id}`)).lastMessage;
+  await server.load('prices', [priceRow({ merchant, gtin: '036000291452' })]);
   const place = await server.restaurant();
   const review = await mira.do('PUT', `/restaurants/${place.id}/review`, {
     stars: 2,
@@ -136,6 +137,9 @@ test("no route of the app's shows anything of another's, and no log holds a secr
     'GET /bookings': [],
     'GET /bookings/{id}': [`/bookings/${booking.id}`],
     'POST /bookings/{id}/cancel': [`/bookings/${booking.id}/cancel`],
+    'GET /prices': [],
+    'GET /prices/{id}': ['/prices/00036000291452'],
+    'GET /barcodes/{code}': ['/barcodes/036000291452'],
     'GET /help': [],
     'GET /notifications': [],
     'GET /notifications/unread': [],

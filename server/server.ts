@@ -16,7 +16,7 @@ const DRAIN_MS = 8000;
 
 export interface ServerOptions extends Pick<
   Context,
-  'operatorToken' | 'allowLoopbackLinks' | 'fcm' | 'razorpay' | 'help'
+  'operatorToken' | 'allowLoopbackLinks' | 'fcm' | 'razorpay' | 'help' | 'upcItemDbUrl'
 > {
   host: string;
   port: number;

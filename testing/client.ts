@@ -241,6 +241,18 @@ export const restaurantRow = fields => ({
   ...fields,
 });
 
+export const priceRow = fields => ({
+  ...{
+    merchant: '',
+    id: unique('sku'),
+    title: 'Thing',
+    link: 'https://shop.example/p',
+    price: '1499.00 INR',
+  },
+  ...{ gtin: '', brand: '', mpn: '' },
+  ...fields,
+});
+
 export const cardRow = fields => ({
   brand: 'Basket',
   category: 'Groceries',

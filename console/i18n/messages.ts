@@ -7,6 +7,7 @@ import { moderation } from './moderation';
 import { offers } from './offers';
 import { operations } from './operations';
 import { people } from './people';
+import { prices } from './prices';
 import { work } from './work';
 
 const ALL = {
@@ -19,6 +20,7 @@ const ALL = {
   ...work,
   ...moderation,
   ...dining,
+  ...prices,
 };
 
 export type English = { [Key in keyof typeof ALL]: (typeof ALL)[Key]['en'] };

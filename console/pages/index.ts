@@ -13,6 +13,7 @@ import { StockPage } from './giftcards/StockPage';
 import { ImportsPage } from './imports/ImportsPage';
 import { JobsPage } from './JobsPage';
 import { ModerationPage } from './ModerationPage';
+import { FeedsPage } from './offers/FeedsPage';
 import { MerchantsPage } from './offers/MerchantsPage';
 import { OffersPage, QueuePage, StalePage } from './offers/OffersPage';
 import { LookUpPage } from './people/LookUpPage';
@@ -45,6 +46,7 @@ export const PAGES: Entry[] = [
   { path: '/stale', name: 'page.stale', roles: curator, Page: StalePage },
   { path: '/offers', name: 'page.offers', roles: curator, Page: OffersPage },
   { path: '/merchants', name: 'page.merchants', roles: curator, Page: MerchantsPage },
+  { path: '/feeds', name: 'page.feeds', roles: curator, Page: FeedsPage },
   { path: '/restaurants', name: 'page.restaurants', roles: curator, Page: RestaurantsPage },
   { path: '/bookings', name: 'page.bookings', roles: curator, Page: BookingsPage },
   { path: '/stock', name: 'page.stock', roles: operator, Page: StockPage },

@@ -23,6 +23,7 @@ import { Loading } from './Page';
 import { useFilters } from './useFilters';
 
 const ROWS = 50;
+const POLL_MS = 2000;
 
 type TableRoute = {
   [Name in RouteName]: Name extends `GET /admin/${string}`
@@ -57,6 +58,8 @@ interface Props<Name extends TableRoute, Line> {
   columns: Column<NoInfer<Line>, SortOf<Name>>[];
   actions?: (row: NoInfer<Line>) => ReactNode;
   filters?: ReactNode;
+  /** While a row is, the table is read again every few seconds. */
+  isUnsettled?: (row: NoInfer<Line>) => boolean;
   empty: string;
 }
 
@@ -90,6 +93,9 @@ export function Table<
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
     placeholderData: keepPreviousData,
+    refetchInterval: ({ state }) =>
+      state.data?.pages.some(page => page.items.some(row => props.isUnsettled?.(row))) === true &&
+      POLL_MS,
   });
   const exporting = useMutation({
     async mutationFn() {

@@ -8,6 +8,7 @@ import { findMerchant, fromHundredths } from '../offers/merchants';
 import { findOffer } from '../offers/offers';
 import { viewpointOf } from '../offers/pageCache';
 import { fillTemplate } from '../offers/trackingLink';
+import { linkOfQuote } from '../prices/comparison';
 import { clicks } from './tables';
 
 /** A letter, then 19 letters or digits: affiliate networks mangle anything else. */
@@ -20,7 +21,7 @@ export async function createClick(
   db: Db,
   caller: Caller,
   idempotencyKey: string | undefined,
-  { merchantId, offerId, expectedRatePct }: ClickRequest,
+  { merchantId, offerId, quoteId, expectedRatePct }: ClickRequest,
 ): Promise<Click> {
   const { rateBasisPoints, trackingUrlTemplate, url } = await findMerchant(db, merchantId);
   const offer = offerId ? await findOffer(db, viewpointOf(caller), offerId) : undefined;
@@ -34,6 +35,10 @@ export async function createClick(
   if (expectedRatePct !== undefined && expectedRatePct !== fromHundredths(rateBasisPoints)) {
     throw new ApiError('rate_changed', 'The cashback rate has changed.');
   }
+
+  const destination = quoteId
+    ? await linkOfQuote(db, merchantId, quoteId)
+    : (offer?.url ?? url ?? '');
 
   // A repeated key changes nothing, and returns its first click.
   const click = only(
@@ -55,6 +60,6 @@ export async function createClick(
   if (click.merchantId !== merchantId) throw keyReused();
   return {
     clickRef: click.ref,
-    url: fillTemplate(trackingUrlTemplate, click.ref, offer?.url ?? url ?? ''),
+    url: fillTemplate(trackingUrlTemplate, click.ref, destination),
   };
 }

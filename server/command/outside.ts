@@ -51,6 +51,7 @@ const serviceAccountFile = z.string().transform((path, { addIssue }) => {
 export const outsideVariables = {
   FCM_SERVICE_ACCOUNT: serviceAccountFile.optional(),
   FCM_URL: origin.default('https://fcm.googleapis.com'),
+  UPCITEMDB_URL: origin.default('https://api.upcitemdb.com'),
   RAZORPAY_KEY_ID: z.string().optional(),
   RAZORPAY_KEY_SECRET: z.string().optional(),
   RAZORPAY_WEBHOOK_SECRET: z.string().optional(),
@@ -70,6 +71,7 @@ export function outsideClients(env: z.infer<z.ZodObject<typeof outsideVariables>
       'Set RAZORPAY_KEY_ID, RAZORPAY_KEY_SECRET and RAZORPAY_WEBHOOK_SECRET together, or none of them.',
     );
   return {
+    upcItemDbUrl: env.UPCITEMDB_URL,
     fcm: env.FCM_SERVICE_ACCOUNT && createFcm(env.FCM_SERVICE_ACCOUNT, env.FCM_URL),
     razorpay: keys && createRazorpay({ ...keys, origin: env.RAZORPAY_URL }),
   };

@@ -29,23 +29,28 @@ export interface CsvRow {
   cells: (string | undefined)[];
 }
 
-function decode(bytes: Buffer): string {
+export function encodingOf(bytes: Buffer): string | undefined {
   const { encoding } = chardet.detect(bytes, {
     includeEncodings: ENCODINGS,
     maxBytes: bytes.length || undefined,
   });
+  return encoding?.replace(/-sig$/i, '');
+}
+
+function decode(bytes: Buffer): string {
+  const encoding = encodingOf(bytes);
   if (!encoding) {
     throw new ApiError(
       'invalid_file',
       'This is neither a CSV file nor an .xlsx workbook. If it is an old or a protected Excel file, save it as CSV UTF-8 and import that.',
     );
   }
-  return iconv.decode(bytes, encoding.replace(/-sig$/i, ''));
+  return iconv.decode(bytes, encoding);
 }
 
 const withPlainBreaks = (text: string) => text.replace(/\r\n?/g, '\n');
 
-const headerKey = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+export const headerKey = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 
 /** The header is the first line that names the most wanted columns. A title may stand above it. */
 function findHeader(text: string, wanted: WantedColumn[]) {

@@ -11,6 +11,8 @@ import { rate } from '../imports/cells/numbers';
 import { prose, text } from '../imports/cells/text';
 import { optional, required } from '../imports/columns';
 import { defineKind } from '../imports/kind';
+import { BadCell } from '../imports/refusal';
+import { addressFault } from '../outside/publicAddress';
 import { saveMerchants } from './saveMerchants';
 import { merchants } from './tables';
 import { sampleLink } from './trackingLink';
@@ -21,6 +23,13 @@ function trackingTemplate(cell: string, settings: LinkSettings): string {
   return openable(template);
 }
 
+function feedUrl(cell: string, settings: LinkSettings): string {
+  const address = link(cell, settings);
+  const fault = addressFault(new URL(address), settings.allowLoopbackLinks);
+  if (fault) throw new BadCell(fault);
+  return address;
+}
+
 export const merchantColumns = {
   name: required(prose(text(120))),
   category: required(prose(text(MAX_CATEGORY_LENGTH))),
@@ -28,6 +37,7 @@ export const merchantColumns = {
   logoUrl: optional(picture),
   rateBasisPoints: { ...optional(rate), header: 'cashback_rate_pct', formField: 'cashbackRatePct' },
   trackingUrlTemplate: optional(trackingTemplate),
+  priceFeedUrl: optional(feedUrl),
 };
 
 export const merchantsFile = defineKind(merchants, merchantColumns, saveMerchants);

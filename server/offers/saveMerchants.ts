@@ -28,6 +28,7 @@ export interface MerchantInput extends Input {
   logoUrl?: string | null;
   rateBasisPoints?: number | null;
   trackingUrlTemplate?: string | null;
+  priceFeedUrl?: string | null;
 }
 
 type Stored = typeof merchants.$inferSelect;
@@ -85,6 +86,7 @@ function planMerchant(
     logoUrl: orStored(keepsLogo ? undefined : input.logoUrl, before?.logoUrl),
     rateBasisPoints: orStored(input.rateBasisPoints, before?.rateBasisPoints),
     trackingUrlTemplate: orStored(input.trackingUrlTemplate, before?.trackingUrlTemplate),
+    priceFeedUrl: orStored(input.priceFeedUrl, before?.priceFeedUrl),
     retired: input.retired ?? before?.retired ?? false,
   };
 }

@@ -30,6 +30,7 @@ export const merchants = pgTable(
     logoUrl: text('logo_url'),
     rateBasisPoints: integer('rate_basis_points'),
     trackingUrlTemplate: text('tracking_url_template'),
+    priceFeedUrl: text('price_feed_url'),
     /** The names that it had, which files may go on using. */
     formerKeys: text('former_keys').array().notNull().default([]),
     retired: boolean('retired').notNull().default(false),

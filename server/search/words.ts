@@ -4,7 +4,7 @@ import { unaccented } from '../text';
 
 const CONNECTORS = new Set(['and', '&', 'et']);
 
-function fold(text: string): string {
+export function fold(text: string): string {
   return (
     unaccented(asMeant(text.replace(/(?<=\d)[\u00a0\u202f](?=\d{3})/g, '')))
       // Hindi is typed with and without the nukta, and with either nasal mark. Vowel signs do count.
@@ -27,7 +27,7 @@ export function searchText(...fields: string[]): string {
   return [text, ...twins].join(' ');
 }
 
-const singular = (word: string) =>
+export const singular = (word: string) =>
   word.replace(/(?<=[a-z](ch|sh|x|ss))es$|(?<=[a-z]{2}[a-hj-rtv-z])s$/, '');
 
 export function searchWords(query = ''): string[] {

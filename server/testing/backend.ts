@@ -21,6 +21,7 @@ export async function startBackend(given, options) {
     help: { supportEmail: null, privacyUrl: null },
     mail: smtpMailer(mailbox.url, 'perks@mail.example'),
     allowLoopbackLinks: false,
+    upcItemDbUrl: 'https://barcodes.example',
     addRoutes: built => (app = built),
     ...options,
   });

@@ -13,15 +13,17 @@ const PAUSE_MS = 250;
 
 interface Props {
   label: string;
+  initial?: string;
+  autoFocus?: boolean;
   /** Called once typing pauses. It must keep its identity between renders. */
   onSearch: (query: string) => void;
 }
 
-export function SearchField({ label, onSearch }: Props) {
+export function SearchField({ label, initial = '', autoFocus, onSearch }: Props) {
   const colors = useColors();
   const styles = useStyles();
   const { t } = useWords();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initial);
   const [isFocused, setFocused] = useState(false);
   const search = useMemo(() => debounce(onSearch, PAUSE_MS), [onSearch]);
   useEffect(() => () => search.cancel(), [search]);
@@ -41,6 +43,7 @@ export function SearchField({ label, onSearch }: Props) {
         placeholder={useLargeText() ? t('common.search') : label}
         placeholderTextColor={colors.muted}
         value={text}
+        autoFocus={autoFocus}
         onChangeText={change}
         onSubmitEditing={() => search.flush()}
         onFocus={() => setFocused(true)}

@@ -1,12 +1,19 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import type { Merchant, Offer } from '../../contract/offers';
+import type { Merchant } from '../../contract/offers';
 import { linkOpened } from '../redux/device/saga';
 import { useWrite } from '../redux/writes/useWrite';
 import { isRefusal } from '../services/failure';
 import { FailureNotice, News } from './Notice';
 import { PushOffer } from './PushOffer';
 import { useWords } from './useWords';
+
+/** With neither id, it is the shop's front page. A code is copied on the way. */
+interface Destination {
+  offerId?: string;
+  quoteId?: string;
+  code?: string | null;
+}
 
 /** Opens a shop through its tracking link, but only at the rate that the screen shows. */
 export function useCashbackClick({ id: merchantId, cashbackRatePct: ratePct }: Merchant) {
@@ -16,13 +23,13 @@ export function useCashbackClick({ id: merchantId, cashbackRatePct: ratePct }: M
   const [promisedPct, setPromisedPct] = useState(ratePct);
   const [hasGone, setGone] = useState(false);
 
-  async function go(offer?: Offer) {
+  async function go({ code, ...leadsTo }: Destination = {}) {
     setPromisedPct(ratePct);
     const answer = await send({
-      body: { merchantId, offerId: offer?.id, expectedRatePct: ratePct ?? undefined },
+      body: { merchantId, ...leadsTo, expectedRatePct: ratePct ?? undefined },
     });
     setGone(answer?.data !== undefined);
-    if (answer?.data) dispatch(linkOpened({ url: answer.data.url, code: offer?.code }));
+    if (answer?.data) dispatch(linkOpened({ url: answer.data.url, code }));
   }
 
   const notice =

@@ -13,6 +13,7 @@ import { insights } from './insights';
 import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { offers } from './offers';
+import { prices } from './prices';
 import { rewards } from './rewards';
 import { work } from './work';
 
@@ -35,6 +36,7 @@ const STACK: Stack = {
   ...work.stack,
   ...ads.stack,
   ...dining.stack,
+  ...prices.stack,
   ...insights.stack,
   ...moderation.stack,
   ...notifications.stack,

@@ -1,7 +1,6 @@
-import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { PERMISSIONS, request } from 'react-native-permissions';
 import { MAX_PHOTO_SIDE } from '../../contract/photos.rules';
+import { cameraPermission } from './cameraPermission';
 import { PHOTO_QUALITY, type PhotoSource, type Picked } from './photoTypes';
 
 export const hasCamera = (): boolean => true;
@@ -17,8 +16,7 @@ const OPTIONS = {
 
 /** The gallery is the system's own picker, which needs no permission. */
 export async function pickPhotos(source: PhotoSource, selectionLimit: number): Promise<Picked> {
-  const camera = Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
-  if (source === 'camera' && (await request(camera)) !== 'granted') return 'cameraDenied';
+  if (source === 'camera' && (await cameraPermission()) !== 'granted') return 'cameraDenied';
   const { assets = [], errorCode } = await (source === 'camera'
     ? launchCamera(OPTIONS)
     : launchImageLibrary({ ...OPTIONS, selectionLimit }));

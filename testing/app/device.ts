@@ -1,4 +1,5 @@
 /** The only thing that the app's tests fake: the phone. Its network carries real requests. */
+import { useEffect } from 'react';
 import WebSocket from 'ws';
 
 const realFetch = globalThis.fetch;
@@ -34,6 +35,9 @@ const blank = () => ({
   picks: { camera: [], gallery: [] },
   /** Where it is. With `timeout` a fix fails, and with none it never comes. */
   fix: undefined,
+  /** The scanner's options while the camera is on, and the barcode that each picture shows. */
+  camera: undefined,
+  barcodes: {},
   isOnline: true,
   /** Each socket that the app opened, and whether a proxy refuses them. */
   sockets: [],
@@ -125,6 +129,24 @@ export const geolocation = {
     if (fix === 'timeout') failed({ code: 3 });
     else if (fix) found({ coords: { latitude: fix.lat, longitude: fix.lng } });
   },
+};
+
+export const visionCamera = {
+  useCameraDevice: position => ({ position }),
+  Camera({ outputs: [output] }) {
+    useEffect(() => {
+      device.camera = output;
+      return () => (device.camera = undefined);
+    });
+    return null;
+  },
+};
+
+export const barcodeScanner = {
+  useBarcodeScannerOutput: options => options,
+  createBarcodeScanner: () => ({
+    scanCodesInImageAsync: async ({ filePath }) => [{ rawValue: device.barcodes[filePath] }],
+  }),
 };
 
 export const messaging = {

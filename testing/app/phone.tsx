@@ -8,6 +8,7 @@ import {
 } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import App from '../../App';
+import { startUpcItemDb } from '../../server/demo/standIns/upcItemDb';
 import { clientOf } from '../client';
 import { serve, serveEnv } from '../command';
 import { fcmStandIn } from '../fcm';
@@ -25,6 +26,9 @@ let stopBackend;
 beforeAll(async () => {
   const mailbox = await startMailbox();
   const [fcm, razorpay] = [await fcmStandIn(), await razorpayStandIn()];
+  const upcItemDb = await startUpcItemDb([
+    { ean: '0885909950805', title: 'Apple iPhone 6 16GB', brand: 'Apple' },
+  ]);
   const storage = embeddedStorage();
   let server;
   async function start() {
@@ -32,12 +36,14 @@ beforeAll(async () => {
       ...serveEnv(storage, mailbox.url),
       ...fcm.env,
       ...razorpay.env,
+      UPCITEMDB_URL: upcItemDb.url,
       SUPPORT_EMAIL: 'help@perks.example',
     });
     Object.assign(backend, clientOf(server, mailbox), {
       mailbox,
       fcm,
       razorpay,
+      upcItemDb,
       moveClock: server.moveClock,
     });
     Object.assign(globalThis, {
@@ -59,6 +65,7 @@ beforeAll(async () => {
       mailbox.stop(),
       fcm.close(),
       razorpay.close(),
+      upcItemDb.close(),
       server.stop().then(storage.remove),
     ]);
 });

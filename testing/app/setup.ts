@@ -33,6 +33,12 @@ jest.mock('react-native-localize', () => ({
 }));
 jest.mock('react-native-image-picker', () => jest.requireActual('./device').imagePicker);
 jest.mock('@react-native-community/geolocation', () => jest.requireActual('./device').geolocation);
+jest.mock('react-native-vision-camera', () => jest.requireActual('./device').visionCamera);
+jest.mock(
+  'react-native-vision-camera-barcode-scanner',
+  () => jest.requireActual('./device').barcodeScanner,
+);
+jest.mock('react-native-nitro-image', () => ({ loadImage: source => source }));
 jest.mock('react-native-razorpay', () => jest.requireActual('./device').razorpay);
 jest.mock('react-native-permissions', () => jest.requireActual('./device').permissions);
 jest.mock('@react-native-firebase/messaging', () => jest.requireActual('./device').messaging);

@@ -21,6 +21,7 @@ function MerchantForm({ merchant, onClose }: { merchant?: Merchant; onClose: Clo
         url: merchant?.url ?? '',
         cashbackRatePct: String(merchant?.cashbackRatePct ?? ''),
         trackingUrlTemplate: merchant?.trackingUrlTemplate ?? '',
+        priceFeedUrl: merchant?.priceFeedUrl ?? '',
         logoUrl: merchant?.logoUrl ?? '',
       }}
       fields={[
@@ -38,6 +39,7 @@ function MerchantForm({ merchant, onClose }: { merchant?: Merchant; onClose: Clo
           label: t('merchant.tracking'),
           hint: t('merchant.trackingHint'),
         },
+        { name: 'priceFeedUrl', label: t('merchant.feed'), hint: t('merchant.feedHint') },
         { name: 'logoUrl', label: t('field.logo'), as: 'logo' },
       ]}
       save={({ all, changed, key }) =>

@@ -44,6 +44,11 @@ export function MoreScreen() {
               title={t('dining.title')}
               onPress={() => navigation.navigate('Dining')}
             />
+            <TextRow
+              icon="bar-chart"
+              title={t('prices.title')}
+              onPress={() => navigation.navigate('Prices')}
+            />
             {user.role === 'manager' && (
               <TextRow
                 icon="bar-chart-2"

@@ -32,7 +32,7 @@ export function OfferActions({ summary, offer, live, hasExpired }: Props) {
   // Cashback that was promised is not dropped in silence: the server's refusal says why it is gone.
   const take = (latest: Offer) =>
     !isReadOnly && (offer.earnsCashback || latest.earnsCashback)
-      ? click.go(latest)
+      ? click.go({ offerId: latest.id, code: latest.code })
       : openPlainly(latest);
   const canGoOn = click.failure && !isRefusal(click.failure, 'rate_changed');
   return (

@@ -19,6 +19,11 @@ export function Shortcuts() {
   return (
     <Strip>
       <PillButton
+        icon="bar-chart"
+        text={t('prices.title')}
+        onPress={() => navigation.navigate('Prices')}
+      />
+      <PillButton
         icon="coffee"
         text={t('dining.title')}
         onPress={() => navigation.navigate('Dining')}

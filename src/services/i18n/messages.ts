@@ -15,6 +15,7 @@ import { offers } from './offers';
 import { payments } from './payments';
 import { photos } from './photos';
 import { places } from './places';
+import { prices } from './prices';
 import { rewards } from './rewards';
 import { settings } from './settings';
 import { work } from './work';
@@ -35,6 +36,7 @@ const ALL = {
   ...chat,
   ...dining,
   ...places,
+  ...prices,
   ...work,
   ...insights,
   ...notifications,
