@@ -17,6 +17,15 @@ export const importOutcome = z.object({
     .partialRecord(z.enum(IMPORT_TOTALS), z.number())
     .optional()
     .describe('How each total changes'),
+  points: z
+    .object({ added: z.int(), removed: z.int() })
+    .optional()
+    .describe('Pending and confirmed together'),
+  lowered: z
+    .array(z.object({ line: z.int(), orderId: z.string(), fromPoints: z.int(), toPoints: z.int() }))
+    .optional()
+    .describe('Pending orders that are now worth less'),
+  waiting: z.int().optional().describe('Skipped orders that it leaves for a curator'),
 });
 export type ImportOutcome = z.infer<typeof importOutcome>;
 
@@ -30,6 +39,11 @@ export interface Progress {
 export type ImportEvent = { progress: Progress } | { outcome: ImportOutcome } | ErrorBody;
 
 const flag = z.enum(['true', 'false']).optional();
+
+export const importFileUpload = {
+  types: ['text/csv', 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'],
+  maxBytes: MAX_FILE_BYTES,
+};
 
 export const importRoutes = {
   'GET /admin/file-kinds': {
@@ -52,13 +66,11 @@ export const importRoutes = {
     query: z.strictObject({
       dryRun: flag,
       dates: dateOrder.optional(),
+      source: typedText(60).optional().describe('A layout that was saved in the console'),
       name: typedText(255).optional().describe("The file's, for the history"),
       progress: flag.describe('Answer with a line of JSON for each step'),
     }),
-    upload: {
-      types: ['text/csv', 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'],
-      maxBytes: MAX_FILE_BYTES,
-    },
+    upload: importFileUpload,
     reply: importOutcome,
   },
 } satisfies RouteTable;

@@ -51,6 +51,8 @@ const offerForm = z
 const curatedMerchant = merchant.extend({
   url: z.string().nullable(),
   trackingUrlTemplate: z.string().nullable(),
+  returnWindowDays: z.int().nullable(),
+  cashbackTerms: z.string().nullable(),
   priceFeedUrl: z.string().nullable(),
   retired: z.boolean(),
 });
@@ -63,6 +65,8 @@ const merchantForm = z
     logoUrl: cell,
     cashbackRatePct: cell,
     trackingUrlTemplate: cell,
+    returnWindowDays: cell,
+    cashbackTerms: cell,
     priceFeedUrl: cell,
     retired: z.boolean(),
   })

@@ -12,6 +12,11 @@ export const merchant = z.object({
 });
 export type Merchant = z.infer<typeof merchant>;
 
+const merchantWithTerms = merchant.extend({
+  returnWindowDays: z.int().nullable(),
+  cashbackTerms: z.string().nullable(),
+});
+
 const rankedMerchant = merchant.extend({ liveOffers: z.int() });
 export type RankedMerchant = z.infer<typeof rankedMerchant>;
 
@@ -84,7 +89,7 @@ export const offerRoutes = {
     access: 'employee',
     summary: 'One merchant',
     params: byId,
-    reply: merchant,
+    reply: merchantWithTerms,
   },
   'GET /categories': {
     access: 'employee',

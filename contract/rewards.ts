@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { merchant } from './offers';
 import { LEDGER_STATUSES, LEDGER_TYPES } from './rewards.rules';
-import { instant, pageOf, pageQuery, type RouteTable } from './shared';
+import { entryId, instant, pageOf, pageQuery, type RouteTable } from './shared';
 
 export const points = z.object({
   balance: z.int(),
@@ -28,8 +28,18 @@ export const ledgerEntry = z.object({
     .describe('The brand of the gift card, for a redemption or its reversal'),
   isPartPayment: z.boolean().describe('Of a redemption: the rest of the price was in money'),
   reason: z.string().nullable(),
+  orderId: z.string().nullable().describe('Of an earning, or its reversal'),
+  confirmsOn: z.iso
+    .date()
+    .nullable()
+    .describe("Of a pending one: the end of the merchant's return window"),
 });
 export type LedgerEntry = z.infer<typeof ledgerEntry>;
+
+const savings = z.object({ cashback: z.number(), giftCards: z.number(), total: z.number() });
+export type Savings = z.infer<typeof savings>;
+
+const correction = z.object({ points: z.int(), reason: z.string() });
 
 export const rewardRoutes = {
   'GET /points': { access: 'account', summary: 'Spendable and pending points', reply: points },
@@ -39,4 +49,12 @@ export const rewardRoutes = {
     query: ledgerQuery,
     reply: pageOf(ledgerEntry),
   },
+  // Not `id`, by which the app finds a record's copies: an entry's number may also be a notification's.
+  'GET /points/ledger/:entryId': {
+    access: 'account',
+    summary: "One entry, with its order's corrections",
+    params: z.object({ entryId }),
+    reply: ledgerEntry.extend({ corrections: z.array(correction) }),
+  },
+  'GET /savings': { access: 'account', summary: 'The rupees saved so far', reply: savings },
 } satisfies RouteTable;

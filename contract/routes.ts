@@ -8,6 +8,7 @@ import { adRoutes } from './ads';
 import { auditRoutes } from './audit';
 import { authRoutes } from './auth';
 import { cashbackRoutes } from './cashback';
+import { cashbackAdminRoutes } from './cashback.admin';
 import { chatRoutes } from './chat';
 import { companyRoutes } from './companies';
 import { diningRoutes } from './dining';
@@ -31,6 +32,7 @@ import { photoRoutes } from './photos';
 import { priceRoutes } from './prices';
 import { restoreRoutes } from './restore';
 import { rewardRoutes } from './rewards';
+import { sourceRoutes } from './sources';
 import { staffRoutes } from './staff';
 import { workRoutes } from './work';
 import { workAdminRoutes } from './work.admin';
@@ -69,6 +71,8 @@ export const ROUTES = {
   ...diningRoutes,
   ...diningAdminRoutes,
   ...priceRoutes,
+  ...cashbackAdminRoutes,
+  ...sourceRoutes,
 };
 
 type Routes = typeof ROUTES;

@@ -28,6 +28,7 @@ export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 export type RouteTable = Record<`${Method} /${string}`, Route>;
 
 export const id = z.guid().toLowerCase();
+export const entryId = z.string().regex(/^\d{1,15}$/, "Not an entry's id");
 export const instant = z.iso.datetime();
 export const locale = z.enum(LOCALES);
 

@@ -33,6 +33,7 @@ export async function openPhone({
   colorScheme = 'light',
   timezoneId,
   flags = [],
+  storageState,
 } = {}) {
   const browser = await chromium.launch({
     executablePath: findChromium(),
@@ -43,6 +44,7 @@ export async function openPhone({
     locale,
     colorScheme,
     timezoneId,
+    storageState,
     viewport: { width, height },
     deviceScaleFactor: 2,
     hasTouch: true,

@@ -149,7 +149,7 @@ test("an operator's pages pass axe, in English and light and in French and dark"
     .getByRole('navigation')
     .getByRole('link')
     .evaluateAll(links => links.map(link => link.href));
-  expect(paths).toHaveLength(17);
+  expect(paths).toHaveLength(18);
   for (const [language, colorScheme] of [
     ['en', 'light'],
     ['fr-CA', 'dark'],

@@ -3,8 +3,8 @@ import { MESSAGES } from '../console/i18n/messages';
 import { axeFaults } from './audit';
 import { openPhone } from './browser';
 
-export async function openConsole(demo, email) {
-  const desk = await openPhone({ width: 1280, height: 800 });
+export async function openConsole(demo, email, storageState) {
+  const desk = await openPhone({ width: 1280, height: 800, storageState });
   const { page } = desk;
   const words = MESSAGES.en;
   const press = (key, within = page) =>
@@ -15,15 +15,17 @@ export async function openConsole(demo, email) {
     await page.getByRole('heading', { name: words[key], level: 1 }).waitFor();
   }
   await page.goto(demo.url.replace('/app/', '/console/'));
-  await page.getByRole('textbox').fill(email);
-  await page.keyboard.press('Enter');
-  await page.getByLabel('Code').fill(await demo.codeFor(email));
-  await page.keyboard.press('Enter');
+  if (!storageState) {
+    await page.getByRole('textbox').fill(email);
+    await page.keyboard.press('Enter');
+    await page.getByLabel('Code').fill(await demo.codeFor(email));
+    await page.keyboard.press('Enter');
+  }
   await page.getByRole('banner').waitFor();
   const row = text => page.getByRole('row').filter({ hasText: text });
   const upload = (name, text) =>
     page
-      .locator('input[type=file]')
+      .locator('input[type=file]:not([name=sample])')
       .setInputFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
 
   /** Audits and photographs what is on the page, at both widths. */

@@ -4,6 +4,7 @@ import { serveLookUp } from './account/lookUpRoutes';
 import { serveAccount } from './account/routes';
 import { serveAds, serveChat } from './ads/routes';
 import { serveAuth } from './auth/routes';
+import { serveCashbackAdmin } from './cashback/adminRoutes';
 import { ordersFile } from './cashback/ordersFile';
 import { serveCashback } from './cashback/routes';
 import { companiesFile } from './companies/companiesFile';
@@ -82,6 +83,7 @@ export const SERVICES: ((app: App, context: Context) => void)[] = [
   serveAccount,
   serveOffers,
   serveCashback,
+  serveCashbackAdmin,
   serveRewards,
   serveGiftCards,
   serveOrders,

@@ -2,6 +2,7 @@ import { lte } from 'drizzle-orm';
 import { eraseDueAccounts } from './account/erasure';
 import { dropEmptyThreads } from './ads/threads';
 import { rateCounters, sessions, signInCodes } from './auth/tables';
+import { dropOldUnmatched } from './cashback/unmatched';
 import type { Context } from './context';
 import type { Database } from './db/types';
 import { dropUnusedMenus } from './dining/menus';
@@ -25,6 +26,7 @@ export async function keepHouse(database: Database): Promise<void> {
   await dropUnusedPhotos(database.db);
   await dropUnusedLogos(database.db);
   await dropUnusedMenus(database.db);
+  await dropOldUnmatched(database.db);
   await dropOldQuotes(database);
   await database.maintain?.();
 }

@@ -20,6 +20,10 @@ test("no route of the app's shows anything of another's, and no log holds a secr
   ]);
   const [offer] = await asha.all('/offers');
   await asha.earn(987_654);
+  const [[visit], [earning]] = [
+    await asha.all('/cashback-clicks'),
+    await asha.all('/points/ledger'),
+  ];
   const [{ brand }] = await server.cards(2, { pin: '7731904' });
   const product = await asha.product(brand);
   const card = (await asha.redeem(product.id, 500, 'shared-key')).body;
@@ -140,6 +144,14 @@ test("no route of the app's shows anything of another's, and no log holds a secr
     'GET /prices': [],
     'GET /prices/{id}': ['/prices/00036000291452'],
     'GET /barcodes/{code}': ['/barcodes/036000291452'],
+    'GET /cashback-clicks': [],
+    'GET /cashback-clicks/{id}': [`/cashback-clicks/${visit.id}`],
+    'POST /cashback-claims': [
+      '/cashback-claims',
+      { clickRef: visit.id, orderId: earning.orderId, amount: 1, orderedOn: '2027-01-05' },
+    ],
+    'GET /points/ledger/{entryId}': [`/points/ledger/${earning.id}`],
+    'GET /savings': [],
     'GET /help': [],
     'GET /notifications': [],
     'GET /notifications/unread': [],
@@ -166,6 +178,9 @@ test("no route of the app's shows anything of another's, and no log holds a secr
     '2718.28',
     thread.id,
     booking.id,
+    visit.id,
+    'too_early',
+    '98765.4',
     '16180339',
     card.id,
     card.code,

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { nameKey } from '../contract/names';
 
 /** Like `nameKey`, and an all-digit code also matches its twin that lost its leading zeros. */
@@ -23,3 +24,10 @@ export function unaccented(text: string): string {
 export function brandKey(brand: string): string {
   return nameKey(unaccented(brand)).replace(/[.,'®-]/g, '') || brand;
 }
+
+/** An id that follows from a text, written as the database writes it. This is a stored format. */
+export const idOfText = (text: string) =>
+  createHash('sha256')
+    .update(text)
+    .digest('hex')
+    .replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');

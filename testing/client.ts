@@ -121,7 +121,11 @@ export function clientOf(server, mailbox) {
       /** Earns confirmed points through a merchant of its own at 10%. */
       async earn(points) {
         const click_ref = await employee.click(await client.merchant({ cashback_rate_pct: 10 }));
-        await load('orders', [{ order_id: 'o', click_ref, amount: points, status: 'confirmed' }]);
+        const order_id = unique('order');
+        const { notes } = await load('orders', [
+          { order_id, click_ref, amount: points, status: 'confirmed' },
+        ]);
+        if (notes) await client.decide(`show=large&q=${order_id}`, 'confirmed');
       },
     };
     return employee;
@@ -188,6 +192,12 @@ export function clientOf(server, mailbox) {
       const row = merchantRow(fields);
       await load('merchants', [row]);
       return row.name;
+    },
+    /** Confirms or rejects the pending orders that a query of the console's lists. */
+    async decide(query, status, reason) {
+      const orders = (await succeed(client.asOperator('GET', `/admin/cashback-orders?${query}`)))
+        .items;
+      return client.asOperator('POST', '/admin/cashback-orders/decide', { orders, status, reason });
     },
     async restaurant(fields) {
       const row = restaurantRow(fields);

@@ -1,4 +1,5 @@
 import { typeset } from '../../contract/typeset';
+import { cashback } from './cashback';
 import { common } from './common';
 import { dining } from './dining';
 import { giftcards } from './giftcards';
@@ -21,6 +22,7 @@ const ALL = {
   ...moderation,
   ...dining,
   ...prices,
+  ...cashback,
 };
 
 export type English = { [Key in keyof typeof ALL]: (typeof ALL)[Key]['en'] };

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import { CONSOLE_ACCESS, type ConsoleRole } from '../../contract/access';
 import type { MessageKey } from '../i18n';
 import { AuditPage } from './AuditPage';
+import { CashbackPage } from './cashback/CashbackPage';
 import { CompaniesPage } from './companies/CompaniesPage';
 import { CompanyPage } from './companies/CompanyPage';
 import { BookingsPage } from './dining/BookingsPage';
@@ -46,6 +47,7 @@ export const PAGES: Entry[] = [
   { path: '/stale', name: 'page.stale', roles: curator, Page: StalePage },
   { path: '/offers', name: 'page.offers', roles: curator, Page: OffersPage },
   { path: '/merchants', name: 'page.merchants', roles: curator, Page: MerchantsPage },
+  { path: '/cashback', name: 'page.cashback', roles: curator, Page: CashbackPage },
   { path: '/feeds', name: 'page.feeds', roles: curator, Page: FeedsPage },
   { path: '/restaurants', name: 'page.restaurants', roles: curator, Page: RestaurantsPage },
   { path: '/bookings', name: 'page.bookings', roles: curator, Page: BookingsPage },

@@ -21,6 +21,7 @@ import { Search } from './Filters';
 import { Failure } from './Notice';
 import { Loading } from './Page';
 import { useFilters } from './useFilters';
+import { useSelection } from './useSelection';
 
 const ROWS = 50;
 const POLL_MS = 2000;
@@ -57,6 +58,11 @@ interface Props<Name extends TableRoute, Line> {
   lines?: (row: RowOf<Name>) => Line[];
   columns: Column<NoInfer<Line>, SortOf<Name>>[];
   actions?: (row: NoInfer<Line>) => ReactNode;
+  /** What can be done to several rows at once. */
+  bulk?: {
+    nameOf: (row: NoInfer<Line>) => string;
+    actions: (chosen: NoInfer<Line>[]) => ReactNode;
+  };
   filters?: ReactNode;
   /** While a row is, the table is read again every few seconds. */
   isUnsettled?: (row: NoInfer<Line>) => boolean;
@@ -110,6 +116,8 @@ export function Table<
   });
 
   const rows = pages.data?.pages.flatMap(page => page.items);
+  const { bulk } = props;
+  const selection = useSelection<Line>(rows ?? [], row => bulk?.nameOf(row) ?? '');
   const shown = columns.filter(column => !column.isDetail);
   const align = ({ as }: Column<Line>) =>
     as === 'number' || as === 'rupees' ? 'right' : undefined;
@@ -124,6 +132,7 @@ export function Table<
       <Group gap="xs">
         <Search />
         {moreFilters}
+        {bulk?.actions(selection.chosen)}
         <Button
           ml="auto"
           variant="default"
@@ -155,6 +164,7 @@ export function Table<
           <Grid horizontalSpacing="sm" verticalSpacing="xs">
             <Grid.Thead>
               <Grid.Tr>
+                {bulk && <Grid.Td>{selection.allBox}</Grid.Td>}
                 {shown.map(column => {
                   const { label, sort: by } = column;
                   const [isSorted, isRising] = [by === sort, by === sort && order === 'asc'];
@@ -197,6 +207,7 @@ export function Table<
             <Grid.Tbody>
               {rows.map(row => (
                 <Grid.Tr key={row.id}>
+                  {bulk && <Grid.Td>{selection.boxOf(row)}</Grid.Td>}
                   {shown.map(column => (
                     <Grid.Td key={column.label} ta={align(column)}>
                       {show(column, row)}

@@ -1,4 +1,5 @@
 import { and, lte, ne, sql } from 'drizzle-orm';
+import { claims, corrections } from '../cashback/tables';
 import { isAnyOf } from '../db/helpers';
 import { instance } from '../db/tables';
 import type { Database } from '../db/types';
@@ -17,12 +18,13 @@ export async function eraseDueAccounts({ exclusively }: Database): Promise<void>
     if (erased.length === 0) return;
     const walletIds = erased.map(({ walletId }) => walletId);
     // Someone may have written their name in a reason.
-    for (const table of [ledgerEntries, giftCardOrders]) {
+    for (const table of [ledgerEntries, giftCardOrders, corrections]) {
       await tx
         .update(table)
         .set({ reason: '' })
         .where(and(isAnyOf(table.walletId, walletIds), ne(table.reason, '')));
     }
+    await tx.delete(claims).where(isAnyOf(claims.walletId, walletIds));
     await tx.update(instance).set({ needsScrub: true });
   });
 }

@@ -49,7 +49,7 @@ const LEDGER = {
     points: entries.points,
     orderAmount: sql<number | null>`amount_paise::float8 / 100`,
     reason: entries.reason,
-    orderId: entries.orderKey,
+    orderId: sql<string | null>`coalesce(order_id, order_key)`,
     brand: sql<
       string | null
     >`coalesce(${ofMerchant('name', 'ledger_entries')}, ${ofProduct('brand')})`,

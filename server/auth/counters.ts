@@ -25,6 +25,7 @@ const LIMITS = {
   ads: { uses: 200, windowMs: HOUR_MS },
   approaches: { uses: 120, windowMs: HOUR_MS },
   messages: { uses: 1200, windowMs: HOUR_MS },
+  claims: { uses: 30, windowMs: HOUR_MS },
   bookings: { uses: 60, windowMs: HOUR_MS },
   reviews: { uses: 60, windowMs: HOUR_MS },
   announcements: { uses: 100, windowMs: HOUR_MS },

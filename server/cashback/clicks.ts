@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import type { Click, ClickRequest } from '../../contract/cashback';
 import type { Caller } from '../auth/guard';
-import { only } from '../db/helpers';
+import { isAnyOf, lookUp, only } from '../db/helpers';
 import type { Db } from '../db/types';
 import { ApiError, keyReused } from '../errors';
 import { findMerchant, fromHundredths } from '../offers/merchants';
@@ -12,9 +12,19 @@ import { linkOfQuote } from '../prices/comparison';
 import { clicks } from './tables';
 
 /** A letter, then 19 letters or digits: affiliate networks mangle anything else. */
-function newClickRef(): string {
+export function newClickRef(): string {
   const digits = Array.from({ length: 20 }, (_, at) => randomInt(at === 0 ? 10 : 0, 36));
   return digits.map(digit => digit.toString(36)).join('');
+}
+
+export function clicksByRef(db: Db, refs: string[]) {
+  const { ref, walletId, merchantId, rateBasisPoints } = clicks;
+  const find = (some: string[]) =>
+    db
+      .select({ ref, walletId, merchantId, rateBasisPoints })
+      .from(clicks)
+      .where(isAnyOf(ref, some));
+  return lookUp(refs, find, click => click.ref);
 }
 
 export async function createClick(
@@ -50,6 +60,7 @@ export async function createClick(
         merchantId,
         rateBasisPoints,
         idempotencyKey,
+        createdAt: new Date(),
       })
       .onConflictDoUpdate({
         target: [clicks.walletId, clicks.idempotencyKey],

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { daysFromToday } from '../../contract/calendar';
 import { addEntries, reverseEntry } from '../ledger/entries';
 import { startBackend } from '../testing/backend';
 
@@ -20,6 +21,14 @@ const line = fc.record({
 const operation = fc.oneof(
   fc.record({ do: fc.constant('click'), who: index, shop: index }),
   fc.record({ do: fc.constant('report'), lines: fc.array(line, { minLength: 1, maxLength: 4 }) }),
+  fc.record({
+    do: fc.constant('claim'),
+    click: fc.nat(5),
+    order: fc.nat(4),
+    paise: fc.integer({ min: 1, max: 400_000 }),
+    isApproved: fc.boolean(),
+  }),
+  fc.record({ do: fc.constant('correct'), which: fc.nat(3) }),
   fc.record({ do: fc.constant('resend'), report: fc.nat(5) }),
   fc.record({ do: fc.constant('redeem'), who: index, key: fc.nat(4) }),
   fc.record({ do: fc.constant('award'), who: index, points: fc.integer({ min: 1, max: 900 }) }),
@@ -53,6 +62,30 @@ function createModel() {
     return { balance: Math.max(net, 0), pending: sum(who, 'pending'), owed: Math.max(-net, 0) };
   }
 
+  /** A final order's last word is `now`, and its waiting correction `wanted`. Returns whether the report counts as applied. */
+  function contradict(order, status, paise, reported, isUnclear) {
+    const now = order.now ?? order;
+    const [shown, earned] = [
+      status === 'rejected' && reported === 0 ? now.paise : paise,
+      now.status === 'rejected' ? 0 : now.paise,
+    ];
+    if (!isUnclear && now.status === status && now.paise === shown) return delete order.wanted;
+    const isReturn =
+      reported < 0 || (status === 'rejected' && reported > 0 && reported < now.paise);
+    const left = Math.max(
+      0,
+      isReturn ? order.firstPaise - Math.abs(reported) : status === 'rejected' ? 0 : reported,
+    );
+    if (
+      left === earned ||
+      (left > earned && (isReturn || status === 'pending')) ||
+      order.wanted === left
+    )
+      return false;
+    order.wanted = left;
+    return true;
+  }
+
   /** Whether the report was accepted for this order. */
   function applyOrder(id, lines) {
     const kept = lines.filter(each => each.status !== 'rejected');
@@ -60,11 +93,12 @@ function createModel() {
     let paise = total(kept.length ? kept : lines);
     let status = kept.some(each => each.status === 'pending') ? 'pending' : 'confirmed';
     if (kept.length === 0) [status, paise] = ['rejected', paise || (before?.paise ?? 0)];
-    if (paise < 0 || lines.some(each => each.status === 'rejected' && each.paise < 0)) return false;
+    const isUnclear = lines.some(each => each.status === 'rejected' && each.paise < 0);
     if (before && before.status !== 'pending')
-      return before.status === status && before.paise === paise;
+      return contradict(before, status, paise, total(kept.length ? kept : lines), isUnclear);
+    if (paise < 0 || isUnclear) return false;
     if (status === 'rejected' && paise < before?.paise) return false;
-    orders.set(id, { ...lines[0], status, paise });
+    orders.set(id, { ...lines[0], status, paise, firstPaise: paise, paid: 0 });
     return true;
   }
 
@@ -93,6 +127,28 @@ function createModel() {
       keys[who].add(key);
       return 'issued';
     },
+    claim(click, id, paise, isApproved) {
+      if (orders.has(id)) return 'already_tracked';
+      if (isApproved)
+        orders.set(id, { ...click, status: 'confirmed', paise, firstPaise: paise, paid: 0 });
+      return 'open';
+    },
+    waiting: () =>
+      [...orders].flatMap(([id, { wanted }]) => (wanted === undefined ? [] : id)).sort(),
+    correct(id, entryId) {
+      const order = orders.get(id);
+      const pointsOf = paise => Math.floor((paise * order.rate) / 100_000);
+      const own = order.status === 'confirmed' ? pointsOf(order.paise) : 0;
+      const change = pointsOf(order.wanted) - own - order.paid;
+      others[order.who] += change;
+      reversed.set(entryId, Math.min(own, (reversed.get(entryId) ?? 0) + Math.max(0, -change)));
+      order.paid += change;
+      order.now =
+        order.wanted > 0
+          ? { status: 'confirmed', paise: order.wanted }
+          : { status: 'rejected', paise: (order.now ?? order).paise };
+      delete order.wanted;
+    },
     add: (who, amount) => (others[who] += amount),
     reverse(who, entry, most = Infinity) {
       if (entry.status !== 'confirmed' || entry.type === 'reversal') return 0;
@@ -106,14 +162,16 @@ function createModel() {
   };
 }
 
-test('random clicks, reports, redemptions and corrections agree with a simple model', async () => {
+test('random clicks, reports, claims, redemptions and corrections agree with a simple model', async () => {
   const seen = new Set();
   const property = fc.asyncProperty(
     fc.array(operation, { minLength: 60, maxLength: 80 }),
     async steps => {
       const people = await Promise.all([backend.newEmployee(), backend.newEmployee()]);
       const shops = await Promise.all(
-        RATES.map(rate => backend.merchant({ cashback_rate_pct: rate / 100 })),
+        RATES.map(rate =>
+          backend.merchant({ cashback_rate_pct: rate / 100, return_window_days: 0 }),
+        ),
       );
       const [{ brand }] = await backend.cards(STOCK, { denomination: 100 });
       const product = await people[0].product(brand);
@@ -143,13 +201,57 @@ test('random clicks, reports, redemptions and corrections agree with a simple mo
           });
           reports.push(lines);
           await send(lines);
+        } else if (step.do === 'claim' && clicks.length) {
+          const click = clicks[step.click % clicks.length];
+          const orderId = `${click.who}-${click.shop}-${step.order}`;
+          await backend.query(
+            `update clicks set created_at = now() - interval '4 days' where ref = '${click.ref}'`,
+          );
+          const claim = {
+            clickRef: click.ref,
+            orderId,
+            amount: step.paise / 100,
+            orderedOn: daysFromToday(-1),
+          };
+          const { body } = await people[click.who].call('POST', '/cashback-claims', claim);
+          expect(body.error ?? body.status).toBe(
+            model.claim(click, orderId, step.paise, step.isApproved),
+          );
+          if (body.id)
+            await backend.asOperator(
+              'POST',
+              `/admin/claims/${body.id}/${step.isApproved ? 'approve' : 'reject'}`,
+              { reason: 'Why' },
+            );
+          seen.add(`claim ${body.error ?? step.isApproved}`);
+        } else if (step.do === 'correct') {
+          const { items } = (await backend.asOperator('GET', '/admin/corrections?limit=200')).body;
+          const waiting = items.filter(({ merchant }) => shops.includes(merchant));
+          expect(waiting.map(({ orderId }) => orderId).sort()).toEqual(model.waiting());
+          const correction = waiting[step.which % waiting.length];
+          if (!correction) continue;
+          const entries = await people[correction.orderId[0]].all('/points/ledger');
+          model.correct(
+            correction.orderId,
+            entries.find(({ type, orderId }) => type === 'earn' && orderId === correction.orderId)
+              .id,
+          );
+          await backend.asOperator('POST', `/admin/corrections/${correction.id}/accept`);
+          seen.add(`corrected ${Math.sign(correction.points) < 0 ? 'down' : 'up'}`);
         } else if (step.do === 'resend' && reports.length) {
           await send(reports[step.report % reports.length]);
         } else if (step.do === 'redeem') {
           const { body } = await people[who].redeem(product.id, 100, `key-${step.key}`);
           expect(body.status ?? body.error).toBe(model.redeem(who, step.key));
           seen.add(body.status ?? body.error);
-        } else if (step.do === 'award' || step.do === 'adjustment') {
+        } else if (step.do === 'adjustment') {
+          await backend.asOperator('POST', '/admin/adjustments', {
+            email: people[who].user.email,
+            points: step.points,
+            reason: 'Why',
+          });
+          model.add(who, step.points);
+        } else if (step.do === 'award') {
           const [{ wallet_id: walletId }] = await backend.query(
             `select wallet_id from users where id = '${people[who].user.id}'`,
           );
@@ -195,6 +297,9 @@ test('random clicks, reports, redemptions and corrections agree with a simple mo
 
   await fc.assert(property, { seed: 20270105, numRuns: 12, endOnFailure: true });
   expect([...seen].sort()).toEqual([
+    ...['already_tracked', false, true].map(outcome => `claim ${outcome}`),
+    'corrected down',
+    'corrected up',
     'issued',
     'not_enough_points',
     'out_of_stock',

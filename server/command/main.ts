@@ -29,6 +29,7 @@ program
   .addArgument(new Argument('<kind>', 'what the file holds').choices(IMPORT_KINDS))
   .argument('<file>', 'a file with a header row')
   .option('--dry-run', 'print the outcome and change nothing')
+  .option('--source <name>', 'read it through a layout that was saved in the console')
   .addOption(
     new Option('--dates <order>', 'how to read dates such as 03/04/2027').choices(
       dateOrder.options,

@@ -21,6 +21,8 @@ interface Column<Value> {
   formField?: string;
   mustExist: boolean;
   mustBeFilled?: boolean;
+  /** Why a row that leaves it empty is skipped, whatever else it holds. */
+  skipIfEmpty?: string;
   reader: Reader<unknown>;
   read: (cell: string | undefined, settings: FileSettings) => Value;
 }
@@ -113,10 +115,18 @@ export async function readRows<Of extends Columns>(
 
   const rows: Row<Of>[] = [];
   const notes: ImportOutcome['skipped'] = [];
+  const skipped = totals.map(line => ({ line, reason: 'this row is a total' }));
   const faults = collectFaults();
   for await (const batch of inBatches(csvRows)) {
     given.onProgress?.({ phase: 'reading', share: rows.length / csvRows.length });
     for (const { line, cells } of batch) {
+      const reason = columns.find(
+        ({ skipIfEmpty }, index) => skipIfEmpty && !cells[index],
+      )?.skipIfEmpty;
+      if (reason) {
+        skipped.push({ line, reason });
+        continue;
+      }
       const row: Record<string, unknown> = { line };
       for (const [index, column] of columns.entries()) {
         try {
@@ -133,5 +143,5 @@ export async function readRows<Of extends Columns>(
     }
   }
   faults.throwAny();
-  return { rows, notes, skipped: totals.map(line => ({ line, reason: 'this row is a total' })) };
+  return { rows, notes, skipped };
 }

@@ -52,10 +52,10 @@ const withPlainBreaks = (text: string) => text.replace(/\r\n?/g, '\n');
 
 export const headerKey = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 
-/** The header is the first line that names the most wanted columns. A title may stand above it. */
-function findHeader(text: string, wanted: WantedColumn[]) {
-  const keys = wanted.map(({ name }) => headerKey(name));
-  let best = { named: 0, line: 1, offset: 0, delimiter: ',' };
+/** The header is the first line that names the most wanted columns, or with none given the most of any. A title may stand above it. */
+function findHeader(text: string, wanted: WantedColumn[] | undefined) {
+  const keys = wanted?.map(({ name }) => headerKey(name));
+  let best = { named: 0, line: 1, offset: 0, delimiter: ',', cells: [] as string[] };
   let offset = 0;
   const lines = text.slice(0, HEADER_WITHIN_CHARS).split(/(?<=\n|\r(?!\n))/, HEADER_WITHIN_LINES);
   for (const [index, line] of lines.entries()) {
@@ -63,11 +63,25 @@ function findHeader(text: string, wanted: WantedColumn[]) {
       skipEmptyLines: 'greedy',
     });
     const found = new Set(data[0]?.map(headerKey));
-    const named = keys.filter(key => found.has(key)).length;
-    if (named > best.named) best = { named, line: index + 1, offset, delimiter: meta.delimiter };
+    const named = keys
+      ? keys.filter(key => found.has(key)).length
+      : [...found].filter(key => /\p{L}/u.test(key)).length;
+    if (named > best.named)
+      best = { named, line: index + 1, offset, delimiter: meta.delimiter, cells: data[0] ?? [] };
     offset += line.length;
   }
   return best;
+}
+
+const MAX_SAMPLE_COLUMNS = 200;
+
+/** Of a file whose layout is not known yet, the columns that can be told apart by their names. */
+function distinctColumns(header: string[]): WantedColumn[] {
+  const names = header.slice(0, MAX_SAMPLE_COLUMNS);
+  const keys = header.map(headerKey);
+  return names
+    .filter((_, at) => keys[at] && keys.indexOf(keys[at]) === keys.lastIndexOf(keys[at]))
+    .map(name => ({ name: name.trim(), mustExist: false }));
 }
 
 function locateColumns(header: string[], line: number, wanted: WantedColumn[]): number[] {
@@ -124,10 +138,11 @@ const UNCLOSED = 'a quoted value is not closed. Write a quote inside one as ""';
 const TOO_LONG = 'the line is longer than 200,000 characters, or a quoted value is not closed';
 
 /** Reads a slice at a time, so that requests are answered meanwhile and a bad file is refused early. */
-export async function readCsv(bytes: Buffer, wanted: WantedColumn[]) {
+export async function readCsv(bytes: Buffer, known?: WantedColumn[]) {
   const isSheet = isWorkbook(bytes);
   const text = isSheet ? await workbookAsCsv(bytes) : decode(bytes);
-  const { line: headerLine, offset, delimiter } = findHeader(text, wanted);
+  const { line: headerLine, offset, delimiter, cells: names } = findHeader(text, known);
+  const wanted = known ?? distinctColumns(names);
 
   const rows: CsvRow[] = [];
   const totals: number[] = [];
@@ -184,5 +199,5 @@ export async function readCsv(bytes: Buffer, wanted: WantedColumn[]) {
     });
   }).finally(() => input.destroy());
   if (!readRow) throw refuse(1, undefined, 'the file is empty, with no header row');
-  return { rows, totals };
+  return { rows, totals, names: wanted.map(({ name }) => name) };
 }

@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { applyChange, Faults } from '../records/change';
 import type { Kind } from './kind';
 import { refuseAll } from './refusal';
+import { findSource } from './sources';
 
 const LARGE_IMPORT_ROWS = 1000;
 
@@ -13,6 +14,8 @@ interface Options {
   actor?: Actor;
   dryRun?: boolean;
   dates?: DateOrder;
+  /** The name of a saved layout. */
+  source?: string;
   /** The file's name. */
   name?: string;
   onProgress?: (progress: Progress) => void;
@@ -20,16 +23,22 @@ interface Options {
 
 export async function importFile(
   context: Context,
-  [kind, { table, read, headerOf }]: [ImportKind, Kind],
+  [kind, ours]: [ImportKind, Kind],
   bytes: Buffer,
-  { actor = OPERATOR, dryRun, dates, name, onProgress }: Options = {},
+  { actor = OPERATOR, dryRun, dates, source, name, onProgress }: Options = {},
 ): Promise<ImportOutcome> {
   const { database, allowLoopbackLinks } = context;
+  const mapping = source ? await findSource(database.db, kind, source) : undefined;
+  const { table, read, headerOf } = mapping ? ours.through(mapping) : ours;
   try {
-    const save = await read(bytes, { dateOrder: dates, allowLoopbackLinks, onProgress });
+    const save = await read(bytes, {
+      dateOrder: dates ?? mapping?.dates ?? undefined,
+      allowLoopbackLinks,
+      onProgress,
+    });
     const outcome = await applyChange(
       context,
-      { actor, source: 'file', dryRun, onProgress },
+      { actor, source: 'file', sourceName: mapping?.name, dryRun, onProgress },
       async change => {
         await save(change);
         // As a step of its own, so that it counts what was really written.

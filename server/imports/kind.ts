@@ -1,12 +1,15 @@
 import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Mapping } from '../../contract/sources';
 import type { Change } from '../records/change';
 import { headerOf, readRows, type Columns, type FileSettings, type Row } from './columns';
+import { mapped } from './mapping';
 
 export interface Kind {
   /** The table that grows, whose statistics a large import outdates. */
   table: PgTable;
   headerOf: (field: string) => string;
   columns: { name: string; isNeeded: boolean }[];
+  through: (mapping: Mapping) => Kind;
   /** Reads the whole file, and returns the step that saves it. */
   read: (bytes: Buffer, settings: FileSettings) => Promise<(change: Change) => Promise<void>>;
 }
@@ -24,6 +27,7 @@ export function defineKind<Of extends Columns>(
       name: headerOf(columns, field),
       isNeeded: mustExist,
     })),
+    through: mapping => defineKind(table, mapped(columns, mapping), save),
     async read(bytes, settings) {
       const { rows, skipped, notes } = await readRows(bytes, columns, settings);
       return change => {

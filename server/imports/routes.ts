@@ -12,8 +12,10 @@ import { describeError } from '../http/errorHandler';
 import { addRoutes } from '../http/routes';
 import { importFile } from './importer';
 import type { Kind } from './kind';
+import { serveSources } from './sources';
 
 export function serveImports(app: App, context: Context, kinds: Record<ImportKind, Kind>): void {
+  serveSources(app, context, kinds);
   addRoutes(app, importRoutes, {
     'GET /admin/file-kinds': ({ actor }) =>
       Promise.resolve({
@@ -24,7 +26,7 @@ export function serveImports(app: App, context: Context, kinds: Record<ImportKin
       const {
         actor,
         params: { kind },
-        query: { dryRun, dates, name, progress },
+        query: { dryRun, dates, source, name, progress },
         body,
       } = request;
       if (!kindsFor(actor.role).includes(kind)) throw forbidden();
@@ -33,6 +35,7 @@ export function serveImports(app: App, context: Context, kinds: Record<ImportKin
           actor,
           dryRun: dryRun === 'true',
           dates,
+          source,
           name,
           onProgress,
         });

@@ -1,5 +1,6 @@
 /** A final entry is never edited. What puts one right, or pays outside an order, is a new entry. */
 import { and, eq, ne, sql } from 'drizzle-orm';
+import { RETURN_WINDOW_DAYS } from '../../contract/cashback.rules';
 import type { Points } from '../../contract/rewards';
 import { only } from '../db/helpers';
 import type { Db } from '../db/types';
@@ -17,6 +18,11 @@ export const selectTotals = (db: Db) =>
       owed: sql`greatest(-${netPoints}, 0)`.mapWith(Number),
     } satisfies Record<keyof Points, unknown>)
     .from(wallets);
+
+/** The day on which an earning's return window closes. */
+export const confirmsOn =
+  sql.raw(`(coalesce(ordered_on, (ledger_entries.created_at at time zone 'Asia/Kolkata')::date)
+  + coalesce((select return_window_days from merchants shop where shop.id = ledger_entries.merchant_id), ${RETURN_WINDOW_DAYS}))`);
 
 /** Resolves to the entries' ids. An adjustment may be negative. */
 export async function addEntries(

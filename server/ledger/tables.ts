@@ -1,15 +1,19 @@
 import { sql, type SQL } from 'drizzle-orm';
 import {
+  boolean,
   check,
+  date,
   index,
   integer,
   pgEnum,
   pgTable,
+  smallint,
   text,
   uniqueIndex,
   uuid,
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
+import { LARGE_ORDER_POINTS } from '../../contract/cashback.rules';
 import { LEDGER_STATUSES, LEDGER_TYPES, type LedgerType } from '../../contract/rewards.rules';
 import { count, createdAt, id, instant, keyOf } from '../db/columns';
 
@@ -52,6 +56,13 @@ export const ledgerEntries = pgTable(
     clickRef: text('click_ref').references(keyOf('clicks', text('ref'))),
     merchantId: uuid('merchant_id').references(keyOf('merchants', id())),
     orderKey: text('order_key'),
+    /** From 1 for the lines of an order that came after its entry was final. */
+    part: smallint('part').notNull().default(0),
+    /** As it was written. 0.1.0 kept neither this nor the day. */
+    orderId: text('order_id'),
+    orderedOn: date('ordered_on'),
+    /** Its report has confirmed it, and it is so large that a curator must too. */
+    isHeld: boolean('is_held').notNull().default(false),
     amountPaise: count('amount_paise'),
     rateBasisPoints: integer('rate_basis_points'),
     productId: uuid('product_id').references(keyOf('gift_card_products', id())),
@@ -76,10 +87,21 @@ export const ledgerEntries = pgTable(
     const named = (type: string) => sql.raw(`'${type}'`);
     return [
       uniqueIndex('ledger_one_entry_per_order')
-        .on(t.merchantId, t.orderKey)
+        .on(t.merchantId, t.orderKey, t.part)
         .where(sql`${t.orderKey} is not null`),
       index('ledger_by_wallet').on(t.walletId, t.id),
       index('ledger_by_status').on(t.walletId, t.status, t.id),
+      index('ledger_by_click')
+        .on(t.clickRef)
+        .where(sql`${t.clickRef} is not null`),
+      index('ledger_pending')
+        .on(t.id)
+        .where(sql`${t.status} = 'pending'`),
+      index('ledger_large')
+        .on(t.id)
+        .where(
+          sql`${t.status} = 'pending' and (is_held or points > ${sql.raw(String(LARGE_ORDER_POINTS))})`,
+        ),
       index('ledger_reversals')
         .on(t.reversesId)
         .where(sql`${t.reversesId} is not null`),

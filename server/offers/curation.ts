@@ -63,14 +63,36 @@ export function offerTable() {
   } as const;
 }
 
-const { id, name, category, logoUrl, url, trackingUrlTemplate, priceFeedUrl, retired } = merchants;
+const {
+  id,
+  name,
+  category,
+  logoUrl,
+  url,
+  trackingUrlTemplate,
+  returnWindowDays,
+  cashbackTerms,
+  priceFeedUrl,
+  retired,
+} = merchants;
 
 export const MERCHANT_TABLE = {
   table: merchants,
   id,
   sorts: { name: { by: merchants.nameKey }, category: { by: merchants.categoryKey } },
   columns: {
-    ...{ id, name, category, logoUrl, url, trackingUrlTemplate, priceFeedUrl, retired },
+    ...{
+      id,
+      name,
+      category,
+      logoUrl,
+      url,
+      trackingUrlTemplate,
+      returnWindowDays,
+      cashbackTerms,
+      priceFeedUrl,
+      retired,
+    },
     cashbackRatePct: sql<number | null>`rate_basis_points::float8 / 100`,
   },
 };

@@ -7,8 +7,8 @@ import {
   picture,
   type LinkSettings,
 } from '../imports/cells/links';
-import { rate } from '../imports/cells/numbers';
-import { prose, text } from '../imports/cells/text';
+import { rate, wholeNumber } from '../imports/cells/numbers';
+import { paragraphs, prose, text } from '../imports/cells/text';
 import { optional, required } from '../imports/columns';
 import { defineKind } from '../imports/kind';
 import { BadCell } from '../imports/refusal';
@@ -37,6 +37,8 @@ export const merchantColumns = {
   logoUrl: optional(picture),
   rateBasisPoints: { ...optional(rate), header: 'cashback_rate_pct', formField: 'cashbackRatePct' },
   trackingUrlTemplate: optional(trackingTemplate),
+  returnWindowDays: optional(wholeNumber(365)),
+  cashbackTerms: optional(prose(paragraphs(2000))),
   priceFeedUrl: optional(feedUrl),
 };
 

@@ -28,7 +28,10 @@ export function serveOffers(app: App, { database }: Context): void {
     'GET /merchants': (request, reply) =>
       cachedPage(request, reply, view => ranking.merchants(view, request.query)),
     'GET /merchants/:id': (request, reply) =>
-      cached(request, reply, async () => toMerchant(await findMerchant(db, request.params.id))),
+      cached(request, reply, async () => {
+        const found = await findMerchant(db, request.params.id);
+        return { ...found, ...toMerchant(found) };
+      }),
     'GET /categories': (request, reply) =>
       cachedPage(request, reply, view => ranking.categories(view, request.query)),
   });

@@ -16,7 +16,7 @@ import {
 import { mergeQueuedEntries, searchValues } from '../search/columns';
 import { indexOffersAgain, retireCachedCatalog } from './catalog';
 import { merchants, offers } from './tables';
-import { sampleLink } from './trackingLink';
+import { otherPlaceholders } from './trackingLink';
 
 export interface MerchantInput extends Input {
   /** A form names its merchant, which may be a new one. A file's row goes by its name. */
@@ -28,6 +28,8 @@ export interface MerchantInput extends Input {
   logoUrl?: string | null;
   rateBasisPoints?: number | null;
   trackingUrlTemplate?: string | null;
+  returnWindowDays?: number | null;
+  cashbackTerms?: string | null;
   priceFeedUrl?: string | null;
 }
 
@@ -54,8 +56,10 @@ function trackingFault(
   { trackingUrlTemplate: template, rateBasisPoints, url }: Merchant,
 ): RecordFault | undefined {
   const fault = (cause: string) => new RecordFault(line, 'trackingUrlTemplate', cause);
-  const unknown = /\{\w*\}/.exec(sampleLink(template ?? ''))?.[0];
-  if (unknown) return fault(`${quote(unknown)} is neither {clickRef} nor {url}`);
+  const misspelt = otherPlaceholders(template).find(name =>
+    /^\{(click[_-]?ref|url)?\}$/i.test(name),
+  );
+  if (misspelt) return fault(`${quote(misspelt)} is neither {clickRef} nor {url}`);
   if (rateBasisPoints === null) return undefined;
   if (!template?.includes('{clickRef}'))
     return fault('a merchant with a cashback rate needs a template that holds {clickRef}');
@@ -86,6 +90,8 @@ function planMerchant(
     logoUrl: orStored(keepsLogo ? undefined : input.logoUrl, before?.logoUrl),
     rateBasisPoints: orStored(input.rateBasisPoints, before?.rateBasisPoints),
     trackingUrlTemplate: orStored(input.trackingUrlTemplate, before?.trackingUrlTemplate),
+    returnWindowDays: orStored(input.returnWindowDays, before?.returnWindowDays),
+    cashbackTerms: orStored(input.cashbackTerms, before?.cashbackTerms),
     priceFeedUrl: orStored(input.priceFeedUrl, before?.priceFeedUrl),
     retired: input.retired ?? before?.retired ?? false,
   };
@@ -118,6 +124,12 @@ export async function saveMerchants(change: Change, inputs: MerchantInput[]): Pr
       ? new RecordFault(input.line, 'name', 'another merchant has or had this name')
       : trackingFault(input.line, merchant);
     if (fault) change.fault(fault);
+    const passed = otherPlaceholders(input.trackingUrlTemplate).join(', ');
+    if (passed)
+      change.outcome.notes.push({
+        line: input.line,
+        reason: `${quote(passed)} stays in the link as it is, for the network to fill`,
+      });
     if (tally(change, merchant, before)) changed.set(merchant.id, merchant);
     if (before && (before.name !== merchant.name || before.category !== merchant.category))
       reworded.push(before.id);

@@ -30,6 +30,8 @@ export const merchants = pgTable(
     logoUrl: text('logo_url'),
     rateBasisPoints: integer('rate_basis_points'),
     trackingUrlTemplate: text('tracking_url_template'),
+    returnWindowDays: integer('return_window_days'),
+    cashbackTerms: text('cashback_terms'),
     priceFeedUrl: text('price_feed_url'),
     /** The names that it had, which files may go on using. */
     formerKeys: text('former_keys').array().notNull().default([]),

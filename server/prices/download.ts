@@ -42,13 +42,14 @@ async function open(
       lookup: isLoopback(url) ? undefined : publicOnly(lookup, cause => new FeedFault(cause)),
       headers: { 'accept-encoding': 'gzip', 'user-agent': 'employee-perks' },
     });
-    let response: IncomingMessage | undefined;
+    const answered: IncomingMessage[] = [];
     request
       .on('error', () => undefined)
       .on('timeout', () =>
-        (response ?? request).destroy(new FeedFault('the server stopped answering')),
+        (answered.at(0) ?? request).destroy(new FeedFault('the server stopped answering')),
       );
-    [response] = (await once(request, 'response')) as [IncomingMessage];
+    const [response] = (await once(request, 'response')) as [IncomingMessage];
+    answered.push(response);
     const { statusCode = 0, headers } = response;
     if (statusCode === 200) return response;
     response.destroy();

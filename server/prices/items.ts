@@ -1,5 +1,4 @@
 /** One item of a feed or a file, and the quote that it makes, if any. */
-import { createHash } from 'node:crypto';
 import { nameKey } from '../../contract/names';
 import { gtinOf, readBarcode } from '../../contract/prices.rules';
 import { link, picture } from '../imports/cells/links';
@@ -8,7 +7,7 @@ import { code, oneOf, text } from '../imports/cells/text';
 import { mayBeEmpty, optional, required, type Row } from '../imports/columns';
 import { BadCell, IgnoredCell } from '../imports/refusal';
 import { quote } from '../records/change';
-import { brandKey, codeKey } from '../text';
+import { brandKey, codeKey, idOfText } from '../text';
 import type { quotes } from './tables';
 import { categoryOf, keyOf, wordsIn } from './words';
 
@@ -74,10 +73,7 @@ export type Item = Omit<Row<typeof itemColumns>, 'line'>;
 export type NewQuote = Omit<typeof quotes.$inferSelect, 'productKey' | 'importedAt'>;
 
 export const quoteIdOf = (merchantId: string, itemId: string) =>
-  createHash('sha256')
-    .update(merchantId + codeKey(itemId))
-    .digest('hex')
-    .replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
+  idOfText(merchantId + codeKey(itemId));
 
 /** What shops write where they have no brand or part number, and a number that a spreadsheet has rounded. */
 const NOTHING =

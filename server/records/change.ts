@@ -6,6 +6,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ImportOutcome, Progress } from '../../contract/imports';
 import type { ImportTotal } from '../../contract/imports.rules';
+import { pointsInPaise } from '../../contract/points';
 import { logDeeds, type Actor, type Deed } from '../audit/log';
 import type { Context } from '../context';
 import { inBatches } from '../db/helpers';
@@ -23,7 +24,9 @@ export interface Change extends Pick<Context, 'keys' | 'jobs'> {
   db: Db;
   actor: Actor;
   source: Source;
-  outcome: Required<Omit<ImportOutcome, 'rupees'>>;
+  outcome: Required<Omit<ImportOutcome, 'rupees' | 'points'>>;
+  /** The saved layout that a file is read through. Empty for none. */
+  sourceName: string;
   /** Refuses the change. The rules go on, so that all its faults are told at once. */
   fault: (fault: RecordFault) => void;
   write: (step: (tx: Db) => unknown) => void;
@@ -71,6 +74,7 @@ export function collectFaults() {
 }
 
 interface Options extends Pick<Change, 'actor' | 'source'> {
+  sourceName?: string;
   dryRun?: boolean;
   onProgress?: (progress: Progress) => void;
 }
@@ -78,10 +82,18 @@ interface Options extends Pick<Change, 'actor' | 'source'> {
 /** Changes run one at a time, across all servers. It throws `Faults` when rules are broken. */
 export async function applyChange(
   { database, keys, jobs }: Context,
-  { actor, source, dryRun, onProgress }: Options,
+  { actor, source, sourceName = '', dryRun, onProgress }: Options,
   save: (change: Change) => Promise<void>,
 ): Promise<ImportOutcome> {
-  const outcome: Change['outcome'] = { added: 0, updated: 0, unchanged: 0, skipped: [], notes: [] };
+  const outcome: Change['outcome'] = {
+    added: 0,
+    updated: 0,
+    unchanged: 0,
+    skipped: [],
+    notes: [],
+    lowered: [],
+    waiting: 0,
+  };
   const steps: Parameters<Change['write']>[0][] = [];
   const deeds: Deed[] = [];
   const faults = collectFaults();
@@ -96,7 +108,7 @@ export async function applyChange(
   async function plan(db: Db) {
     onProgress?.({ phase: 'checking' });
     await save({
-      ...{ db, keys, jobs, actor, source, outcome, rupees },
+      ...{ db, keys, jobs, actor, source, sourceName, outcome, rupees },
       fault: faults.add,
       write: step => void steps.push(step),
       log: deed => void deeds.push(deed),
@@ -115,9 +127,19 @@ export async function applyChange(
   }
 
   await (dryRun ? plan(database.db) : database.exclusively(write, plan));
-  const { notes, ...counts } = outcome;
-  for (const list of [counts.skipped, notes]) list.sort((a, b) => a.line - b.line);
-  return { ...counts, notes: notes.length > 0 ? notes : undefined, rupees: rupees() };
+  const { notes, lowered, waiting, ...counts } = outcome;
+  for (const list of [counts.skipped, notes, lowered]) list.sort((a, b) => a.line - b.line);
+  const [added = 0, removed = 0] = (['cashbackAdded', 'cashbackRemoved'] as const).map(
+    total => (paise.get(total) ?? 0) / pointsInPaise(1),
+  );
+  return {
+    ...counts,
+    notes: notes.length > 0 ? notes : undefined,
+    rupees: rupees(),
+    points: added + removed > 0 ? { added, removed } : undefined,
+    lowered: lowered.length > 0 ? lowered : undefined,
+    waiting: waiting || undefined,
+  };
 }
 
 /** An input that is undefined keeps what is stored, and null clears it. */

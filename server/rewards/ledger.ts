@@ -2,11 +2,13 @@ import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { LedgerEntry, LedgerQuery, Points } from '../../contract/rewards';
 import type { Page } from '../../contract/shared';
+import { corrections } from '../cashback/tables';
 import { only } from '../db/helpers';
 import type { Db } from '../db/types';
+import { notFound } from '../errors';
 import { giftCardProducts } from '../giftcards/tables';
 import { readCursor, rowsToFetch, toPage } from '../http/paging';
-import { selectTotals } from '../ledger/entries';
+import { confirmsOn, selectTotals } from '../ledger/entries';
 import { ledgerEntries as entries, wallets } from '../ledger/tables';
 import { fromHundredths } from '../offers/merchants';
 import { merchants } from '../offers/tables';
@@ -27,6 +29,11 @@ export function createLedger(db: Db) {
         rateBasisPoints: entries.rateBasisPoints,
         reason: entries.reason,
         createdAt: entries.createdAt,
+        orderId: sql<string | null>`case when reverses_id is null then coalesce(order_id, order_key)
+          else (select coalesce(order_id, order_key) from ledger_entries undone where undone.id = ledger_entries.reverses_id) end`,
+        confirmsOn: sql<
+          string | null
+        >`case when ${entries.status} = 'pending' then ${confirmsOn}::text end`,
         merchant: { id: merchants.id, name: merchants.name, logoUrl: merchants.logoUrl },
         brand: giftCardProducts.brand,
         isPartPayment: sql<boolean>`${entries.type} = 'redeem' and coalesce((select price_paise > 0
@@ -49,6 +56,15 @@ export function createLedger(db: Db) {
     'ledger_by_status',
   );
 
+  type Row = Awaited<ReturnType<typeof all.execute>>[number];
+  const toEntry = ({ id, amountPaise, rateBasisPoints, createdAt, ...rest }: Row): LedgerEntry => ({
+    ...rest,
+    id: String(id),
+    orderAmount: fromHundredths(amountPaise),
+    cashbackRatePct: fromHundredths(rateBasisPoints),
+    createdAt: createdAt.toISOString(),
+  });
+
   return {
     totals: async (walletId: string): Promise<Points> => only(await totals.execute({ walletId })),
 
@@ -63,18 +79,18 @@ export function createLedger(db: Db) {
         status,
         rows: rowsToFetch(limit),
       });
-      return toPage(
-        rows,
-        limit,
-        row => row.id,
-        ({ id, amountPaise, rateBasisPoints, createdAt, ...rest }) => ({
-          ...rest,
-          id: String(id),
-          orderAmount: fromHundredths(amountPaise),
-          cashbackRatePct: fromHundredths(rateBasisPoints),
-          createdAt: createdAt.toISOString(),
-        }),
-      );
+      return toPage(rows, limit, row => row.id, toEntry);
+    },
+
+    async entry(walletId: string, id: number) {
+      const [row] = await all.execute({ walletId, before: id + 1, rows: 1 });
+      if (row?.id !== id) throw notFound('entry');
+      const made = await db
+        .select({ points: corrections.points, reason: sql<string>`${corrections.reason}` })
+        .from(corrections)
+        .where(and(eq(corrections.entryId, id), eq(corrections.state, 'accepted')))
+        .orderBy(corrections.seq);
+      return { ...toEntry(row), corrections: made };
     },
   };
 }

@@ -14,7 +14,7 @@ import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { offers } from './offers';
 import { prices } from './prices';
-import { rewards } from './rewards';
+import { rewards, visits } from './rewards';
 import { work } from './work';
 
 export const SIGNED_OUT: SignedOutStack = auth.signedOut;
@@ -31,6 +31,8 @@ export const TABS: Tabs = {
 const STACK: Stack = {
   ...offers.stack,
   ...cashback.stack,
+  ...rewards.stack,
+  ...visits.stack,
   ...giftcards.stack,
   ...feed.stack,
   ...work.stack,
@@ -69,6 +71,6 @@ export const MAPS = {
   active: mapOf(TABS, STACK),
   left: mapOf(
     { ...rewards.tabs, ...account.tabs },
-    { ...giftcards.stack, ...notifications.stack, ...account.stack },
+    { ...rewards.stack, ...giftcards.stack, ...notifications.stack, ...account.stack },
   ),
 };

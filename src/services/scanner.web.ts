@@ -1,4 +1,4 @@
-import { createElement, useEffect, useEffectEvent, useRef } from 'react';
+import { createElement, useEffect, useEffectEvent, useState } from 'react';
 import type { CameraAnswer, CameraProps } from './scannerTypes';
 
 const FRAME_EVERY_MS = 200;
@@ -31,10 +31,10 @@ export async function askForCamera(): Promise<CameraAnswer> {
 }
 
 export function CameraView({ height, onCodes, onFailure }: CameraProps) {
-  const ref = useRef<HTMLVideoElement>(null);
-  const [tell, fail] = [useEffectEvent(onCodes), useEffectEvent(onFailure)];
+  const [video, ref] = useState<HTMLVideoElement | null>(null);
+  const tell = useEffectEvent(onCodes);
+  const fail = useEffectEvent(onFailure);
   useEffect(() => {
-    const { current: video } = ref;
     if (!video) return undefined;
     const leaving = new AbortController();
     const isWanted = () => !leaving.signal.aborted;
@@ -54,7 +54,7 @@ export function CameraView({ height, onCodes, onFailure }: CameraProps) {
       leaving.abort();
       opening.then(stop, () => undefined);
     };
-  }, []);
+  }, [video]);
   return createElement('video', {
     ref,
     muted: true,

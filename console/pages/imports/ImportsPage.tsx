@@ -1,8 +1,7 @@
 import { Button, FileButton, Group, NativeSelect, Paper, Stack, Text, Title } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { IMPORT_TOTALS, kindsFor, MAX_FILE_BYTES } from '../../../contract/imports.rules';
-import { Refusal } from '../../api/client';
+import { IMPORT_TOTALS, kindsFor } from '../../../contract/imports.rules';
 import { useRead } from '../../api/hooks';
 import { useSession } from '../../api/session';
 import { useWords } from '../../i18n/useWords';
@@ -10,17 +9,13 @@ import { Failure } from '../../parts/Notice';
 import { Heading } from '../../parts/Page';
 import { Table, type RowOf } from '../../parts/Table';
 import { useFilters } from '../../parts/useFilters';
+import { copyOf, FILE_TYPES } from './copyOf';
 import { Run } from './Run';
+import { SourceChoice, useSources } from './SourceChoice';
 
 const DATE_ORDERS = ['dmy', 'mdy'] as const;
 const COUNTS = ['added', 'updated', 'skipped'] as const;
 type Row = RowOf<'GET /admin/imports'>;
-
-/** The server tells a workbook from text by its bytes, so the type that a browser guesses is dropped. */
-async function copyOf(file: File): Promise<File> {
-  if (file.size > MAX_FILE_BYTES) throw new Refusal({ error: 'too_large', message: '' });
-  return new File([await file.arrayBuffer()], file.name, { type: 'text/csv' });
-}
 
 export function ImportsPage() {
   const { t, options, actor } = useWords();
@@ -33,6 +28,7 @@ export function ImportsPage() {
     .data?.items.find(each => each.kind === kind)
     ?.columns.map(({ name, isNeeded }) => (isNeeded ? name : `(${name})`))
     .join(', ');
+  const { chosen: source } = useSources(kind, role !== 'admin');
   const chosen = useMutation({ mutationFn: copyOf });
   const clearPicker = useRef<() => void>(null);
 
@@ -60,6 +56,7 @@ export function ImportsPage() {
             onChange={event => filters.set({ dates: event.target.value })}
           />
         )}
+        {role !== 'admin' && <SourceChoice kind={kind} />}
       </Group>
       <Paper
         className="drop"
@@ -72,14 +69,14 @@ export function ImportsPage() {
       >
         <Stack align="center" ta="center" gap="xs">
           <Text>{t('import.drop')}</Text>
-          <FileButton onChange={choose} resetRef={clearPicker} accept=".csv,.tsv,.txt,.xlsx">
+          <FileButton onChange={choose} resetRef={clearPicker} accept={FILE_TYPES}>
             {props => (
               <Button {...props} variant="default">
                 {t('import.choose')}
               </Button>
             )}
           </FileButton>
-          {columns && (
+          {columns && !source && (
             <Text size="sm" c="dimmed">
               {t('import.columns', { columns })}
             </Text>
@@ -89,9 +86,10 @@ export function ImportsPage() {
       <Failure error={chosen.error} />
       {chosen.data && (
         <Run
-          key={`${chosen.submittedAt} ${kind} ${dates ?? ''}`}
+          key={`${chosen.submittedAt} ${kind} ${dates ?? ''} ${JSON.stringify(source)}`}
           kind={kind}
           dates={dates}
+          source={source?.name}
           file={chosen.data}
         />
       )}

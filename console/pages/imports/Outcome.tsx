@@ -1,6 +1,6 @@
 import { List, ScrollArea, Text } from '@mantine/core';
 import type { ImportOutcome } from '../../../contract/imports';
-import { IMPORT_TOTALS } from '../../../contract/imports.rules';
+import { IMPORT_TOTALS, type ImportTotal } from '../../../contract/imports.rules';
 import { useWords } from '../../i18n/useWords';
 import { Notice } from '../../parts/Notice';
 import { Figures } from '../../parts/Page';
@@ -45,6 +45,20 @@ export function Outcome({ outcome }: { outcome: ImportOutcome }) {
   const { t, number, rupees } = useWords();
   const counts = { ...outcome, skipped: outcome.skipped.length };
   const totals = IMPORT_TOTALS.filter(total => outcome.rupees?.[total] !== undefined);
+  function sumOf(total: ImportTotal) {
+    const sum = outcome.rupees?.[total] ?? 0;
+    const points = {
+      cashbackAdded: outcome.points?.added,
+      cashbackRemoved: outcome.points?.removed,
+    }[total as string];
+    return points === undefined
+      ? rupees(sum)
+      : t('import.inPoints', { points: number(points), worth: rupees(sum) });
+  }
+  const lowered = (outcome.lowered ?? []).map(({ line, orderId, fromPoints, toPoints }) => ({
+    line,
+    reason: t('import.loweredOrder', { orderId, from: number(fromPoints), to: number(toPoints) }),
+  }));
   return (
     <>
       <Figures
@@ -54,9 +68,11 @@ export function Outcome({ outcome }: { outcome: ImportOutcome }) {
         ])}
       />
       {totals.length > 0 && (
-        <Figures
-          figures={totals.map(total => [t(`total.${total}`), rupees(outcome.rupees?.[total] ?? 0)])}
-        />
+        <Figures figures={totals.map(total => [t(`total.${total}`), sumOf(total)])} />
+      )}
+      <Remarks tone="waiting" title={t('import.lowered')} remarks={lowered} />
+      {outcome.waiting && (
+        <Notice tone="muted">{t('import.waiting', { orders: number(outcome.waiting) })}</Notice>
       )}
       <Remarks tone="waiting" title={t('import.skipped')} remarks={outcome.skipped} />
       <Remarks tone="muted" title={t('import.notes')} remarks={outcome.notes ?? []} />

@@ -11,11 +11,12 @@ import { Outcome, Remarks } from './Outcome';
 interface Props {
   kind: ImportKind;
   dates: DateOrder | undefined;
+  source: string | undefined;
   /** A copy in memory, so that what is applied is what was tried. */
   file: File;
 }
 
-function Refused({ error, retry }: { error: unknown; retry?: () => unknown }) {
+export function Refused({ error, retry }: { error: unknown; retry?: () => unknown }) {
   const { t } = useWords();
   const refusal = refusalOf(error);
   if (refusal?.error !== 'invalid_file') return <Failure error={error} retry={retry} />;
@@ -33,13 +34,13 @@ function Refused({ error, retry }: { error: unknown; retry?: () => unknown }) {
 }
 
 /** One file's dry run, and then its import. */
-export function Run({ kind, dates, file }: Props) {
+export function Run({ kind, dates, source, file }: Props) {
   const { t } = useWords();
   const [progress, setProgress] = useState<Progress>();
   function send(dryRun: 'true' | 'false') {
     setProgress(undefined);
     return sendImport(
-      { params: { kind }, query: { dryRun, dates, name: file.name }, file },
+      { params: { kind }, query: { dryRun, dates, source, name: file.name }, file },
       setProgress,
     );
   }
@@ -65,7 +66,7 @@ export function Run({ kind, dates, file }: Props) {
     );
   }
   if (!trial.data) return <Refused error={trial.error} retry={trial.refetch} />;
-  const isNeeded = trial.data.added + trial.data.updated > 0;
+  const isNeeded = trial.data.added + trial.data.updated + (trial.data.waiting ?? 0) > 0;
   return (
     <>
       {applying.data ? (

@@ -21,6 +21,8 @@ function MerchantForm({ merchant, onClose }: { merchant?: Merchant; onClose: Clo
         url: merchant?.url ?? '',
         cashbackRatePct: String(merchant?.cashbackRatePct ?? ''),
         trackingUrlTemplate: merchant?.trackingUrlTemplate ?? '',
+        returnWindowDays: String(merchant?.returnWindowDays ?? ''),
+        cashbackTerms: merchant?.cashbackTerms ?? '',
         priceFeedUrl: merchant?.priceFeedUrl ?? '',
         logoUrl: merchant?.logoUrl ?? '',
       }}
@@ -39,6 +41,8 @@ function MerchantForm({ merchant, onClose }: { merchant?: Merchant; onClose: Clo
           label: t('merchant.tracking'),
           hint: t('merchant.trackingHint'),
         },
+        { name: 'returnWindowDays', label: t('merchant.window'), hint: t('merchant.windowHint') },
+        { name: 'cashbackTerms', label: t('merchant.terms'), as: 'lines' },
         { name: 'priceFeedUrl', label: t('merchant.feed'), hint: t('merchant.feedHint') },
         { name: 'logoUrl', label: t('field.logo'), as: 'logo' },
       ]}

@@ -8,6 +8,7 @@ import { FormDialog } from '../../parts/FormDialog';
 import { Notice } from '../../parts/Notice';
 import { Figures, Heading, Loaded } from '../../parts/Page';
 import { useFilters } from '../../parts/useFilters';
+import { AdjustForm } from './AdjustForm';
 import { History } from './History';
 import { PersonForm } from './PersonForm';
 
@@ -69,6 +70,12 @@ function Account({ account }: { account: Reply<'GET /admin/accounts'> }) {
             onClick={() => open(close => <PersonForm person={account} onClose={close} />)}
           >
             {t('common.edit')}
+          </Button>
+          <Button
+            variant="default"
+            onClick={() => open(close => <AdjustForm name={name} email={email} onClose={close} />)}
+          >
+            {t('adjust.title')}
           </Button>
           {status === 'left' && (
             <Button variant="default" onClick={setPersonalEmail}>

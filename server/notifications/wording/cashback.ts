@@ -41,7 +41,28 @@ const summary =
       })
       .join(' ');
 
+const why = (reason: string) => (reason ? ` ${reason}` : '');
+
 export const cashback = {
+  claimApproved: wording<{ merchant: string; points: number; isPending: boolean; reason: string }>({
+    type: 'transaction',
+    en: ({ merchant, points, isPending, reason }, format) =>
+      `Your claim at ${merchant} was approved: ${plural(points, format, 'point')}${isPending ? ', pending until the return window closes' : ''}.${why(reason)}`,
+    fr: ({ merchant, points, isPending, reason }, format) =>
+      `Votre réclamation chez ${merchant} est acceptée\u00a0: ${plural(points, format, 'point')}${isPending ? ', en attente jusqu’à la fin du délai de retour' : ''}.${why(reason)}`,
+  }),
+  claimRejected: wording<{ merchant: string; reason: string }>({
+    type: 'transaction',
+    en: ({ merchant, reason }) => `Your claim at ${merchant} was refused.${why(reason)}`,
+    fr: ({ merchant, reason }) => `Votre réclamation chez ${merchant} est refusée.${why(reason)}`,
+  }),
+  pointsCorrected: wording<{ points: number; reason: string }>({
+    type: 'transaction',
+    en: ({ points, reason }, format) =>
+      `${plural(Math.abs(points), format, 'point')} ${points > 0 ? 'added' : 'taken back'}.${why(reason)}`,
+    fr: ({ points, reason }, format) =>
+      `${plural(Math.abs(points), format, 'point')} en ${points > 0 ? 'plus' : 'moins'}.${why(reason)}`,
+  }),
   cashback: wording<CashbackNews>({
     type: 'transaction',
     en: summary(ENGLISH, 'order', 'at'),

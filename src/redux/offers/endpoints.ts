@@ -20,5 +20,7 @@ export function useOffer(id: string) {
   return { offer, summary: useListed<OfferSummary>('GET /offers', id, nearby) };
 }
 
+export const useMerchantTerms = (id: string) => useMerchantRecord({ params: { id } });
+
 export const useMerchant = (id: string) =>
-  useListed<Merchant>('GET /merchants', id, useMerchantRecord({ params: { id } }));
+  useListed<Merchant>('GET /merchants', id, useMerchantTerms(id));

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { AD_CATEGORIES, MAX_PRICE, type AdCategory } from '../../../contract/ads.rules';
+import { AmountField } from '../../components/AmountField';
 import { CheckRow } from '../../components/CheckRow';
 import { FilterSheet } from '../../components/FilterSheet';
 import { Group } from '../../components/Group';
 import { useWords } from '../../components/useWords';
 import { readRupees } from '../../utils/amounts';
-import { AmountField } from './AmountField';
 
 export interface Filters {
   categories: AdCategory[];

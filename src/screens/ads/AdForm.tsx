@@ -11,6 +11,7 @@ import {
   MIN_PRICE,
   type AdCategory,
 } from '../../../contract/ads.rules';
+import { AmountField } from '../../components/AmountField';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Form } from '../../components/Form';
@@ -25,7 +26,6 @@ import { uploadEnded } from '../../redux/drafts/slice';
 import { useIsReadOnly } from '../../redux/hooks';
 import { faultsField, type Failure, type Result } from '../../services/failure';
 import { readRupees } from '../../utils/amounts';
-import { AmountField } from './AmountField';
 
 export interface AdDraft {
   title: string;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { offerFault } from '../../../contract/ads.rules';
+import { AmountField } from '../../components/AmountField';
 import { Button } from '../../components/Button';
 import { Form } from '../../components/Form';
 import { FailureNotice } from '../../components/Notice';
@@ -10,7 +11,6 @@ import { useAd } from '../../redux/ads/endpoints';
 import { useWrite } from '../../redux/writes/useWrite';
 import { readRupees } from '../../utils/amounts';
 import type { ScreenProps } from '../../utils/routes';
-import { AmountField } from './AmountField';
 
 export function MakeOfferScreen({ navigation, route: { params } }: ScreenProps<'MakeOffer'>) {
   const { t, rupees } = useWords();

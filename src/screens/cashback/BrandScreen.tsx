@@ -4,6 +4,7 @@ import { cashbackPoints, pointsInRupees } from '../../../contract/points';
 import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
 import { Group } from '../../components/Group';
+import { MerchantTerms } from '../../components/MerchantTerms';
 import { Notice, ReadOnlyNotice } from '../../components/Notice';
 import { OfferList } from '../../components/OfferList';
 import { Footnote } from '../../components/Page';
@@ -19,7 +20,7 @@ import type { ScreenProps } from '../../utils/routes';
 
 const EXAMPLE_RUPEES = 2000;
 
-function CashbackTerms({ ratePct }: { ratePct: number }) {
+function CashbackTerms({ id, ratePct }: { id: string; ratePct: number }) {
   const { t, percent, points, rupees } = useWords();
   const earned = cashbackPoints(EXAMPLE_RUPEES * 100, Math.round(ratePct * 100));
   const example = {
@@ -35,6 +36,7 @@ function CashbackTerms({ ratePct }: { ratePct: number }) {
         text={t('cashback.rate', { rate: percent(ratePct) })}
         hint={t('cashback.example', example)}
       />
+      <MerchantTerms id={id} />
       <Group title={t('cashback.how')}>
         <TextRow
           icon="shopping-cart"
@@ -97,7 +99,7 @@ export function BrandScreen({ route }: ScreenProps<'Brand'>) {
             {ratePct === null ? (
               <Notice tone="muted" icon="info" text={t('cashback.none')} />
             ) : (
-              <CashbackTerms ratePct={ratePct} />
+              <CashbackTerms id={id} ratePct={ratePct} />
             )}
           </>
         }

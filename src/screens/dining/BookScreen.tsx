@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState } from 'react';
 import { addDays, istDay, istTime, type Day } from '../../../contract/calendar';
 import type { Restaurant } from '../../../contract/dining';
 import {
@@ -16,10 +15,10 @@ import { Field, FieldError } from '../../components/Field';
 import { Form } from '../../components/Form';
 import { FailureNotice, Notice, ReadOnlyNotice } from '../../components/Notice';
 import { Footnote } from '../../components/Page';
+import { Question } from '../../components/Question';
 import { Screen, Title } from '../../components/Screen';
 import { MessageView, MissingScreen } from '../../components/states';
 import { Text } from '../../components/Text';
-import { space } from '../../components/theme';
 import { useWords } from '../../components/useWords';
 import { useRestaurant } from '../../redux/dining/endpoints';
 import { useIsReadOnly, useNow } from '../../redux/hooks';
@@ -31,17 +30,6 @@ import type { ScreenProps } from '../../utils/routes';
 const PARTY_SIZES = Array.from({ length: MAX_PARTY_SIZE }, (_, at) => String(at + 1)).map(
   value => ({ value, label: value }),
 );
-
-function Question({ label, children }: { label: string; children: ReactNode }) {
-  return (
-    <View style={styles.question}>
-      <Text variant="label" aria-hidden>
-        {label}
-      </Text>
-      {children}
-    </View>
-  );
-}
 
 function BookingForm({ restaurant: { id, hours, discountPct } }: { restaurant: Restaurant }) {
   const navigation = useNavigation();
@@ -168,5 +156,3 @@ export function BookScreen({ route: { params } }: ScreenProps<'Book'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ question: { gap: space.xs } });

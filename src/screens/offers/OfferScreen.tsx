@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 import { BrandMark } from '../../components/BrandMark';
 import { CopyRow } from '../../components/CopyRow';
 import { Group } from '../../components/Group';
+import { MerchantTerms } from '../../components/MerchantTerms';
 import { Notice, ReadOnlyNotice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { TextRow } from '../../components/Row';
@@ -98,6 +99,7 @@ export function OfferScreen({ navigation, route }: ScreenProps<'Offer'>) {
             </Text>
           </Group>
         )}
+        {summary.earnsCashback && !hasExpired && <MerchantTerms id={merchant.id} />}
       </Page>
     </Screen>
   );

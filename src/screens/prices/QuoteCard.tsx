@@ -70,10 +70,15 @@ export function QuoteCard({ quote, saving, isUpset }: Props) {
             />
           </View>
         </Row>
-        {count > 0 && (
+        {(count > 0 || quote.earnsCashback) && (
           <TextRow
             icon="tag"
-            title={t('home.offerCount', { count, number: number(count) })}
+            title={[
+              count > 0 && t('home.offerCount', { count, number: number(count) }),
+              quote.earnsCashback && t('cashback.terms'),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
             onPress={() => navigation.navigate('Brand', { id: merchant.id })}
           />
         )}

@@ -16,9 +16,10 @@ import { nameOfBarcode } from '../../services/upcItemDb';
 /** Our own quotes are asked first, and then UPCitemdb. It leads on by itself. */
 function LookUp({ code }: { code: string }) {
   const navigation = useNavigation();
-  const query = useBarcode({ params: { code } });
   // An answer from an earlier scan may be out of date.
-  const { productKey, lookUpUrl } = (!query.isFetching && query.data) || {};
+  const [startedAt] = useState(Date.now);
+  const query = useBarcode({ params: { code } }, { follows: { startedAt } });
+  const { productKey, lookUpUrl } = (query.readAt ?? 0) >= startedAt ? (query.data ?? {}) : {};
   useEffect(() => {
     let isWanted = true;
     if (productKey) navigation.dispatch(StackActions.replace('Product', { id: productKey }));

@@ -70,7 +70,7 @@ test('a search leads to the best price, the best after cashback, and a tracked v
   await listed([PHONE, 'Case for Phone X 128 GB']);
   await tap(`${PHONE}, From ₹9,999 at 2 shops, ₹9,449.10 after cashback`);
   await button('Gift card at 4% off');
-  await button('1 offer');
+  await button('1 offer · Cashback terms');
   await tap('Plain, ₹9,999, Best price, Checked just now');
   await tap('Generous, ₹10,499, ₹9,449.10 after cashback, Best after cashback, Checked just now');
   await waitFor(() =>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { pointsInRupees } from '../../../contract/points';
 import type { LedgerEntry } from '../../../contract/rewards';
@@ -11,14 +12,16 @@ import { themed } from '../../components/useTheme';
 import { useWords } from '../../components/useWords';
 import { spoken } from '../../utils/format';
 
-const STATUS_LOOKS = {
+export const signOf = (points: number) => (points < 0 ? '−' : '+');
+
+export const STATUS_LOOKS = {
   pending: { tone: 'waiting', icon: 'clock' },
   confirmed: { tone: 'good', icon: 'check' },
   rejected: { tone: 'bad', icon: 'x' },
 } as const;
 
 /** What each type of entry is called. One with no brand has an icon in the brand's place. */
-function describe(
+export function describeEntry(
   entry: LedgerEntry,
   { t, percent, rupees }: ReturnType<typeof useWords>,
 ): { title: string; detail?: string; icon?: IconName } {
@@ -52,11 +55,12 @@ function describe(
 
 export function LedgerRow({ entry }: { entry: LedgerEntry }) {
   const styles = useStyles();
+  const navigation = useNavigation();
   const words = useWords();
   const { t, day, number, points } = words;
-  const { title, detail, icon } = describe(entry, words);
+  const { title, detail, icon } = describeEntry(entry, words);
   const count = Math.abs(entry.points);
-  const sign = entry.points < 0 ? '−' : '+';
+  const sign = signOf(entry.points);
   const status = t(`status.${entry.status}`);
 
   return (
@@ -69,6 +73,8 @@ export function LedgerRow({ entry }: { entry: LedgerEntry }) {
         sign + points(count),
         status,
       )}
+      onPress={() => navigation.navigate('Entry', { entryId: entry.id })}
+      cue={null}
       leading={
         icon ? (
           <View style={styles.mark}>

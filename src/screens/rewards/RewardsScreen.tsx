@@ -10,6 +10,7 @@ import { Icon } from '../../components/Icon';
 import { PagedList } from '../../components/List';
 import { Notice } from '../../components/Notice';
 import { OrderNotice } from '../../components/OrderNotice';
+import { Footnote } from '../../components/Page';
 import { Panel } from '../../components/Panel';
 import { TextRow } from '../../components/Row';
 import { Screen, Title } from '../../components/Screen';
@@ -19,21 +20,23 @@ import { space } from '../../components/theme';
 import { useColors } from '../../components/useTheme';
 import { useWords } from '../../components/useWords';
 import { useAppSelector, useHasLeft, useIsReadOnly } from '../../redux/hooks';
-import { useLedger, usePoints } from '../../redux/rewards/endpoints';
+import { useLedger, usePoints, useSavings } from '../../redux/rewards/endpoints';
 import { spoken } from '../../utils/format';
 import { isCard } from '../../utils/orders';
 import { LedgerRow } from './LedgerRow';
+import { OpenVisits } from './OpenVisits';
 
-function Balance({ balance, pending }: Points) {
+function Balance({ balance, pending, saved = 0 }: Points & { saved?: number }) {
   const colors = useColors();
   const { t, number, rupees } = useWords();
   const worth = t('rewards.worth', { amount: rupees(pointsInRupees(balance)) });
   const waiting = t('rewards.pending', { count: pending, number: number(pending) });
+  const soFar = saved > 0 && t('rewards.saved', { amount: rupees(saved) });
   return (
     <View
       accessible
       role="group"
-      aria-label={spoken(t('rewards.balance'), number(balance), worth, waiting)}
+      aria-label={spoken(t('rewards.balance'), number(balance), worth, waiting, soFar)}
     >
       <Panel color={colors.tintSolid}>
         <Text variant="label" color="inverse">
@@ -43,12 +46,20 @@ function Balance({ balance, pending }: Points) {
           {number(balance)}
         </Text>
         <Text color="inverse">{worth}</Text>
-        <View style={styles.pending}>
+        <View style={[styles.fact, styles.apart]}>
           <Icon name="clock" color="inverse" size={space.l} />
           <Text variant="label" color="inverse">
             {waiting}
           </Text>
         </View>
+        {soFar && (
+          <View style={styles.fact}>
+            <Icon name="trending-up" color="inverse" size={space.l} />
+            <Text variant="label" color="inverse">
+              {soFar}
+            </Text>
+          </View>
+        )}
       </Panel>
     </View>
   );
@@ -62,6 +73,7 @@ export function RewardsScreen() {
   const [hasLeft, isReadOnly] = [useHasLeft(), useIsReadOnly()];
   const ledger = useLedger({ query: { status } });
   const points = usePoints({}, { follows: ledger });
+  const savings = useSavings({}, { follows: ledger });
 
   const owed = points.data?.owed ?? 0;
 
@@ -78,7 +90,12 @@ export function RewardsScreen() {
         />
       )}
       <OrderNotice />
-      {points.data ? <Balance {...points.data} /> : <Placeholder query={points} />}
+      {points.data ? (
+        <Balance {...points.data} saved={savings.data?.total} />
+      ) : (
+        <Placeholder query={points} />
+      )}
+      <Footnote>{t('rewards.rule')}</Footnote>
       {owed > 0 && (
         <Notice
           tone="waiting"
@@ -100,6 +117,7 @@ export function RewardsScreen() {
           onPress={() => navigation.navigate('MyCards')}
         />
       </Group>
+      {!hasLeft && <OpenVisits />}
       <View style={styles.history}>
         <SectionTitle>{t('rewards.history')}</SectionTitle>
         <Chips
@@ -142,6 +160,7 @@ export function RewardsScreen() {
 }
 
 const styles = StyleSheet.create({
-  pending: { flexDirection: 'row', alignItems: 'center', gap: space.s, marginTop: space.m },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  apart: { marginTop: space.m },
   history: { gap: space.xs },
 });

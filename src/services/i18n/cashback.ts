@@ -35,6 +35,19 @@ export const cashback = {
     en: 'An order of {{amount}} earns up to {{points}}, worth {{worth}}.',
     fr: 'Une commande de {{amount}} rapporte jusqu’à {{points}}, soit {{worth}}.',
   },
+  'cashback.terms': {
+    en: 'Cashback terms',
+    fr: 'Conditions du cashback',
+    frCA: 'Conditions de la remise',
+  },
+  'cashback.window_one': {
+    en: 'Points are confirmed about {{count}} day after the order',
+    fr: 'Points confirmés environ {{count}} jour après l’achat',
+  },
+  'cashback.window_other': {
+    en: 'Points are confirmed about {{count}} days after the order',
+    fr: 'Points confirmés environ {{count}} jours après l’achat',
+  },
   'cashback.how': { en: 'What happens next', fr: 'Et ensuite ?' },
   'cashback.stepCart': { en: 'Start with an empty cart', fr: 'Commencez avec un panier vide' },
   'cashback.stepCartHint': {

@@ -4,6 +4,7 @@ import { ads } from './ads';
 import { auth } from './auth';
 import { cashback } from './cashback';
 import { chat } from './chat';
+import { claims } from './claims';
 import { common } from './common';
 import { dining } from './dining';
 import { feed } from './feed';
@@ -27,6 +28,7 @@ const ALL = {
   ...offers,
   ...cashback,
   ...rewards,
+  ...claims,
   ...giftcards,
   ...payments,
   ...feed,

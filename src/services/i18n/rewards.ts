@@ -9,6 +9,8 @@ export const rewards = {
   },
   'rewards.pending_one': { en: '{{number}} point pending', fr: '{{number}} point en attente' },
   'rewards.pending_other': { en: '{{number}} points pending', fr: '{{number}} points en attente' },
+  'rewards.rule': { en: '10 points are ₹1.', fr: '10 points valent 1 ₹.' },
+  'rewards.saved': { en: '{{amount}} saved so far', fr: '{{amount}} épargnés à ce jour' },
   'rewards.redeem': {
     en: 'Redeem a gift card',
     fr: 'Obtenir une carte cadeau',
