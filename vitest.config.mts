@@ -1,12 +1,13 @@
 import { defineConfig } from 'vitest/config';
 
 const shared = { testTimeout: 60_000, hookTimeout: 60_000 };
+const SLOW = 'server/**/*.slow.*';
 const server = (engine, only, not) => ({
   test: {
     ...shared,
     name: engine,
-    include: ['server/**/*.test.ts', ...only],
-    exclude: [`server/**/*.${not}.test.ts`],
+    include: process.env.TEST_SLOW ? [SLOW] : ['server/**/*.test.ts', ...only],
+    exclude: [`server/**/*.${not}.test.ts`, ...(process.env.TEST_SLOW ? [] : [SLOW])],
     env: { TEST_ENGINE: engine, TZ: 'UTC' },
   },
 });

@@ -1,4 +1,4 @@
-// `npm test [app|server|browser] [the runner's arguments]`. With no suite named, app and server.
+// `npm test [app|server|crashes|browser] [the runner's arguments]`. With no suite named, app and server.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
@@ -8,6 +8,7 @@ import { buildCommand, buildWeb, bundle, install, ROOT, temporaryFolder } from '
 const VITEST = ['node_modules/vitest/vitest.mjs', 'run'];
 const SUITES = {
   server: [...VITEST, '--project', '!browser'],
+  crashes: [...VITEST, '--project', '!browser'],
   app: ['node_modules/jest/bin/jest.js'],
   browser: [...VITEST, '--project', 'browser'],
 };
@@ -28,7 +29,12 @@ await (await (await import(pathToFileURL(embedded).href)).openEmbedded(template)
 
 let failed = false;
 for (const suite of suites) {
-  const env = { ...process.env, TEST_SCRATCH: scratch, TEST_TEMPLATE: template };
+  const env = {
+    ...process.env,
+    TEST_SCRATCH: scratch,
+    TEST_TEMPLATE: template,
+    TEST_SLOW: suite === 'crashes' ? 'true' : '',
+  };
   const runner = spawn(process.execPath, [...SUITES[suite], ...args], {
     cwd: ROOT,
     env,

@@ -50,6 +50,9 @@ export const serveVariables = {
   PERKS_OPERATOR_TOKEN: operatorToken,
 };
 
+export const storageOf = (env: { DATABASE_URL?: string; PERKS_DATA_DIR: string }) =>
+  env.DATABASE_URL ? { databaseUrl: env.DATABASE_URL } : { dataDir: env.PERKS_DATA_DIR };
+
 export const operatorVariables = {
   PERKS_URL: url(/^https?:\/\//, 'https://perks.example.com').default('http://127.0.0.1:3000'),
   PERKS_OPERATOR_TOKEN: operatorToken,

@@ -42,6 +42,20 @@ program
   .description('after a restore, put the held gift cards back on sale (needs PERKS_OPERATOR_TOKEN)')
   .action(releaseStock);
 
+program
+  .command('move-to-postgres')
+  .description(
+    'with the server stopped, copy the embedded database to the empty one at DATABASE_URL (needs PERKS_SECRET)',
+  )
+  .action(async () => (await import('./maintenance')).moveToPostgres());
+
+program
+  .command('replace-secret')
+  .description(
+    'with every server stopped, store the data under PERKS_NEW_SECRET (needs PERKS_SECRET)',
+  )
+  .action(async () => (await import('./maintenance')).changeSecret());
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,7 +1,7 @@
 import { setFlagsFromString } from 'node:v8';
 import { smtpMailer } from '../mail/smtp';
 import { startServer } from '../server';
-import { readEnvironment, serveVariables } from './environment';
+import { readEnvironment, serveVariables, storageOf } from './environment';
 import { outsideClients } from './outside';
 import { stopOnSignal } from './stop';
 
@@ -13,7 +13,7 @@ export async function serve({ allowLoopbackLinks = false } = {}): Promise<void> 
     host: env.HOST,
     port: env.PORT,
     trustProxy: env.TRUST_PROXY,
-    storage: env.DATABASE_URL ? { databaseUrl: env.DATABASE_URL } : { dataDir: env.PERKS_DATA_DIR },
+    storage: storageOf(env),
     secret: env.PERKS_SECRET,
     operatorToken: env.PERKS_OPERATOR_TOKEN,
     publicUrl: env.PUBLIC_URL,

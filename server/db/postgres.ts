@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { CommandError, describeFailure } from '../errors';
 import { MIGRATIONS_DIR } from '../paths';
@@ -25,10 +26,13 @@ const PLACE = `
   select format('%s/%s/%s', system_identifier, oid, 'instance'::regclass::oid) as place
   from pg_control_system(), pg_database where datname = current_database()`;
 
+const PROCESS_NAME = `perks-${randomUUID()}`;
+
 function createPool(config: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    application_name: PROCESS_NAME,
     ...config,
   });
   // A lost connection also fails the query that meets it. Unheard, these events end the process.
@@ -129,6 +133,11 @@ export async function openPostgres(connectionString: string): Promise<Database> 
       ),
     listen: listenerOn(connectionString),
     place: async () => only((await requests.query<{ place: string }>(PLACE)).rows).place,
+    async isShared(tx) {
+      const { rows } = await tx.execute(sql`select from pg_stat_activity
+        where datname = current_database() and application_name like 'perks-%' and application_name <> ${PROCESS_NAME}`);
+      return rows.length > 0;
+    },
     pools: () =>
       Object.entries(pools).map(([name, pool]) => ({
         name,

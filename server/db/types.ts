@@ -37,6 +37,8 @@ export interface Database {
   ) => Promise<() => Promise<void>>;
   /** Names the place where the data lies. A copy of the data is in another. */
   place: () => Promise<string>;
+  /** Whether another of our processes has it open. */
+  isShared: (tx: Db) => Promise<boolean>;
   /** The embedded database has none. */
   pools: () => { name: string; busy: number; idle: number; awaited: number; max: number }[];
   /** How the job queue reaches the database. */

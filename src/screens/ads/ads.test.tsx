@@ -33,7 +33,7 @@ async function at(link, person) {
   launchAs(await person);
 }
 
-test('acceptance 8, Post ad: the 7th photo is refused, and an ad with 2 appears in My ads', async () => {
+test('acceptance check 8: the 7th photo is refused, and an ad with 2 appears in My ads', async () => {
   const asha = await backend.newEmployee();
   launchAs(asha);
   await tap('Classifieds');
@@ -151,7 +151,7 @@ test('the filter sheet narrows the grid, and the list opens offline', async () =
   await see('Teak');
 });
 
-test('acceptance 9, Make offer: 3,500 on 3,000 is refused, and 2,500 makes a card and notifies the seller', async () => {
+test('acceptance check 9: 3,500 on 3,000 is refused, and 2,500 makes a card and notifies the seller', async () => {
   const { asha, ravi } = await backend.team('Asha', 'Ravi');
   await asha.do('POST', '/devices', { pushToken: 'seller', platform: 'android' });
   await at(`ads/${(await asha.advertise()).id}`, ravi);

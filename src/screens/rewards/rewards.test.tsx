@@ -39,7 +39,7 @@ test('acceptance check 4: a reported ₹2,000 order at 5% is 1,000 pending point
   returnToApp();
   await screen.findByLabelText(/\+1,000 points, Confirmed$/);
   await screen.findByLabelText(
-    'Available points, 1,000, Worth ₹100 in gift cards, 0 points pending',
+    'Available points, 1,000, Worth ₹100 in gift cards, 0 points pending, ₹100 saved so far',
   );
 });
 
