@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Boundary } from './src/components/Boundary';
@@ -14,18 +13,16 @@ export default function App() {
   useEffect(start, [start]);
   return (
     <ThemeRoot>
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <KeyboardProvider>
-            <Provider store={store}>
-              <Boundary frame={message => <SafeAreaView>{message}</SafeAreaView>}>
-                <Navigation />
-              </Boundary>
-              <Toast />
-            </Provider>
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <Provider store={store}>
+            <Boundary frame={message => <SafeAreaView>{message}</SafeAreaView>}>
+              <Navigation />
+            </Boundary>
+            <Toast />
+          </Provider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </ThemeRoot>
   );
 }

@@ -31,6 +31,7 @@ const offerSummary = z.object({
   expiresAt: instant,
   verifiedAt: instant,
   featured: z.boolean(),
+  exclusive: z.boolean().describe('No other company has it'),
   imageUrl: z.string().nullable(),
   earnsCashback: z.boolean(),
   merchant,
@@ -56,7 +57,10 @@ const searchQuery = pageQuery.extend({
 const merchantsQuery = searchQuery.extend({ cashback: z.enum(['true', 'false']).optional() });
 export type MerchantsQuery = z.infer<typeof merchantsQuery>;
 
-const offersQuery = searchQuery.extend({ merchantId: id.or(z.literal('')).optional() });
+const offersQuery = searchQuery.extend({
+  merchantId: id.or(z.literal('')).optional(),
+  featured: z.enum(['true', 'false']).optional(),
+});
 export type OffersQuery = z.infer<typeof offersQuery>;
 
 export const offerRoutes = {

@@ -82,7 +82,7 @@ test('two people haggle to a sale, and an admin removes another ad', async () =>
     ['a', 'b'].map(name => ({ name: `${name}.jpg`, mimeType: 'image/jpeg', buffer })),
   );
   await arjun.page.getByLabel('Title').fill('Cricket kit');
-  await arjun.page.getByLabel('Price').fill('₹ 3 000');
+  await arjun.page.getByRole('textbox', { name: 'Price' }).fill('₹ 3 000');
   await arjun.text('photo.ready').waitFor();
   await look('form');
   await arjun.page.getByRole('radio', { name: 'Other' }).click();

@@ -12,7 +12,7 @@ async function signedInPhone(email, options) {
   return phone;
 }
 
-test("the browser build's JavaScript is at most 500 KB gzipped", async () => {
+test('the JavaScript that Home waits for is at most 400 KB gzipped', async () => {
   const scripts = (await (await fetch(demo.url)).text()).match(/assets\/[\w-]+\.js/g);
   let bytes = 0;
   for (const script of scripts) {
@@ -21,7 +21,7 @@ test("the browser build's JavaScript is at most 500 KB gzipped", async () => {
     bytes += Number(headers.get('content-length'));
   }
   expect(bytes).toBeGreaterThan(0);
-  expect(bytes).toBeLessThanOrEqual(500_000);
+  expect(bytes).toBeLessThanOrEqual(400_000);
 });
 
 test('a reload shows Home before any reply, and another tab knows nothing of the user', async () => {
@@ -71,8 +71,10 @@ test('the carousel turns by button and by drag, and a drag opens no brand', asyn
   await expect
     .poll(() => button('home.previousBrands').isEnabled(), { timeout: 10_000 })
     .toBe(true);
-  expect(await shown().textContent()).not.toBe(first);
+  await expect.poll(() => shown().textContent()).not.toBe(first);
 
+  await page.waitForLoadState('networkidle');
+  await shown().hover();
   const { x, y } = await shown().boundingBox();
   await page.mouse.move(x + 30, y + 30);
   await page.mouse.down();
@@ -85,6 +87,28 @@ test('the carousel turns by button and by drag, and a drag opens no brand', asyn
   expect(page.url()).not.toContain('brands');
   await shown().click();
   await page.waitForURL('**/app/brands/*');
+});
+
+test("the carousel's buttons work though its own script never comes", async () => {
+  const { page, button, signIn, text } = await openPhone();
+  let refused = 0;
+  await page.route('**/swipedPages-*.js', route => (refused++, route.abort()));
+  await page.goto(demo.url);
+  await signIn(demo, 'no-carousel@acme.example');
+  await text('home.topBrands').waitFor();
+  await expect.poll(() => refused).toBe(1);
+  const shown = () => page.getByRole('button', { name: /Up to/ }).first().textContent();
+  const first = await shown();
+  await button('home.nextBrands').click();
+  await expect.poll(shown).not.toBe(first);
+});
+
+test("at 390 by 844, Home shows the company's logo, a featured picture and the first of the latest offers", async () => {
+  const { page } = await signedInPhone('first-screen@acme.example');
+  for (const name of ['Acme%20Technologies', 'laptop'])
+    await page.locator(`img[src$="name=${name}"]`).first().waitFor({ state: 'attached' });
+  const { y, height } = await page.getByText('Weekly groceries').boundingBox();
+  expect(y + height).toBeLessThan((await page.getByRole('tablist').boundingBox()).y);
 });
 
 test('in the room that a keyboard leaves, a field brings its button into view', async () => {

@@ -82,7 +82,7 @@ test.each(Object.keys(PHONES))('the whole loop, with every screen audited: %s', 
     .getByRole('group', { name: new RegExp(`^${say('rewards.balance')}, 6\\D000.*1\\D000`) })
     .waitFor();
   await page
-    .getByRole('group', { name: /^Basket/ })
+    .getByRole('button', { name: /^Basket/ })
     .nth(2)
     .waitFor();
   await look('rewards');

@@ -43,6 +43,15 @@ for (const name of nativeModules) {
 }
 console.log(`Autolinking finds all ${nativeModules.length} native modules on both platforms`);
 
+const iosFile = path => fs.readFileSync(`ios/EmployeePerks${path}`, 'utf8');
+const reasonsIn = path => iosFile(path).match(/NS\w+UsageDescription/g);
+for (const language of ['en', 'fr', 'fr-CA']) {
+  const strings = `/${language}.lproj/InfoPlist.strings`;
+  assert.deepEqual(reasonsIn(strings), reasonsIn('/Info.plist'));
+  assert.ok(iosFile('.xcodeproj/project.pbxproj').includes(strings), `Xcode lacks ${strings}`);
+}
+console.log('Each iOS permission has its reason in three languages');
+
 // async-storage looks its KSP up by our Kotlin version, and takes one that cannot build when it finds none.
 const gradle = fs.readFileSync('android/build.gradle', 'utf8');
 const [, kotlin] = /kotlinVersion = "(.+)"/.exec(gradle);

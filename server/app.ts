@@ -1,15 +1,12 @@
 import Fastify from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { guardRoutes } from './auth/guard';
 import type { App, Context } from './context';
 import { ApiError } from './errors';
 import { SERVICES } from './features';
 import { handleError } from './http/errorHandler';
 import { publishOpenApi } from './http/openapi';
+import { serializerCompiler } from './http/serializer';
 import { serveWebApp } from './http/webApp';
 import { MAX_JSON_BYTES } from './limits';
 import { Request } from './live/routes';

@@ -1,11 +1,14 @@
-import { and, eq, gte, inArray, lte, ne, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gte, inArray, lte, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { z } from 'zod';
 import type { Ad, AdsQuery } from '../../contract/ads';
 import { toPaise } from '../../contract/amounts';
 import type { Page } from '../../contract/shared';
 import { iso, readTable } from '../admin/table';
 import type { Context } from '../context';
+import { batched, READER, rowsOf } from '../db/batched';
 import type { Db } from '../db/types';
 import { notFound } from '../errors';
+import { readCursor, rowsToFetch, toPage } from '../http/paging';
 import type { Keys } from '../keys';
 import { hiddenFrom, personIn } from '../people/colleagues';
 import type { Identity } from '../people/users';
@@ -19,7 +22,7 @@ export const canTrade = (userId: SQLWrapper, companyId: SQLWrapper) => sql<boole
 
 export const isOnSale = sql`${ads.status} in ('active', 'reserved')`;
 
-export const isVisibleAd = ({ userId, companyId }: Identity) =>
+export const isVisibleAd = ({ userId, companyId }: Record<keyof typeof READER, string | SQL>) =>
   and(
     eq(ads.companyId, companyId),
     ne(ads.status, 'deleted'),
@@ -44,7 +47,7 @@ const withPhotos = (keys: Keys, ad: Omit<Ad, 'photoUrls'>): Ad => ({
   photoUrls: ad.photoIds.map(id => photoUrl(keys, id)),
 });
 
-export async function listAds(
+async function listFiltered(
   { database, keys }: Context,
   reader: Identity,
   query: AdsQuery,
@@ -73,6 +76,32 @@ export async function listAds(
     { ...query, sort: 'newest' },
   );
   return { ...page, items: page.items.map(ad => withPhotos(keys, ad)) };
+}
+
+export function createAdList(context: Context) {
+  const fields = { ...READER, before: 'bigint', rows: 'int' } as const;
+  const unfiltered = batched(context.database.db, 'ads', fields, ask =>
+    rowsOf(
+      { ...COLUMNS, seq: ads.seq },
+      sql`from ${ads} where ${isVisibleAd(ask)} and ${isOnSale} and ${ads.seq} < ${ask.before}
+        order by ${ads.seq} desc limit ${ask.rows}`,
+    ),
+  );
+
+  return async (reader: Identity, query: AdsQuery): Promise<Page<Ad>> => {
+    const { cursor, limit, ...filters } = query;
+    if (Object.values(filters).some(value => value !== undefined && value !== ''))
+      return listFiltered(context, reader, query);
+    const { userId, companyId } = reader;
+    const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
+    const rows = await unfiltered({ userId, companyId, before, rows: rowsToFetch(limit) });
+    return toPage(
+      rows,
+      limit,
+      ad => ad.seq,
+      ad => withPhotos(context.keys, ad),
+    );
+  };
 }
 
 export async function findAd(db: Db, keys: Keys, reader: Identity, id: string): Promise<Ad> {

@@ -6,7 +6,7 @@ import type { App, Context } from '../context';
 import { addRoutes } from '../http/routes';
 import { serveLive } from '../live/routes';
 import { answerOffer, approach, sendMessage } from './messages';
-import { findAd, listAds } from './reading';
+import { createAdList, findAd } from './reading';
 import { addAd, changeAd, deleteAd } from './selling';
 import {
   countUnreadThreads,
@@ -19,8 +19,9 @@ import {
 } from './threads';
 
 export function serveAds(app: App, context: Context): void {
+  const listAds = createAdList(context);
   addRoutes(app, adRoutes, {
-    'GET /ads': ({ caller, query }) => listAds(context, caller, query),
+    'GET /ads': ({ caller, query }) => listAds(caller, query),
     'GET /ads/:id': ({ caller, params }) =>
       findAd(context.database.db, context.keys, caller, params.id),
 

@@ -48,7 +48,13 @@ declare module 'fastify' {
 
 export function createAuthenticate({ database: { db }, keys, report }: Context) {
   const key = keys.accessTokenKey;
-  const verify = createVerifier({ key, algorithms: ['HS256'], cache: VERIFIED_TOKENS_KEPT });
+  const verify = createVerifier({
+    key,
+    algorithms: ['HS256'],
+    cache: VERIFIED_TOKENS_KEPT,
+    // By default it hashes each token to look it up, which costs as much as verifying it.
+    cacheKeyBuilder: token => token,
+  });
 
   // With its values out of the planner's sight, the statement is planned once and not for each request.
   const wanted = sql`(select ${sql.placeholder('ids')}::uuid[])::uuid[]`;

@@ -3,7 +3,6 @@
  * time, in one query for all the requests that arrive together. What a post says never changes but for
  * the names in it, so that is kept as JSON, under a key that holds all that it depends on.
  */
-import DataLoader from 'dataloader';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
@@ -12,6 +11,7 @@ import type { PageQuery } from '../../contract/shared';
 import { iso } from '../admin/table';
 import type { Caller } from '../auth/guard';
 import type { Context } from '../context';
+import { batched, READER } from '../db/batched';
 import { isAnyOf } from '../db/helpers';
 import { notFound } from '../errors';
 import { readCursor, rowsToFetch, toPage } from '../http/paging';
@@ -25,40 +25,27 @@ const cursorKey = z.int();
 
 type Counts = [id: string, seq: number, likeCount: number, commentCount: number, liked: boolean];
 
-type Ask = { userId: string; companyId: string } & (
-  { before: number; rows: number } | { postId: string }
-);
-
-/** For each of the batch's readers, the counts of the posts that `which` picks among those that they may see. */
-const countsOf = (which: SQL) => sql<Counts[] | null>`(
-  select json_agg(json_build_array(id, seq, like_count,
+/** The counts of the posts that `which` picks among those that the reader may see. */
+const countsOf = ({ userId, companyId }: Record<keyof typeof READER, SQL>, which: SQL) => sql<
+  Counts[]
+>`(
+  select coalesce(json_agg(json_build_array(id, seq, like_count,
     case when hidden = '{}' then comment_count
       else (select count(*) from comments where post_id = page.id and author_id <> all(hidden)) end,
-    (select true from likes where post_id = page.id and user_id = "userId") is not null) order by seq desc)
-  from (select id, seq, like_count, comment_count from posts
-    where company_id = "companyId" and author_id <> all(hidden) and ${which}) page)`;
+    (select true from likes where post_id = page.id and user_id = ${userId}) is not null) order by seq desc), '[]')
+  from (select ${hiddenFrom(userId)} as hidden offset 0) blocked,
+    lateral (select id, seq, like_count, comment_count from posts
+      where company_id = ${companyId} and author_id <> all(hidden) and ${which}) page)`;
 
 export type Reader = ReturnType<typeof createReader>;
 
 export function createReader({ database: { db }, keys }: Context) {
-  const readers = sql`rows from (json_to_recordset((select ${sql.placeholder('asks')}::text::json))
-      as ("userId" uuid, "companyId" uuid, before bigint, rows int, "postId" uuid)) with ordinality as ask,
-    lateral (select ${hiddenFrom(sql`"userId"`)} as hidden offset 0) blocked`;
-
-  function batched(name: string, which: SQL) {
-    const statement = db
-      .select({ counts: countsOf(which) })
-      .from(readers)
-      .orderBy(sql`ordinality`)
-      .prepare(name);
-    return new DataLoader(
-      async (asks: readonly Ask[]) =>
-        (await statement.execute({ asks: JSON.stringify(asks) })).map(row => row.counts ?? []),
-      { cache: false, maxBatchSize: 32 },
-    );
-  }
-  const pages = batched('feed_pages', sql`seq < before order by seq desc limit rows`);
-  const singles = batched('feed_posts', sql`id = "postId"`);
+  const pages = batched(db, 'feed_pages', { ...READER, before: 'bigint', rows: 'int' }, ask =>
+    countsOf(ask, sql`seq < ${ask.before} order by seq desc limit ${ask.rows}`),
+  );
+  const singles = batched(db, 'feed_posts', { ...READER, postId: 'uuid' }, ask =>
+    countsOf(ask, sql`id = ${ask.postId}`),
+  );
 
   /** Each is a post's JSON with no closing brace. */
   const contents = new LRUCache<string, string>({
@@ -109,7 +96,7 @@ export function createReader({ database: { db }, keys }: Context) {
   }
 
   async function countsOfPost({ userId, companyId }: Caller, postId: string): Promise<Counts> {
-    const [counts] = await singles.load({ userId, companyId, postId });
+    const [counts] = await singles({ userId, companyId, postId });
     if (!counts) throw notFound('post');
     return counts;
   }
@@ -118,7 +105,7 @@ export function createReader({ database: { db }, keys }: Context) {
     async pageJson(caller: Caller, { cursor, limit }: PageQuery): Promise<string> {
       const { userId, companyId } = caller;
       const before = readCursor(cursor, cursorKey) ?? Number.MAX_SAFE_INTEGER;
-      const rows = await pages.load({ userId, companyId, before, rows: rowsToFetch(limit) });
+      const rows = await pages({ userId, companyId, before, rows: rowsToFetch(limit) });
       const { items, nextCursor } = toPage(
         rows,
         limit,

@@ -69,12 +69,24 @@ export function createProducts({ database: { db }, razorpay }: Context) {
       .limit(sql.placeholder('rows'));
   const page = pageWhere().prepare('gift_card_products');
   const one = withStock(eq(id, sql.placeholder('id'))).prepare('gift_card_product');
-  const categories = db
-    .select({ name: sql<string>`min(${category})` })
+  const kinds = db
+    .select({
+      name: sql<string>`min(${category})`.as('name'),
+      brands: sql`array_agg(${id})`.as('brands'),
+    })
     .from(products)
-    .where(sql`${stocked} <> '{}'`)
+    .where(sql`${denominations} <> '{}'`)
     .groupBy(sql`lower(${category})`)
-    .orderBy(sql`count(*) desc, 1`)
+    .as('kinds');
+  // The first brand in stock settles a category, so the stock of the rest is not looked at.
+  const categories = db
+    .select({ name: kinds.name })
+    .from(kinds)
+    .where(
+      sql`(select true from unnest(brands) one, lateral (select from ${products}
+        where ${id} = one and ${stocked} <> '{}' offset 0) in_stock limit 1)`,
+    )
+    .orderBy(sql`cardinality(brands) desc, 1`)
     .prepare('gift_card_categories');
 
   type Row = Awaited<ReturnType<typeof one.execute>>[number];

@@ -1,17 +1,18 @@
 import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { DAY_MS } from '../../contract/calendar';
-import { INBOX_DAYS, LEAVER_TYPE, type NotificationType } from '../../contract/notifications.rules';
+import { INBOX_DAYS, LEAVER_TYPE } from '../../contract/notifications.rules';
 import type { Reply } from '../../contract/routes';
 import type { PageQuery } from '../../contract/shared';
 import { iso } from '../admin/table';
+import { batched, rowsOf } from '../db/batched';
 import { isAnyOf } from '../db/helpers';
 import type { Db } from '../db/types';
 import { signInAgain } from '../errors';
 import { readCursor, rowsToFetch, toPage } from '../http/paging';
 import { users } from '../people/tables';
 import { notifications } from './tables';
-import { titleOf, type Worded } from './wording';
+import { titleOf } from './wording';
 
 const DROPPED_AT_ONCE = 10_000;
 
@@ -22,33 +23,34 @@ export const actorName = sql<
   string | null
 >`(select name from users actor where actor.id = notifications.actor_id)`;
 
-interface Row extends Worded {
-  id: number;
-  type: NotificationType;
-  targetRoute: string;
-  readAt: string | null;
-  createdAt: string;
-}
+const COLUMNS = {
+  id: notifications.id,
+  type: notifications.type,
+  wording: notifications.wording,
+  facts: notifications.facts,
+  actor: actorName,
+  targetRoute: notifications.targetRoute,
+  readAt: sql<string | null>`${iso(notifications.readAt)}`,
+  createdAt: iso(notifications.createdAt),
+};
 
 export function createInbox(db: Db) {
-  const isThem = eq(users.id, sql.placeholder('userId'));
   const theirs = sql`from notifications where user_id = users.id and ${isStillTheirs}`;
   const unread = sql<number>`(select count(*)::int ${theirs} and read_at is null)`;
-  const rows = sql<Row[]>`(select coalesce(json_agg(page order by id desc), '[]') from (
-    select notifications.id, type, wording, facts, ${actorName} as actor, target_route as "targetRoute",
-      ${iso(sql`read_at`)} as "readAt", ${iso(sql`created_at`)} as "createdAt"
-    ${theirs} and notifications.id < ${sql.placeholder('before')}
-    order by notifications.id desc limit ${sql.placeholder('rows')}) page)`;
 
-  const page = db
-    .select({ locale: users.locale, unread, rows })
-    .from(users)
-    .where(isThem)
-    .prepare('inbox');
-  const count = db.select({ unread }).from(users).where(isThem).prepare('inbox_unread');
+  const page = batched(db, 'inbox', { userId: 'uuid', before: 'bigint', rows: 'int' }, ask => {
+    const rows = rowsOf(
+      COLUMNS,
+      sql`${theirs} and notifications.id < ${ask.before} order by notifications.id desc limit ${ask.rows}`,
+    );
+    return rowsOf({ locale: users.locale, unread, rows }, sql`from users where id = ${ask.userId}`);
+  });
+  const count = batched(db, 'inbox_unread', { userId: 'uuid' }, ask =>
+    rowsOf({ unread }, sql`from users where id = ${ask.userId}`),
+  );
 
   async function countUnread(userId: string) {
-    const [found] = await count.execute({ userId });
+    const [found] = await count({ userId });
     if (!found) throw signInAgain();
     return found;
   }
@@ -58,9 +60,9 @@ export function createInbox(db: Db) {
 
     async list(userId: string, { cursor, limit }: PageQuery): Promise<Reply<'GET /notifications'>> {
       const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
-      const [inbox] = await page.execute({ userId, before, rows: rowsToFetch(limit) });
+      const [inbox] = await page({ userId, before, rows: rowsToFetch(limit) });
       if (!inbox) throw signInAgain();
-      const toItem = (row: Row) => {
+      const toItem = (row: (typeof inbox.rows)[number]) => {
         const { id, type, targetRoute, readAt, createdAt } = row;
         const title = titleOf(row, inbox.locale);
         return { id: String(id), type, title, targetRoute, readAt, createdAt };

@@ -30,6 +30,25 @@ test('lists are newest first, 20 a page, with no gap or repeat', async () => {
   expect(await asha.call('GET', `${path}&cursor=x`)).toMatchObject(refusal(422, 'invalid_input'));
 });
 
+test('featured offers can be asked for alone, and one that no other company has is exclusive', async () => {
+  const other = (await backend.newEmployee()).user.company.name;
+  const path = await publish([
+    { title: 'Everyone', featured: 'yes', companies: '' },
+    { title: 'Two', featured: '', companies: `${ashasDomain} ${other}` },
+    { title: 'Ours', featured: 'yes', companies: ashasDomain },
+    { title: 'Theirs', featured: 'yes', companies: other },
+  ]);
+  const marks = [
+    { title: 'Ours', exclusive: true },
+    { title: 'Two', exclusive: false },
+    { title: 'Everyone', exclusive: false },
+  ];
+  expect(await asha.all(path)).toMatchObject(marks);
+  expect((await asha.get('/offers')).items.slice(0, 3)).toMatchObject(marks);
+  expect(await titles(`${path}&featured=true`)).toEqual(['Ours', 'Everyone']);
+  expect(await titles(`${path}&featured=false`)).toEqual(['Two']);
+});
+
 test('an offer that expires on 31 March is live at 23:59 IST and expired at 00:00 IST', async () => {
   const path = await publish([
     { title: 'March', expires_on: '2031-03-31' },

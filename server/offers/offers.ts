@@ -1,4 +1,5 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { z } from 'zod';
 import { endOfDay, startOfDay } from '../../contract/calendar';
 import { nameKey } from '../../contract/names';
@@ -6,13 +7,15 @@ import type { NearbyOffer, Offer, OffersQuery, OfferSummary } from '../../contra
 import { NEARBY_METRES, type Position } from '../../contract/places.rules';
 import { PAGE_SIZE } from '../../contract/rules';
 import type { Page, PageQuery } from '../../contract/shared';
+import { iso } from '../admin/table';
+import { batched, rowsOf } from '../db/batched';
 import type { Database, Db } from '../db/types';
 import { ApiError } from '../errors';
 import { readCursor, rowsToFetch, toPage } from '../http/paging';
 import { readNearest } from '../places/nearest';
 import { searchRows } from '../search/rows';
 import { searchWords } from '../search/words';
-import { merchantColumns, toMerchant, type MerchantRow } from './merchants';
+import { merchantColumns, toMerchant } from './merchants';
 import { merchants, offers } from './tables';
 import { tracksOffers } from './trackingLink';
 import {
@@ -31,28 +34,25 @@ const summaryColumns = {
   title: offers.title,
   discountText: offers.discountText,
   featured: offers.featured,
+  exclusive: sql<boolean>`cardinality(${offers.companyIds}) = 1`,
   imageUrl: offers.imageUrl,
   expiresOn: offers.expiresOn,
-  expiresAt: offers.expiresAt,
+  expiresAt: sql<string | null>`${iso(offers.expiresAt)}`,
   verifiedOn: offers.verifiedOn,
   merchant: merchantColumns,
 };
 
-type SummaryRow = Pick<
-  typeof offers.$inferSelect,
-  Exclude<keyof typeof summaryColumns, 'merchant'>
->;
-
-function toSummary(row: SummaryRow & { merchant: MerchantRow }): OfferSummary {
+function toSummary(row: SelectResultFields<typeof summaryColumns>): OfferSummary {
   return {
     id: row.id,
     kind: row.kind,
     title: row.title,
     discountText: row.discountText,
     featured: row.featured,
+    exclusive: row.exclusive,
     imageUrl: row.imageUrl,
     // Only verified offers are shown, and those have both days.
-    expiresAt: (row.expiresAt ?? endOfDay(row.expiresOn ?? '')).toISOString(),
+    expiresAt: row.expiresAt ?? endOfDay(row.expiresOn ?? '').toISOString(),
     verifiedAt: startOfDay(row.verifiedOn ?? '').toISOString(),
     earnsCashback: tracksOffers(row.merchant),
     merchant: toMerchant(row.merchant),
@@ -60,46 +60,57 @@ function toSummary(row: SummaryRow & { merchant: MerchantRow }): OfferSummary {
 }
 
 const sortKey = z.tuple([z.iso.date().regex(/^[1-9]/), z.int()]);
-const BEFORE_ALL = ['9999-12-31', Number.MAX_SAFE_INTEGER];
+const BEFORE_ALL = ['9999-12-31', Number.MAX_SAFE_INTEGER] as const;
 
 const NEWEST_FIRST = sql`${offers.listedOn} desc, ${offers.seq} desc`;
 
 const isAfter = (listedOn: unknown, seq: unknown) =>
   sql`(${offers.listedOn}, ${offers.seq}) < (${listedOn}, ${seq})`;
 
+const listColumns = { ...summaryColumns, listedOn: offers.listedOn, seq: offers.seq };
+
 const selectOffers = (source: Pick<ReturnType<Db['with']>, 'select'>) =>
   source
-    .select({ ...summaryColumns, listedOn: offers.listedOn, seq: offers.seq })
+    .select(listColumns)
     .from(offers)
     .innerJoin(merchants, eq(merchants.id, offers.merchantId))
     .orderBy(NEWEST_FIRST);
 
 export function createOfferList({ db, searches }: Database) {
-  const { placeholder } = sql;
-  // Only this one is prepared. A filtered list's best plan depends on how common its values are.
-  const unfiltered = selectOffers(db)
-    .where(
-      and(
-        isOpenTo(placeholder('companyId')),
-        isLive({ today: placeholder('today'), lastExpiry: placeholder('lastExpiry') }),
-        isAfter(placeholder('listedOn'), placeholder('seq')),
+  // Only this one is planned once. A filtered list's best plan depends on how common its values are.
+  const unfiltered = batched(
+    db,
+    'offers',
+    {
+      companyId: 'uuid',
+      today: 'date',
+      lastExpiry: 'timestamptz',
+      listedOn: 'date',
+      seq: 'bigint',
+    },
+    ask =>
+      rowsOf(
+        listColumns,
+        sql`from ${offers} join ${merchants} on ${eq(merchants.id, offers.merchantId)}
+          where ${and(isOpenTo(ask.companyId), isLive(ask), isAfter(ask.listedOn, ask.seq))}
+          order by ${NEWEST_FIRST} limit ${sql.raw(String(rowsToFetch(PAGE_SIZE)))}`,
       ),
-    )
-    .limit(rowsToFetch(PAGE_SIZE))
-    .prepare('offers');
+  );
 
-  function find(viewpoint: Viewpoint, { q, category, merchantId, cursor, limit }: OffersQuery) {
+  function find(viewpoint: Viewpoint, query: OffersQuery) {
+    const { q, category, merchantId, featured, cursor, limit } = query;
     const [listedOn, seq] = readCursor(cursor, sortKey) ?? BEFORE_ALL;
     const { companyId } = viewpoint;
     const words = searchWords(q);
-    if (words.length === 0 && !category && !merchantId && limit === PAGE_SIZE) {
-      return unfiltered.execute({ ...viewpoint, listedOn, seq });
+    if (words.length === 0 && !category && !merchantId && !featured && limit === PAGE_SIZE) {
+      return unfiltered({ ...viewpoint, listedOn, seq });
     }
 
     const rows = rowsToFetch(limit);
     const range = and(
       isAfter(listedOn, seq),
       merchantId ? eq(offers.merchantId, merchantId) : undefined,
+      featured && eq(offers.featured, featured === 'true'),
     );
     const visible = and(isOpenTo(companyId), isLive(viewpoint));
     const inCategory = category ? eq(merchants.categoryKey, nameKey(category)) : undefined;

@@ -95,6 +95,9 @@ export const offers = pgTable(
   },
   t => [
     index('offers_newest').on(t.listedOn, t.seq),
+    index('offers_featured')
+      .on(t.listedOn, t.seq)
+      .where(sql`${t.featured}`),
     index('offers_by_merchant').on(t.merchantId, t.listedOn, t.seq),
     index('offers_by_expiry').on(sql`coalesce(${t.expiresOn}, ${NO_END})`, t.seq),
     index('offers_by_verification').on(

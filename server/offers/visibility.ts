@@ -1,4 +1,4 @@
-import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Day } from '../../contract/calendar';
 import { offers } from './tables';
 
@@ -13,13 +13,13 @@ export interface Viewpoint {
 
 export const isPublic = sql`${offers.companyIds} = '{}'`;
 
-export const isPrivateTo = (companyId: string | Placeholder): SQL =>
+export const isPrivateTo = (companyId: string | SQL): SQL =>
   sql`(${offers.companyIds} <> '{}' and ${offers.companyIds} @> array[${companyId}::uuid])`;
 
-export const isOpenTo = (companyId: string | Placeholder): SQL =>
+export const isOpenTo = (companyId: string | SQL): SQL =>
   sql`(${isPublic} or ${isPrivateTo(companyId)})`;
 
-type Moment = Record<'today' | 'lastExpiry', string | Placeholder>;
+type Moment = Record<'today' | 'lastExpiry', string | SQL>;
 
 export const hasEnded = ({ today, lastExpiry }: Moment) =>
   sql<boolean>`(${offers.expiresOn} < ${today} or (${offers.expiresAt} <= ${lastExpiry}) is true)`;

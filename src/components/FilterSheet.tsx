@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import ModalBox from 'react-native-modalbox';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReducedMotion } from '../services/accessibility';
 import { Button, IconButton } from './Button';
 import { Page } from './Page';
 import { Text } from './Text';

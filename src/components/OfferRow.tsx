@@ -7,6 +7,7 @@ import { Row } from './Row';
 import { Tag } from './Tag';
 import { Text } from './Text';
 import { space } from './theme';
+import { useExclusiveMark } from './useExclusiveMark';
 import { useWords } from './useWords';
 
 export function OfferRow({ offer }: { offer: OfferSummary & { distanceM?: number } }) {
@@ -19,6 +20,7 @@ export function OfferRow({ offer }: { offer: OfferSummary & { distanceM?: number
       : `${merchant.name} · ${distance(offer.distanceM)}`;
   const ends = t('offer.ends', { date: deadline(offer.expiresAt) });
   const featured = offer.featured && t('offer.featured');
+  const exclusive = useExclusiveMark(offer);
   const cashback =
     offer.earnsCashback &&
     merchant.cashbackRatePct !== null &&
@@ -26,7 +28,7 @@ export function OfferRow({ offer }: { offer: OfferSummary & { distanceM?: number
 
   return (
     <Row
-      label={spoken(where, discountText, title, featured, cashback, ends)}
+      label={spoken(where, discountText, title, featured, exclusive, cashback, ends)}
       leading={<BrandMark brand={merchant} />}
       onPress={() => navigation.navigate('Offer', { id })}
     >
@@ -37,6 +39,7 @@ export function OfferRow({ offer }: { offer: OfferSummary & { distanceM?: number
       <Text variant="detail">{title}</Text>
       <View style={styles.facts}>
         {featured && <Tag tone="waiting" text={featured} />}
+        {exclusive && <Tag tone="tint" text={exclusive} />}
         {cashback && <Tag tone="good" text={cashback} />}
         <Text variant="tag" color="muted" style={styles.ends}>
           {ends}

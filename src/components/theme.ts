@@ -66,6 +66,7 @@ export const WASHES = {
   waiting: 'waitingWash',
   bad: 'badWash',
   muted: 'fill',
+  tint: 'tintWash',
 } as const;
 export type Tone = keyof typeof WASHES;
 

@@ -1,5 +1,7 @@
 import { AccessibilityInfo, Platform, useWindowDimensions } from 'react-native';
 
+export { useReducedMotion } from 'react-native-reanimated';
+
 /** How much larger than usual the user wants text. */
 export const useTextScale = (): number => useWindowDimensions().fontScale;
 

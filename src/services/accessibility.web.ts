@@ -3,6 +3,8 @@ export const OWN_TEXT_SCALE = parseFloat(getComputedStyle(document.documentEleme
 
 export const useTextScale = () => OWN_TEXT_SCALE;
 
+export const useReducedMotion = () => matchMedia('(prefers-reduced-motion: reduce)').matches;
+
 /** A browser names a control by the words in it, and skips its decoration. */
 export const READS_ROWS_ITSELF: boolean = true;
 

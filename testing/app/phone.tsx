@@ -93,8 +93,9 @@ export function launchAs({ user, accessToken, refreshToken, revokeToken }) {
 
 export const see = text => screen.findAllByText(text);
 export const button = name => screen.findByRole('button', { name });
-export const tap = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+/** It is found and pressed in one step, since a list may replace its rows in between. */
+export const tap = (name, role = 'button') =>
+  waitFor(() => void fireEvent.press(screen.getByRole(role, { name, disabled: false })));
 export const tabs = () => screen.queryAllByTestId('tab').map(tab => tab.props.accessibilityLabel);
 export const openTab = async name =>
   fireEvent.press(

@@ -31,11 +31,11 @@ async function cardOwner() {
   return asha;
 }
 
-test('nine requests that get a 401 together cause one refresh, and the user stays signed in', async () => {
+test('ten requests that get a 401 together cause one refresh, and the user stays signed in', async () => {
   const asha = await cardOwner();
   const replies = holdReplies(/^GET/);
   launchAs(withLapsedToken(asha));
-  await waitFor(() => expect(replies.held).toBe(9));
+  await waitFor(() => expect(replies.held).toBe(10));
   replies.release();
   await screen.findByLabelText('Your balance: 2,000 points');
   await waitFor(() => expect(replies.held).toBe(16));

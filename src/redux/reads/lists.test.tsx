@@ -90,7 +90,8 @@ test('a long list keeps its rows through a return, a visit to a row, a reconnect
   device.requests = [];
   returnToApp();
   await pause(600);
-  expect(device.count('GET /offers')).toBe(1); // Nothing has changed, which the first page shows.
+  // Nothing has changed, which the first page shows. The other request is for the featured offers.
+  expect(device.count('GET /offers')).toBe(2);
 
   await saved(read[99]);
   setOnline(false);

@@ -104,7 +104,7 @@ test('opened again, Home shows its content before any reply, and no request wait
   await see('Lasting');
   await see('Top brands');
   await screen.findByLabelText('Your balance: 2,000 points');
-  await waitFor(() => expect(replies.held).toBe(9));
+  await waitFor(() => expect(replies.held).toBe(10));
   const beforeAnyReply = [...device.requests];
 
   replies.release();

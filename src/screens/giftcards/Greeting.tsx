@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useDispatch } from 'react-redux';
 import type { GiftCardOrder } from '../../../contract/payments';
 import { pointsInRupees } from '../../../contract/points';
 import { Icon } from '../../components/Icon';
+import { PopIn } from '../../components/PopIn';
 import { Text } from '../../components/Text';
 import { radius, size, space } from '../../components/theme';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -12,26 +12,23 @@ import { themed } from '../../components/useTheme';
 import { useWords } from '../../components/useWords';
 import { toastHidden } from '../../redux/toast/slice';
 
-/** For the card that has just been issued. Reanimated stills its spring where the system asks for less motion. */
+/** For the card that has just been issued. */
 export function Greeting({ card }: { card: GiftCardOrder }) {
   const styles = useStyles();
   const { t, rupees } = useWords();
   const dispatch = useDispatch();
   const title = t('checkout.ready', { brand: card.brand });
   const saved = card.denomination - pointsInRupees(card.pointsUsed) - card.amountPaid;
-  const scale = useSharedValue(0);
-  const growing = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   useAnnouncement(title);
   useEffect(() => {
     dispatch(toastHidden());
-    scale.set(withSpring(1, { dampingRatio: 0.5, duration: 600 }));
-  }, [dispatch, scale]);
+  }, [dispatch]);
 
   return (
     <View style={styles.greeting}>
-      <Animated.View style={[styles.seal, growing]}>
+      <PopIn style={styles.seal}>
         <Icon name="check" color="inverse" size={space.xxl} />
-      </Animated.View>
+      </PopIn>
       <Text variant="section" color="good" centered>
         {title}
       </Text>

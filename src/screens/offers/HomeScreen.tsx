@@ -1,50 +1,35 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Bell } from '../../components/Bell';
 import { Chips } from '../../components/Chips';
 import { DeletionNotice } from '../../components/DeletionNotice';
 import { OfferList } from '../../components/OfferList';
-import { PillButton } from '../../components/PillButton';
-import { Screen, Title } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Freshness } from '../../components/states';
-import { Text } from '../../components/Text';
-import { size, space } from '../../components/theme';
+import { space } from '../../components/theme';
 import { useWords } from '../../components/useWords';
-import { useAppSelector } from '../../redux/hooks';
 import { useLocation } from '../../redux/location/useAround';
 import { useCategories, useMerchants, useOffers } from '../../redux/offers/endpoints';
 import { usePoints } from '../../redux/rewards/endpoints';
 import { useLatestAnnouncement } from '../../redux/work/endpoints';
+import { FeaturedOffers } from './FeaturedOffers';
 import { FoundBrands } from './FoundBrands';
 import { LatestNews } from './LatestNews';
+import { Masthead } from './Masthead';
 import { NearbyDeals } from './NearbyDeals';
+import { NearMe } from './NearMe';
 import { NextTable } from './NextTable';
 import { Shortcuts } from './Shortcuts';
 import { TopBrands } from './TopBrands';
 
-function Balance({ balance }: { balance: number }) {
-  const navigation = useNavigation();
-  const { t, points } = useWords();
-  return (
-    <PillButton
-      icon="star"
-      text={points(balance)}
-      label={t('home.balance', { points: points(balance) })}
-      onPress={() => navigation.navigate('Tabs', { screen: 'Rewards' })}
-    />
-  );
-}
-
 export function HomeScreen() {
   const { t, category: categoryName } = useWords();
-  const company = useAppSelector(state => state.session.user?.company.name);
   const { position } = useLocation();
   const [q, setQuery] = useState('');
   const [category, setCategory] = useState('');
 
   const offers = useOffers({ query: { q, category } });
+  const featured = useOffers({ query: { featured: 'true' } });
   const categories = useCategories({});
   const merchants = useMerchants({ query: { q, category } });
   const points = usePoints({});
@@ -63,26 +48,23 @@ export function HomeScreen() {
 
   const header = (
     <View style={styles.filters}>
-      <View>
-        <View style={styles.heading}>
-          <Title>{t('home.title')}</Title>
-          <Bell />
-        </View>
-        <View style={styles.top}>
-          <Text color="muted">{company}</Text>
-          {points.data && <Balance balance={points.data.balance} />}
-        </View>
-        <Shortcuts />
-      </View>
+      <Masthead balance={points.data?.balance} />
+      <Shortcuts />
       <DeletionNotice />
       <Freshness queries={[offers, categories, merchants]} />
-      <SearchField label={t('home.search')} onSearch={setQuery} />
+      <View style={styles.find}>
+        <View style={styles.search}>
+          <SearchField label={t('home.search')} onSearch={setQuery} />
+        </View>
+        <NearMe />
+      </View>
       <Chips
         label={t('home.categories')}
         options={[{ value: '', label: t('common.all') }, ...chips]}
         selected={category}
         onSelect={setCategory}
       />
+      {!isFiltered && <FeaturedOffers offers={featured.data} />}
       {!isFiltered && <NextTable />}
       {!isFiltered && <LatestNews query={news} />}
       {brands.length > 0 &&
@@ -99,7 +81,7 @@ export function HomeScreen() {
     <Screen place="tab">
       <OfferList
         query={offers}
-        also={[categories, merchants, points, news]}
+        also={[featured, categories, merchants, points, news]}
         header={header}
         title={hasOnlyBrands ? undefined : t(isFiltered ? 'cashback.offers' : 'home.latest')}
         empty={
@@ -115,13 +97,7 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  top: {
-    minHeight: size.target,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
+  find: { flexDirection: 'row', alignItems: 'center' },
+  search: { flex: 1 },
   filters: { gap: space.s },
 });

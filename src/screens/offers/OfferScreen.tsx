@@ -6,11 +6,14 @@ import { Group } from '../../components/Group';
 import { MerchantTerms } from '../../components/MerchantTerms';
 import { Notice, ReadOnlyNotice } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import { Photo } from '../../components/Photo';
 import { TextRow } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Freshness, MissingScreen, Placeholder } from '../../components/states';
+import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
-import { space } from '../../components/theme';
+import { radius, space } from '../../components/theme';
+import { useExclusiveMark } from '../../components/useExclusiveMark';
 import { useWords } from '../../components/useWords';
 import { copyRequested } from '../../redux/device/saga';
 import { useIsReadOnly, useNow } from '../../redux/hooks';
@@ -29,6 +32,7 @@ export function OfferScreen({ navigation, route }: ScreenProps<'Offer'>) {
   const { offer: query, summary: shown } = useOffer(id);
   const live = useLiveOffer(query);
   const [offer, summary] = [query.data, shown.data];
+  const exclusive = useExclusiveMark(summary);
   if (!summary) return <MissingScreen query={query} />;
 
   const { merchant } = summary;
@@ -52,8 +56,9 @@ export function OfferScreen({ navigation, route }: ScreenProps<'Offer'>) {
           <OfferActions summary={summary} offer={offer} live={live} hasExpired={hasExpired} />
         }
       >
+        {summary.imageUrl && <Photo url={summary.imageUrl} style={styles.picture} />}
         <View style={styles.hero}>
-          <BrandMark brand={merchant} large />
+          <BrandMark brand={merchant} large={!summary.imageUrl} />
           <Text variant="strong" color="muted" centered style={styles.brand}>
             {merchant.name}
           </Text>
@@ -61,6 +66,7 @@ export function OfferScreen({ navigation, route }: ScreenProps<'Offer'>) {
             {summary.discountText}
           </Text>
           <Text centered>{summary.title}</Text>
+          {exclusive && <Tag tone="tint" text={exclusive} />}
         </View>
         <Freshness queries={[shown]} />
         {offer?.code && !hasExpired && (
@@ -106,6 +112,7 @@ export function OfferScreen({ navigation, route }: ScreenProps<'Offer'>) {
 }
 
 const styles = StyleSheet.create({
+  picture: { aspectRatio: 2, borderRadius: radius.card },
   hero: { alignItems: 'center', gap: space.xs },
   brand: { marginTop: space.xs },
   terms: { padding: space.l },

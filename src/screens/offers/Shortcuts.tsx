@@ -1,37 +1,64 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch } from 'react-redux';
-import { PillButton } from '../../components/PillButton';
+import { useWindowDimensions, View } from 'react-native';
+import { Icon } from '../../components/Icon';
 import { Strip } from '../../components/Strip';
+import { Text } from '../../components/Text';
+import { radius, size, space } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { themed } from '../../components/useTheme';
 import { useWords } from '../../components/useWords';
-import { isDenied, locationWanted } from '../../redux/location/slice';
-import { useLocation } from '../../redux/location/useAround';
+import { useTextScale } from '../../services/accessibility';
 
-/** The parts of the app that have no tab. */
+const PARTS = [
+  ['GiftCards', 'gift', 'home.giftCards'],
+  ['Prices', 'bar-chart', 'prices.title'],
+  ['Dining', 'coffee', 'dining.title'],
+  ['Ads', 'package', 'ads.title'],
+  ['Work', 'briefcase', 'work.title'],
+] as const;
+
+/** The longest word of any name fits in this. */
+const NARROWEST = 70;
+
+/** The parts of the app that have no tab. They share the width, and scroll where it is too little. */
 export function Shortcuts() {
+  const styles = useStyles();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
   const { t } = useWords();
-  const location = useLocation();
-  function openNearby() {
-    dispatch(locationWanted());
-    navigation.navigate('Nearby');
-  }
+  const share = (useWindowDimensions().width - 2 * space.l) / PARTS.length;
+  const width = Math.max(share, NARROWEST * useTextScale());
   return (
     <Strip>
-      <PillButton
-        icon="bar-chart"
-        text={t('prices.title')}
-        onPress={() => navigation.navigate('Prices')}
-      />
-      <PillButton
-        icon="coffee"
-        text={t('dining.title')}
-        onPress={() => navigation.navigate('Dining')}
-      />
-      <PillButton icon="package" text={t('ads.title')} onPress={() => navigation.navigate('Ads')} />
-      {!isDenied(location) && (
-        <PillButton icon="map-pin" text={t('nearby.open')} onPress={openNearby} />
-      )}
+      <View style={styles.tiles}>
+        {PARTS.map(([screen, icon, name]) => (
+          <Touchable
+            key={screen}
+            label={t(name)}
+            onPress={() => navigation.navigate(screen)}
+            style={[styles.tile, { width }]}
+          >
+            <View style={styles.icon}>
+              <Icon name={icon} />
+            </View>
+            <Text variant="tab" centered>
+              {t(name)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
     </Strip>
   );
 }
+
+const useStyles = themed(colors => ({
+  tiles: { flexDirection: 'row', alignItems: 'flex-start' },
+  tile: { alignItems: 'center', gap: space.xs },
+  icon: {
+    width: size.control,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.group,
+    backgroundColor: colors.tintWash,
+  },
+}));

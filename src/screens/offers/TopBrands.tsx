@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import type { RankedMerchant } from '../../../contract/offers';
 import { BrandMark } from '../../components/BrandMark';
 import { IconButton } from '../../components/Button';
@@ -11,12 +10,11 @@ import { size, space } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { useWords } from '../../components/useWords';
 import { useTextScale } from '../../services/accessibility';
+import { Pages } from '../../services/pages';
 import { spoken } from '../../utils/format';
 
 const MOST_BRANDS = 12;
 const TILE_WIDTH = 84;
-/** A sideways drag this long moves the carousel. Anything less may still be the list scrolling. */
-const DRAG_SLOP = 10;
 
 interface TileProps {
   brand: RankedMerchant;
@@ -38,7 +36,7 @@ function Tile({ brand, width, isShown, onPress }: TileProps) {
       onPress={onPress}
       style={[styles.tile, { width }]}
     >
-      <BrandMark brand={brand} large />
+      <BrandMark brand={brand} />
       <Text variant="tag" centered numberOfLines={3} style={styles.name}>
         {brand.name}
       </Text>
@@ -55,10 +53,9 @@ function Tile({ brand, width, isShown, onPress }: TileProps) {
 export function TopBrands({ brands }: { brands: RankedMerchant[] }) {
   const { t } = useWords();
   const navigation = useNavigation();
-  const carousel = useRef<CarouselRef>(null);
   const [width, setWidth] = useState(useWindowDimensions().width - 2 * space.l);
-  const [height, setHeight] = useState(size.markLarge + size.target);
-  const [snapped, setSnapped] = useState(0);
+  const [height, setHeight] = useState(size.mark + size.target);
+  const [wanted, setPage] = useState(0);
 
   // A tile travels with the pointer, so in a browser the end of a drag is also a click on it.
   const [isMoving, setMoving] = useState(false);
@@ -71,7 +68,7 @@ export function TopBrands({ brands }: { brands: RankedMerchant[] }) {
   const pages = Array.from({ length: Math.ceil(top.length / perPage) }, (_, page) =>
     top.slice(page * perPage, (page + 1) * perPage),
   );
-  const current = Math.min(snapped, pages.length - 1);
+  const current = Math.min(wanted, pages.length - 1);
 
   return (
     <View
@@ -89,36 +86,34 @@ export function TopBrands({ brands }: { brands: RankedMerchant[] }) {
               label={t('home.previousBrands')}
               icon="chevron-left"
               disabled={current === 0}
-              onPress={() => carousel.current?.prev()}
+              onPress={() => setPage(current - 1)}
             />
             <IconButton
               label={t('home.nextBrands')}
               icon="chevron-right"
               disabled={current === pages.length - 1}
-              onPress={() => carousel.current?.next()}
+              onPress={() => setPage(current + 1)}
             />
           </View>
         )}
       </View>
-      <Carousel
-        ref={carousel}
-        data={pages}
-        loop={false}
-        style={{ width, height }}
-        onScrollStart={() => setMoving(true)}
-        onSnapToItem={index => {
-          setSnapped(index);
+      <Pages
+        current={current}
+        size={{ width, height }}
+        onMove={() => setMoving(true)}
+        onSettle={page => {
+          setPage(page);
           setMoving(false);
         }}
-        onConfigurePanGesture={gesture => gesture.activeOffsetX([-DRAG_SLOP, DRAG_SLOP])}
-        renderItem={({ item, index }) => (
+        pages={pages.map((some, index) => (
           <View
+            key={index}
             style={styles.page}
             onLayout={({ nativeEvent }) =>
               setHeight(known => Math.max(known, nativeEvent.layout.height))
             }
           >
-            {item.map(brand => (
+            {some.map(brand => (
               <Tile
                 key={brand.id}
                 brand={brand}
@@ -128,7 +123,7 @@ export function TopBrands({ brands }: { brands: RankedMerchant[] }) {
               />
             ))}
           </View>
-        )}
+        ))}
       />
     </View>
   );

@@ -36,7 +36,8 @@ test('search waits for a pause in typing, and ignores accents', async () => {
   for (const text of ['e', 'et', 'ete']) fireEvent.changeText(field, text);
   await gone('Grocery deal 23');
   await see(/Vols/);
-  expect(device.count('GET /offers')).toBe(2);
+  // The latest, the featured, and one search.
+  expect(device.count('GET /offers')).toBe(3);
 
   await type('Search offers and brands', '100%_');
   await see('No offers found');

@@ -1,0 +1,60 @@
+/** For the reads that every user makes. Most of a small query's cost is in sending it, so requests that arrive together share one. */
+import DataLoader from 'dataloader';
+import { isSQLWrapper, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import type { Db } from './types';
+
+/** Enough to spread that cost, and few enough that the server writes one batch's replies while the database reads the next. */
+const MOST_AT_ONCE = 16;
+
+const TYPES = { uuid: '', text: '', date: '', timestamptz: '', int: 0, bigint: 0 };
+type Fields = Record<string, keyof typeof TYPES>;
+
+export const READER = { userId: 'uuid', companyId: 'uuid' } as const;
+
+/** `answer` is one value for one request, whose fields it is given as columns. */
+export function batched<const Ask extends Fields, Answer>(
+  db: Db,
+  name: string,
+  fields: Ask,
+  answer: (ask: Record<keyof Ask, SQL>) => SQL<Answer>,
+) {
+  type Values = { [Name in keyof Ask]: (typeof TYPES)[Ask[Name]] | undefined };
+  const entries = Object.entries(fields);
+  const columns = Object.fromEntries(entries.map(([field]) => [field, sql.raw(`ask."${field}"`)]));
+  const record = sql.raw(entries.map(([field, type]) => `"${field}" ${type}`).join());
+  // With its values out of the planner's sight, the statement is planned once.
+  const asks = sql`(select ${sql.placeholder('asks')}::text::json)`;
+  const statement = db
+    .select({ answer: sql<Answer>`${answer(columns as Record<keyof Ask, SQL>)}` })
+    .from(sql`rows from (json_to_recordset(${asks}) as (${record})) with ordinality as ask`)
+    .orderBy(sql`ordinality`)
+    .prepare(name);
+  const loader = new DataLoader(
+    async (all: readonly Values[]) =>
+      (await statement.execute({ asks: JSON.stringify(all) })).map(row => row.answer),
+    { cache: false, maxBatchSize: MOST_AT_ONCE },
+  );
+  return (values: Values) => loader.load(values);
+}
+
+interface Columns {
+  [name: string]: SQLWrapper | Columns;
+}
+
+const valueOf = (column: Columns[string]): SQLWrapper =>
+  isSQLWrapper(column) ? column : sql`(select to_json(part) from (select ${named(column)}) part)`;
+
+const named = (columns: Columns) =>
+  sql.join(
+    Object.entries(columns).map(
+      ([name, column]) => sql`${valueOf(column)} as ${sql.identifier(name)}`,
+    ),
+    sql`, `,
+  );
+
+/** A query's rows as one value. `rest` is the query from its `from` on. Instants must be given as text. */
+export const rowsOf = <Wanted extends Columns>(columns: Wanted, rest: SQL) =>
+  sql<
+    SelectResultFields<Wanted>[]
+  >`(select coalesce(json_agg(page), '[]') from (select ${named(columns)} ${rest}) page)`;

@@ -1,0 +1,1 @@
+CREATE INDEX "offers_featured" ON "offers" USING btree ("listed_on","seq") WHERE "offers"."featured";

@@ -1,0 +1,1 @@
+export { SwipedPages as Pages } from './swipedPages';
