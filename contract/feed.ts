@@ -27,7 +27,7 @@ const colleagueIds = z
 
 const liking = z.object({ id, likeCount: z.int(), liked: z.boolean() });
 
-const post = liking.extend({
+export const post = liking.extend({
   author: named,
   text: z.string(),
   photoUrl: photoUrl.nullable(),

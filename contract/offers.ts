@@ -23,7 +23,7 @@ export type RankedMerchant = z.infer<typeof rankedMerchant>;
 const category = z.object({ name: z.string(), liveOffers: z.int() });
 export type Category = z.infer<typeof category>;
 
-const offerSummary = z.object({
+export const offerSummary = z.object({
   id,
   kind: z.enum(['corporate', 'coupon']),
   title: z.string(),

@@ -66,12 +66,13 @@ test("an offer's address survives sign-in, and the next person starts at Home", 
 test('the carousel turns by button and by drag, and a drag opens no brand', async () => {
   const { page, button } = await signedInPhone('carousel@acme.example');
   const shown = () => page.getByRole('button', { name: /Up to/ }).first();
-  const first = await shown().textContent();
+  const name = () => shown().ariaSnapshot();
+  const first = await name();
   await button('home.nextBrands').click();
   await expect
     .poll(() => button('home.previousBrands').isEnabled(), { timeout: 10_000 })
     .toBe(true);
-  await expect.poll(() => shown().textContent()).not.toBe(first);
+  await expect.poll(name).not.toBe(first);
 
   await page.waitForLoadState('networkidle');
   await shown().hover();
@@ -83,7 +84,7 @@ test('the carousel turns by button and by drag, and a drag opens no brand', asyn
   await expect
     .poll(() => button('home.previousBrands').isDisabled(), { timeout: 10_000 })
     .toBe(true);
-  expect(await shown().textContent()).toBe(first);
+  expect(await name()).toBe(first);
   expect(page.url()).not.toContain('brands');
   await shown().click();
   await page.waitForURL('**/app/brands/*');
@@ -97,7 +98,7 @@ test("the carousel's buttons work though its own script never comes", async () =
   await signIn(demo, 'no-carousel@acme.example');
   await text('home.topBrands').waitFor();
   await expect.poll(() => refused).toBe(1);
-  const shown = () => page.getByRole('button', { name: /Up to/ }).first().textContent();
+  const shown = () => page.getByRole('button', { name: /Up to/ }).first().ariaSnapshot();
   const first = await shown();
   await button('home.nextBrands').click();
   await expect.poll(shown).not.toBe(first);

@@ -1,18 +1,20 @@
 import { and, eq, gte, inArray, lte, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Ad, AdsQuery } from '../../contract/ads';
+import { ad as adSchema, type Ad, type AdsQuery } from '../../contract/ads';
 import { toPaise } from '../../contract/amounts';
-import type { Page } from '../../contract/shared';
 import { iso, readTable } from '../admin/table';
+import type { Caller } from '../auth/guard';
 import type { Context } from '../context';
-import { batched, READER, rowsOf } from '../db/batched';
-import type { Db } from '../db/types';
+import { batched, READER, rowsOf, versionOf } from '../db/batched';
+import { isAnyOf } from '../db/helpers';
+import type { Database, Db } from '../db/types';
 import { notFound } from '../errors';
 import { readCursor, rowsToFetch, toPage } from '../http/paging';
+import { createSharedItems, pageJson } from '../http/sharedItems';
 import type { Keys } from '../keys';
 import { hiddenFrom, personIn } from '../people/colleagues';
 import type { Identity } from '../people/users';
-import { photoUrl } from '../photos/photos';
+import { addressesEndAt, photoUrl } from '../photos/photos';
 import { ads } from './tables';
 
 /** Whether this person could answer. The ads of someone who could not are withdrawn for as long as that lasts. */
@@ -47,20 +49,18 @@ const withPhotos = (keys: Keys, ad: Omit<Ad, 'photoUrls'>): Ad => ({
   photoUrls: ad.photoIds.map(id => photoUrl(keys, id)),
 });
 
-async function listFiltered(
-  { database, keys }: Context,
-  reader: Identity,
-  query: AdsQuery,
-): Promise<Page<Ad>> {
+const LISTED = { id: ads.id, seq: ads.seq, version: versionOf(ads) };
+
+function listFiltered(database: Database, reader: Identity, query: AdsQuery) {
   const { category, minPrice, maxPrice, mine } = query;
   const paise = sql`${ads.pricePaise}::bigint`;
-  const page = await readTable(
+  return readTable(
     database,
     {
       table: ads,
       id: ads.seq,
       searchIn: sql`${ads.searchText}`,
-      columns: COLUMNS,
+      columns: LISTED,
       sorts: { newest: { by: ads.seq, order: 'desc' } },
       scope:
         mine === 'true'
@@ -75,32 +75,46 @@ async function listFiltered(
     },
     { ...query, sort: 'newest' },
   );
-  return { ...page, items: page.items.map(ad => withPhotos(keys, ad)) };
 }
 
-export function createAdList(context: Context) {
-  const fields = { ...READER, before: 'bigint', rows: 'int' } as const;
-  const unfiltered = batched(context.database.db, 'ads', fields, ask =>
+/** The function that it returns gives a page as JSON. */
+export function createAdList({ database, keys }: Context) {
+  const { db } = database;
+  const unfiltered = batched(db, 'ads', { ...READER, before: 'bigint', rows: 'int' }, ask =>
     rowsOf(
-      { ...COLUMNS, seq: ads.seq },
+      LISTED,
       sql`from ${ads} where ${isVisibleAd(ask)} and ${isOnSale} and ${ads.seq} < ${ask.before}
         order by ${ads.seq} desc limit ${ask.rows}`,
     ),
   );
+  const contents = createSharedItems(adSchema, async ids => {
+    const where = and(isAnyOf(ads.id, ids), ne(ads.status, 'deleted'));
+    return (await db.select(COLUMNS).from(ads).where(where)).map(ad => withPhotos(keys, ad));
+  });
 
-  return async (reader: Identity, query: AdsQuery): Promise<Page<Ad>> => {
+  async function find(reader: Identity, query: AdsQuery) {
     const { cursor, limit, ...filters } = query;
     if (Object.values(filters).some(value => value !== undefined && value !== ''))
-      return listFiltered(context, reader, query);
+      return listFiltered(database, reader, query);
     const { userId, companyId } = reader;
     const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
     const rows = await unfiltered({ userId, companyId, before, rows: rowsToFetch(limit) });
     return toPage(
       rows,
       limit,
-      ad => ad.seq,
-      ad => withPhotos(context.keys, ad),
+      row => row.seq,
+      row => row,
     );
+  }
+
+  return async (reader: Caller, query: AdsQuery): Promise<string> => {
+    const { items, nextCursor } = await find(reader, query);
+    const edition = `${reader.namesVersion} ${addressesEndAt()}`;
+    const wanted = items.map(({ id, seq, version }) => ({
+      id,
+      key: `${seq} ${version} ${edition}`,
+    }));
+    return pageJson({ items: await contents(wanted), nextCursor });
   };
 }
 

@@ -4,6 +4,7 @@ import { chatRoutes, type LiveEvent } from '../../contract/chat';
 import { useAllowance } from '../auth/counters';
 import type { App, Context } from '../context';
 import { addRoutes } from '../http/routes';
+import { asReply } from '../http/sharedItems';
 import { serveLive } from '../live/routes';
 import { answerOffer, approach, sendMessage } from './messages';
 import { createAdList, findAd } from './reading';
@@ -21,7 +22,7 @@ import {
 export function serveAds(app: App, context: Context): void {
   const listAds = createAdList(context);
   addRoutes(app, adRoutes, {
-    'GET /ads': ({ caller, query }) => listAds(caller, query),
+    'GET /ads': async ({ caller, query }, reply) => asReply(reply, await listAds(caller, query)),
     'GET /ads/:id': ({ caller, params }) =>
       findAd(context.database.db, context.keys, caller, params.id),
 

@@ -36,10 +36,19 @@ export const messageJson = sql<Message>`json_build_object('id', messages.id, 'th
 export const seenBy = (userId: string, message: Message): Message =>
   message.senderId === userId ? message : { ...message, key: null };
 
-const unreadBy = (userId: string) => sql<number>`greatest(
-  (threads.seller_id = ${userId} and seller_read < 0)::int,
-  (select count(*)::int from messages where thread_id = threads.id and author_id <> ${userId}
-    and number > case when threads.buyer_id = ${userId} then buyer_read else seller_read end))`;
+const readBy = (userId: string) =>
+  sql`case when threads.buyer_id = ${userId} then buyer_read else seller_read end`;
+
+const unreadMessages = (userId: string) =>
+  sql`from messages where thread_id = threads.id and author_id <> ${userId} and number > ${readBy(userId)}`;
+
+/** A buyer's interest is unread until the seller opens it, though it is no message. */
+const unreadBy = (userId: string) =>
+  sql<number>`greatest((${readBy(userId)} < 0)::int, (select count(*)::int ${unreadMessages(userId)}))`;
+
+/** The thread's own row settles most, and only the rest need their messages. */
+const isUnreadBy = (userId: string) => sql`(${readBy(userId)} < 0
+  or (${readBy(userId)} < last_number and (select true ${unreadMessages(userId)} limit 1)))`;
 
 type AdRow = Omit<NonNullable<Thread['ad']>, 'photoUrl'> & { photoId: string | null };
 
@@ -105,7 +114,7 @@ export async function findThread(
 }
 
 export const countUnreadThreads = (db: Db, reader: Identity) =>
-  db.$count(threads, and(isThreadOf(reader), sql`${unreadBy(reader.userId)} > 0`));
+  db.$count(threads, and(isThreadOf(reader), isUnreadBy(reader.userId)));
 
 export async function listMessages(
   db: Db,

@@ -2,9 +2,10 @@ import DataLoader from 'dataloader';
 import { eq, sql } from 'drizzle-orm';
 import { createVerifier } from 'fast-jwt';
 import { isConsoleAccess, mayUse, type AppAccess } from '../../contract/access';
-import { daysFromToday } from '../../contract/calendar';
+import { daysFromToday, type Day } from '../../contract/calendar';
 import type { Actor } from '../audit/log';
 import type { App, Context } from '../context';
+import { MOST_AT_ONCE } from '../db/batched';
 import { instance } from '../db/tables';
 import { ApiError, forbidden, signInAgain } from '../errors';
 import { noteActive } from '../people/activity';
@@ -23,6 +24,8 @@ export interface Caller extends Verified {
   catalogVersion: number;
   lastExpiry: string;
   namesVersion: string;
+  /** The Indian day of that check. */
+  today: Day;
   hasLeft: boolean;
   isAdmin: boolean;
 }
@@ -93,9 +96,13 @@ export function createAuthenticate({ database: { db }, keys, report }: Context) 
           report('activity was not noted', error),
         );
       const byId = new Map(rows.map(row => [row.id, row]));
-      return ids.map(id => byId.get(id));
+      return ids.map(id => ({ session: byId.get(id), today }));
     },
-    { cache: false, batchScheduleFn: run => void setImmediate(run) },
+    {
+      cache: false,
+      maxBatchSize: 2 * MOST_AT_ONCE,
+      batchScheduleFn: run => void setImmediate(run),
+    },
   );
 
   return async (accessToken: string, access: AppAccess): Promise<Caller> => {
@@ -105,11 +112,25 @@ export function createAuthenticate({ database: { db }, keys, report }: Context) 
     } catch {
       throw signInAgain();
     }
-    const session = await liveSessions.load(claims.sessionId);
+    const { session, today } = await liveSessions.load(claims.sessionId);
     if (!session) throw signInAgain();
     const { catalogVersion, lastExpiry, namesVersion, status, assignedRole } = session;
     const [hasLeft, isAdmin] = [status === 'left', assignedRole === 'admin'];
-    const caller = { ...claims, catalogVersion, lastExpiry, namesVersion, hasLeft, isAdmin };
+    const { userId, companyId, walletId, sessionId, exp } = claims;
+    // Named one by one, since a spread here took a twentieth of a cached request.
+    const caller = {
+      userId,
+      companyId,
+      walletId,
+      sessionId,
+      exp,
+      catalogVersion,
+      lastExpiry,
+      namesVersion,
+      today,
+      hasLeft,
+      isAdmin,
+    };
     if (access === 'participant' || (access === 'employee' && hasLeft)) requireParticipant(caller);
     return caller;
   };

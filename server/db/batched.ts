@@ -1,16 +1,19 @@
 /** For the reads that every user makes. Most of a small query's cost is in sending it, so requests that arrive together share one. */
 import DataLoader from 'dataloader';
-import { isSQLWrapper, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper, type Table } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { Db } from './types';
 
 /** Enough to spread that cost, and few enough that the server writes one batch's replies while the database reads the next. */
-const MOST_AT_ONCE = 16;
+export const MOST_AT_ONCE = 8;
 
 const TYPES = { uuid: '', text: '', date: '', timestamptz: '', int: 0, bigint: 0 };
 type Fields = Record<string, keyof typeof TYPES>;
 
 export const READER = { userId: 'uuid', companyId: 'uuid' } as const;
+
+/** Drizzle leaves the table off a column's name, unless it lies in SQL within SQL. */
+const nested = <Value>(value: SQL<Value>) => sql<Value>`${value}`;
 
 /** `answer` is one value for one request, whose fields it is given as columns. */
 export function batched<const Ask extends Fields, Answer>(
@@ -26,7 +29,7 @@ export function batched<const Ask extends Fields, Answer>(
   // With its values out of the planner's sight, the statement is planned once.
   const asks = sql`(select ${sql.placeholder('asks')}::text::json)`;
   const statement = db
-    .select({ answer: sql<Answer>`${answer(columns as Record<keyof Ask, SQL>)}` })
+    .select({ answer: nested(answer(columns as Record<keyof Ask, SQL>)) })
     .from(sql`rows from (json_to_recordset(${asks}) as (${record})) with ordinality as ask`)
     .orderBy(sql`ordinality`)
     .prepare(name);
@@ -38,23 +41,25 @@ export function batched<const Ask extends Fields, Answer>(
   return (values: Values) => loader.load(values);
 }
 
-interface Columns {
-  [name: string]: SQLWrapper | Columns;
-}
-
-const valueOf = (column: Columns[string]): SQLWrapper =>
-  isSQLWrapper(column) ? column : sql`(select to_json(part) from (select ${named(column)}) part)`;
+type Columns = Record<string, SQLWrapper>;
 
 const named = (columns: Columns) =>
   sql.join(
-    Object.entries(columns).map(
-      ([name, column]) => sql`${valueOf(column)} as ${sql.identifier(name)}`,
-    ),
+    Object.entries(columns).map(([name, column]) => sql`${column} as ${sql.identifier(name)}`),
     sql`, `,
   );
+
+/** It changes with every change of the row. */
+export const versionOf = (table: Table) => sql<string>`${table}.xmin::text`;
 
 /** A query's rows as one value. `rest` is the query from its `from` on. Instants must be given as text. */
 export const rowsOf = <Wanted extends Columns>(columns: Wanted, rest: SQL) =>
   sql<
     SelectResultFields<Wanted>[]
   >`(select coalesce(json_agg(page), '[]') from (select ${named(columns)} ${rest}) page)`;
+
+/** The same, as a line of JSON each, for rows that go out as they are. JSON escapes its own line breaks. */
+export const linesOf = (columns: Columns, rest: SQL) =>
+  sql<
+    string | null
+  >`(select string_agg(to_json(page)::text, chr(10)) from (select ${named(columns)} ${rest}) page)`;

@@ -1,12 +1,7 @@
-/**
- * A page of the feed is two things. Which posts it has, their counts and the reader's likes are read each
- * time, in one query for all the requests that arrive together. What a post says never changes but for
- * the names in it, so that is kept as JSON, under a key that holds all that it depends on.
- */
+/** Which posts a page has, their counts and the reader's likes are read each time. What a post says changes only with the names in it. */
 import { eq, sql, type SQL } from 'drizzle-orm';
-import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
-import type { Post } from '../../contract/feed';
+import { post, type Post } from '../../contract/feed';
 import type { PageQuery } from '../../contract/shared';
 import { iso } from '../admin/table';
 import type { Caller } from '../auth/guard';
@@ -15,12 +10,13 @@ import { batched, READER } from '../db/batched';
 import { isAnyOf } from '../db/helpers';
 import { notFound } from '../errors';
 import { readCursor, rowsToFetch, toPage } from '../http/paging';
+import { createSharedItems, pageJson } from '../http/sharedItems';
 import { hiddenFrom, personIn } from '../people/colleagues';
 import { addressesEndAt, photoUrl } from '../photos/photos';
 import { photos } from '../photos/tables';
 import { posts } from './tables';
 
-const MAX_CACHED_CHARACTERS = 16_000_000;
+const content = post.omit({ likeCount: true, commentCount: true, liked: true });
 const cursorKey = z.int();
 
 type Counts = [id: string, seq: number, likeCount: number, commentCount: number, liked: boolean];
@@ -47,13 +43,7 @@ export function createReader({ database: { db }, keys }: Context) {
     countsOf(ask, sql`id = ${ask.postId}`),
   );
 
-  /** Each is a post's JSON with no closing brace. */
-  const contents = new LRUCache<string, string>({
-    maxSize: MAX_CACHED_CHARACTERS,
-    sizeCalculation: text => text.length + 200,
-  });
-
-  async function readContents(ids: string[]): Promise<Map<string, string>> {
+  const contents = createSharedItems(content, async ids => {
     const rows = await db
       .select({
         id: posts.id,
@@ -70,29 +60,20 @@ export function createReader({ database: { db }, keys }: Context) {
       .from(posts)
       .leftJoin(photos, eq(photos.id, posts.photoId))
       .where(isAnyOf(posts.id, ids));
-    return new Map(
-      rows.map(({ photoId, ...row }) => {
-        const content: Omit<Post, 'likeCount' | 'commentCount' | 'liked'> = {
-          ...row,
-          photoUrl: photoId && photoUrl(keys, photoId),
-        };
-        return [row.id, JSON.stringify(content).slice(0, -1)];
-      }),
-    );
-  }
+    return rows.map(({ photoId, ...row }) => ({
+      ...row,
+      photoUrl: photoId && photoUrl(keys, photoId),
+    }));
+  });
 
-  /** A post that was deleted a moment ago is left out. */
-  async function asJson({ namesVersion }: Caller, all: Counts[]): Promise<string[]> {
+  async function asJson({ namesVersion }: Caller, all: Counts[]) {
     const edition = `${namesVersion} ${addressesEndAt()}`;
-    const known = all.map(([, seq]) => contents.get(`${seq} ${edition}`));
-    const missing = all.flatMap(([id], at) => (known[at] ? [] : id));
-    const read = missing.length > 0 ? await readContents(missing) : undefined;
-    return all.flatMap(([id, seq, likeCount, commentCount, liked], at) => {
-      const content = known[at] ?? read?.get(id);
-      if (!content) return [];
-      if (!known[at]) contents.set(`${seq} ${edition}`, content);
-      return `${content},"likeCount":${likeCount},"commentCount":${commentCount},"liked":${String(liked)}}`;
-    });
+    const said = await contents(all.map(([id, seq]) => ({ id, key: `${seq} ${edition}` })));
+    return all.map(
+      ([, , likeCount, commentCount, liked], at) =>
+        said[at] &&
+        `${said[at].slice(0, -1)},"likeCount":${likeCount},"commentCount":${commentCount},"liked":${String(liked)}}`,
+    );
   }
 
   async function countsOfPost({ userId, companyId }: Caller, postId: string): Promise<Counts> {
@@ -112,7 +93,7 @@ export function createReader({ database: { db }, keys }: Context) {
         ([, seq]) => seq,
         row => row,
       );
-      return `{"items":[${(await asJson(caller, items)).join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+      return pageJson({ items: await asJson(caller, items), nextCursor });
     },
 
     async post(caller: Caller, postId: string): Promise<Post> {

@@ -2,6 +2,7 @@ import { feedRoutes } from '../../contract/feed';
 import { useAllowance } from '../auth/counters';
 import type { App, Context } from '../context';
 import { addRoutes } from '../http/routes';
+import { asReply } from '../http/sharedItems';
 import { listColleagues } from '../people/colleagues';
 import { addComment, findComment, listComments } from './comments';
 import { addPost, deleteOwn, setLike } from './posts';
@@ -16,12 +17,8 @@ export function serveFeed(app: App, context: Context): void {
   addRoutes(app, feedRoutes, {
     'GET /colleagues': ({ caller, query }) => listColleagues(database, caller, query),
 
-    async 'GET /posts'({ caller, query }, reply) {
-      const json = await reader.pageJson(caller, query);
-      reply.type('application/json; charset=utf-8');
-      // Fastify sends text of that type as it is, so to the client this is the page.
-      return json as never;
-    },
+    'GET /posts': async ({ caller, query }, reply) =>
+      asReply(reply, await reader.pageJson(caller, query)),
 
     'GET /posts/:id': ({ caller, params }) => reader.post(caller, params.id),
 

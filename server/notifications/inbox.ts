@@ -1,11 +1,12 @@
 import { and, eq, isNull, lte, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { DAY_MS } from '../../contract/calendar';
 import { INBOX_DAYS, LEAVER_TYPE } from '../../contract/notifications.rules';
 import type { Reply } from '../../contract/routes';
 import type { PageQuery } from '../../contract/shared';
 import { iso } from '../admin/table';
-import { batched, rowsOf } from '../db/batched';
+import { batched, rowsOf, versionOf } from '../db/batched';
 import { isAnyOf } from '../db/helpers';
 import type { Db } from '../db/types';
 import { signInAgain } from '../errors';
@@ -15,6 +16,7 @@ import { notifications } from './tables';
 import { titleOf } from './wording';
 
 const DROPPED_AT_ONCE = 10_000;
+const TITLES_KEPT = 50_000;
 
 /** Of a notification and its user's row. */
 export const isStillTheirs = sql`(users.status = 'active' or notifications.type = ${sql.raw(`'${LEAVER_TYPE}'`)})`;
@@ -25,6 +27,7 @@ export const actorName = sql<
 
 const COLUMNS = {
   id: notifications.id,
+  version: versionOf(notifications),
   type: notifications.type,
   wording: notifications.wording,
   facts: notifications.facts,
@@ -49,6 +52,12 @@ export function createInbox(db: Db) {
     rowsOf({ unread }, sql`from users where id = ${ask.userId}`),
   );
 
+  // The app reads the inbox again each time that it comes into view, and Intl's numbers are most of its cost.
+  const titles = new LRUCache<string, string, () => string>({
+    max: TITLES_KEPT,
+    memoMethod: (_key, _stale, { context: word }) => word(),
+  });
+
   async function countUnread(userId: string) {
     const [found] = await count({ userId });
     if (!found) throw signInAgain();
@@ -64,7 +73,9 @@ export function createInbox(db: Db) {
       if (!inbox) throw signInAgain();
       const toItem = (row: (typeof inbox.rows)[number]) => {
         const { id, type, targetRoute, readAt, createdAt } = row;
-        const title = titleOf(row, inbox.locale);
+        const key = `${id} ${row.version} ${inbox.locale} ${row.actor ?? ''}`;
+        const title =
+          titles.peek(key) ?? titles.memo(key, { context: () => titleOf(row, inbox.locale) });
         return { id: String(id), type, title, targetRoute, readAt, createdAt };
       };
       return { ...toPage(inbox.rows, limit, row => row.id, toItem), unread: inbox.unread };

@@ -1,17 +1,24 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { z } from 'zod';
 import { endOfDay, startOfDay } from '../../contract/calendar';
 import { nameKey } from '../../contract/names';
-import type { NearbyOffer, Offer, OffersQuery, OfferSummary } from '../../contract/offers';
+import {
+  offerSummary,
+  type NearbyOffer,
+  type Offer,
+  type OffersQuery,
+  type OfferSummary,
+} from '../../contract/offers';
 import { NEARBY_METRES, type Position } from '../../contract/places.rules';
 import { PAGE_SIZE } from '../../contract/rules';
 import type { Page, PageQuery } from '../../contract/shared';
-import { iso } from '../admin/table';
 import { batched, rowsOf } from '../db/batched';
+import { isAnyOf } from '../db/helpers';
 import type { Database, Db } from '../db/types';
 import { ApiError } from '../errors';
 import { readCursor, rowsToFetch, toPage } from '../http/paging';
+import { createSharedItems } from '../http/sharedItems';
 import { readNearest } from '../places/nearest';
 import { searchRows } from '../search/rows';
 import { searchWords } from '../search/words';
@@ -37,7 +44,7 @@ const summaryColumns = {
   exclusive: sql<boolean>`cardinality(${offers.companyIds}) = 1`,
   imageUrl: offers.imageUrl,
   expiresOn: offers.expiresOn,
-  expiresAt: sql<string | null>`${iso(offers.expiresAt)}`,
+  expiresAt: offers.expiresAt,
   verifiedOn: offers.verifiedOn,
   merchant: merchantColumns,
 };
@@ -52,7 +59,7 @@ function toSummary(row: SelectResultFields<typeof summaryColumns>): OfferSummary
     exclusive: row.exclusive,
     imageUrl: row.imageUrl,
     // Only verified offers are shown, and those have both days.
-    expiresAt: row.expiresAt ?? endOfDay(row.expiresOn ?? '').toISOString(),
+    expiresAt: (row.expiresAt ?? endOfDay(row.expiresOn ?? '')).toISOString(),
     verifiedAt: startOfDay(row.verifiedOn ?? '').toISOString(),
     earnsCashback: tracksOffers(row.merchant),
     merchant: toMerchant(row.merchant),
@@ -67,7 +74,7 @@ const NEWEST_FIRST = sql`${offers.listedOn} desc, ${offers.seq} desc`;
 const isAfter = (listedOn: unknown, seq: unknown) =>
   sql`(${offers.listedOn}, ${offers.seq}) < (${listedOn}, ${seq})`;
 
-const listColumns = { ...summaryColumns, listedOn: offers.listedOn, seq: offers.seq };
+const listColumns = { id: offers.id, listedOn: offers.listedOn, seq: offers.seq };
 
 const selectOffers = (source: Pick<ReturnType<Db['with']>, 'select'>) =>
   source
@@ -91,11 +98,20 @@ export function createOfferList({ db, searches }: Database) {
     ask =>
       rowsOf(
         listColumns,
-        sql`from ${offers} join ${merchants} on ${eq(merchants.id, offers.merchantId)}
+        sql`from ${offers}
           where ${and(isOpenTo(ask.companyId), isLive(ask), isAfter(ask.listedOn, ask.seq))}
           order by ${NEWEST_FIRST} limit ${sql.raw(String(rowsToFetch(PAGE_SIZE)))}`,
       ),
   );
+
+  const summaries = createSharedItems(offerSummary, async ids => {
+    const rows = await db
+      .select(summaryColumns)
+      .from(offers)
+      .innerJoin(merchants, eq(merchants.id, offers.merchantId))
+      .where(isAnyOf(offers.id, ids));
+    return rows.map(toSummary);
+  });
 
   function find(viewpoint: Viewpoint, query: OffersQuery) {
     const { q, category, merchantId, featured, cursor, limit } = query;
@@ -133,8 +149,16 @@ export function createOfferList({ db, searches }: Database) {
     );
   }
 
-  return async (viewpoint: Viewpoint, query: OffersQuery): Promise<Page<OfferSummary>> =>
-    toPage(await find(viewpoint, query), query.limit, row => [row.listedOn, row.seq], toSummary);
+  /** Each item is an offer's JSON. */
+  return async (viewpoint: Viewpoint, query: OffersQuery) => {
+    const { items, nextCursor } = toPage(
+      await find(viewpoint, query),
+      query.limit,
+      row => [row.listedOn, row.seq],
+      ({ id, seq }) => ({ id, key: `${seq} ${viewpoint.catalogVersion}` }),
+    );
+    return { items: await summaries(items), nextCursor };
+  };
 }
 
 export async function listNearby(
@@ -142,7 +166,7 @@ export async function listNearby(
   viewpoint: Viewpoint,
   query: PageQuery & Position,
 ): Promise<Page<NearbyOffer>> {
-  const where = and(isOpenTo(viewpoint.companyId), isLive(viewpoint));
+  const where = and(isNotNull(offers.lat), isOpenTo(viewpoint.companyId), isLive(viewpoint));
   const page = await readNearest(
     db,
     { table: offers, from: query, withinM: NEARBY_METRES, where },

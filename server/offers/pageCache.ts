@@ -1,8 +1,8 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
-import { istDay } from '../../contract/calendar';
 import type { Page } from '../../contract/shared';
 import type { Caller } from '../auth/guard';
+import { asReply, pageJson } from '../http/sharedItems';
 import { editionOf, type Viewpoint } from './visibility';
 
 const MAX_BYTES = 64 * 1024 * 1024;
@@ -12,8 +12,8 @@ const ENTRY_BYTES = 1024;
 /** A small Buffer is otherwise cut from a shared 8 KB block, all of which it then keeps alive. */
 const ownBytes = (text: string) => Buffer.alloc(Buffer.byteLength(text), text);
 
-export function viewpointOf({ companyId, catalogVersion, lastExpiry }: Caller): Viewpoint {
-  return { companyId, catalogVersion, lastExpiry, today: istDay(Date.now()) };
+export function viewpointOf({ companyId, catalogVersion, lastExpiry, today }: Caller): Viewpoint {
+  return { companyId, catalogVersion, lastExpiry, today };
 }
 
 type Load<Body> = (viewpoint: Viewpoint) => Promise<Body>;
@@ -31,23 +31,35 @@ export function createPageCache() {
     ignoreFetchAbort: true,
   });
 
-  async function cached<Body>(
+  async function cachedJson(request: FastifyRequest, reply: FastifyReply, load: Load<string>) {
+    const viewpoint = viewpointOf(request.caller);
+    const key = `${editionOf(viewpoint)} ${viewpoint.companyId} ${request.url}`;
+    const bytes =
+      pages.get(key) ?? (await pages.forceFetch(key, { context: () => load(viewpoint) }));
+    return asReply(reply, bytes);
+  }
+
+  // The route's own serializer checks the reply against its schema, and drops what that lacks.
+  const cached = <Body>(
     request: FastifyRequest,
     reply: FastifyReply,
     load: Load<Body>,
-  ): Promise<Body> {
-    const viewpoint = viewpointOf(request.caller);
-    const key = `${editionOf(viewpoint)} ${viewpoint.companyId} ${request.url}`;
-    // The route's own serializer checks the reply against its schema, and drops what that lacks.
-    const render = async () => reply.serialize(await load(viewpoint)) as string;
-    const bytes = await pages.forceFetch(key, { context: render });
-    reply.type('application/json; charset=utf-8');
-    // Fastify sends a Buffer as it is, so to the client these bytes are the Body.
-    return bytes as Body;
-  }
+  ): Promise<Body> =>
+    cachedJson(request, reply, async view => reply.serialize(await load(view)) as string);
+
+  const inEdition =
+    <Item>(load: Load<Page<Item>>): Load<Page<Item>> =>
+    async view => ({ ...(await load(view)), edition: editionOf(view) });
 
   const cachedPage = <Item>(request: FastifyRequest, reply: FastifyReply, load: Load<Page<Item>>) =>
-    cached(request, reply, async view => ({ ...(await load(view)), edition: editionOf(view) }));
+    cached(request, reply, inEdition(load));
 
-  return { cached, cachedPage };
+  /** For a page whose items are JSON already. */
+  const cachedItems = (
+    request: FastifyRequest,
+    reply: FastifyReply,
+    load: Load<Page<string | undefined>>,
+  ) => cachedJson(request, reply, async view => pageJson(await inEdition(load)(view)));
+
+  return { cached, cachedPage, cachedItems };
 }

@@ -9,13 +9,13 @@ import { createRanking } from './ranking';
 
 export function serveOffers(app: App, { database }: Context): void {
   const { db } = database;
-  const { cached, cachedPage } = createPageCache();
+  const { cached, cachedPage, cachedItems } = createPageCache();
   const listOffers = createOfferList(database);
   const ranking = createRanking(db);
 
   addRoutes(app, offerRoutes, {
     'GET /offers': (request, reply) =>
-      cachedPage(request, reply, view => listOffers(view, request.query)),
+      cachedItems(request, reply, view => listOffers(view, request.query)),
     async 'GET /offers/nearby'({ caller, query }) {
       const [page] = await Promise.all([
         listNearby(database.searches, viewpointOf(caller), query),

@@ -22,8 +22,10 @@ export const chordBetween = (place: Located, from: Located) =>
 export const metresOf = (chord: number) =>
   Math.round(2 * EARTH_RADIUS_M * Math.asin(Math.min(1, chord / 2)));
 
+export const chordOf = (metres: number) => 2 * Math.sin(metres / EARTH_RADIUS_M / 2);
+
 export function isWithin(metres: number, place: Located, from: Located): SQL {
-  const chord = 2 * Math.sin(metres / EARTH_RADIUS_M / 2);
+  const chord = chordOf(metres);
   return sql`${place.lat} is not null and ${pointOf(place)} <@ cube_enlarge(${pointOf(from)}, ${chord}, 3)
     and ${chordBetween(place, from)} <= ${chord}`;
 }

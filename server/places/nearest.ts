@@ -5,7 +5,7 @@ import { id as idSchema, type Page, type PageQuery } from '../../contract/shared
 import type { Db } from '../db/types';
 import { decodeCursor, readCursor, rowsToFetch, toPage } from '../http/paging';
 import { searchRows, type Search } from '../search/rows';
-import { chordBetween, isWithin, metresOf } from './columns';
+import { chordBetween, chordOf, metresOf } from './columns';
 
 /** It holds where the first page was read from, so the order stays as it was while the reader walks. */
 const sortKey = z.tuple([
@@ -44,10 +44,7 @@ export async function readNearest<Row extends { id: string; chord: number }>(
   const [after, from] = [readCursor(cursor, sortKey), originOf(cursor, asked) ?? asked];
   const chord = chordBetween(table, from);
   const [order, rows] = [sql`${chord}, ${table.id}`, rowsToFetch(limit)];
-  const range = and(
-    after && sql`(${chord}, ${table.id}) > (${after[2]}, ${after[3]})`,
-    withinM ? isWithin(withinM, table, from) : undefined,
-  );
+  const range = after && sql`(${chord}, ${table.id}) > (${after[2]}, ${after[3]})`;
   const read = (source: ReturnType<Db['with']>) => select(source, { chord, order });
 
   // Before PostgreSQL 17 the index serves an order only if nothing follows the distance in it.
@@ -56,8 +53,10 @@ export async function readNearest<Row extends { id: string; chord: number }>(
   const found = await (words.length > 0
     ? searchRows(db, { table, words, rows, order, lead: chord, range, where }, read)
     : read(db.with(db.$with(getTableName(table), {}).as(nearest))));
+  // Given the radius, the planner would read and sort all that lies in it.
+  const near = withinM ? found.filter(row => row.chord <= chordOf(withinM)) : found;
   return toPage(
-    found,
+    near,
     limit,
     row => [from.lat, from.lng, row.chord, row.id],
     row => ({ ...row, distanceM: metresOf(row.chord) }),

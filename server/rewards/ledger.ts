@@ -1,14 +1,14 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { LedgerEntry, LedgerQuery, Points } from '../../contract/rewards';
-import type { Page } from '../../contract/shared';
 import { iso } from '../admin/table';
 import { corrections } from '../cashback/tables';
-import { batched, rowsOf } from '../db/batched';
+import { batched, linesOf } from '../db/batched';
 import { only } from '../db/helpers';
 import type { Db } from '../db/types';
 import { notFound } from '../errors';
 import { readCursor, rowsToFetch, toPage } from '../http/paging';
+import { pageJson } from '../http/sharedItems';
 import { confirmsOn, selectTotals } from '../ledger/entries';
 import { ledgerEntries as entries, wallets } from '../ledger/tables';
 
@@ -32,7 +32,9 @@ const COLUMNS = {
     then (select brand from gift_card_products where id = ${entries.productId}) end`,
   isPartPayment: sql<boolean>`${entries.type} = 'redeem' and coalesce((select price_paise > 0
     from gift_card_orders where wallet_id = ${entries.walletId} and entry_id = ${entries.id}), true)`,
-};
+} satisfies Record<keyof LedgerEntry, unknown>;
+
+const entryIn = (line: string) => JSON.parse(line) as LedgerEntry;
 
 export function createLedger(db: Db) {
   const totals = selectTotals(db)
@@ -41,7 +43,7 @@ export function createLedger(db: Db) {
 
   const newestEntries = (name: string, filter?: (status: SQL) => SQL) =>
     batched(db, name, { walletId: 'uuid', before: 'bigint', rows: 'int', status: 'text' }, ask =>
-      rowsOf(
+      linesOf(
         COLUMNS,
         sql`from ${entries}
           where ${and(eq(entries.walletId, ask.walletId), sql`${entries.id} < ${ask.before}`, filter?.(ask.status))}
@@ -56,23 +58,23 @@ export function createLedger(db: Db) {
   return {
     totals: async (walletId: string): Promise<Points> => only(await totals.execute({ walletId })),
 
-    async entries(
-      walletId: string,
-      { status, cursor, limit }: LedgerQuery,
-    ): Promise<Page<LedgerEntry>> {
+    async pageJson(walletId: string, { status, cursor, limit }: LedgerQuery): Promise<string> {
       const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
       const read = status ? byStatus : all;
-      const rows = await read({ walletId, before, status, rows: rowsToFetch(limit) });
-      return toPage(
-        rows,
-        limit,
-        row => Number(row.id),
-        row => row,
+      const lines = await read({ walletId, before, status, rows: rowsToFetch(limit) });
+      return pageJson(
+        toPage(
+          lines?.split('\n') ?? [],
+          limit,
+          line => Number(entryIn(line).id),
+          line => line,
+        ),
       );
     },
 
     async entry(walletId: string, id: number) {
-      const [entry] = await all({ walletId, before: id + 1, rows: 1, status: undefined });
+      const line = await all({ walletId, before: id + 1, rows: 1, status: undefined });
+      const entry = line === null ? undefined : entryIn(line);
       if (entry?.id !== String(id)) throw notFound('entry');
       const made = await db
         .select({ points: corrections.points, reason: sql<string>`${corrections.reason}` })

@@ -30,7 +30,7 @@ export function CardFace({
           {brand}
         </Text>
         {logoUrl ? (
-          <BrandMark brand={{ name: brand, logoUrl }} />
+          <BrandMark brand={{ name: brand, logoUrl }} card />
         ) : (
           <Icon name="gift" color="inverse" size={space.xl} />
         )}
