@@ -15,7 +15,10 @@ export const READER = { userId: 'uuid', companyId: 'uuid' } as const;
 /** Drizzle leaves the table off a column's name, unless it lies in SQL within SQL. */
 const nested = <Value>(value: SQL<Value>) => sql<Value>`${value}`;
 
-/** `answer` is one value for one request, whose fields it is given as columns. */
+/**
+ * `answer` is one value for one request, whose fields it is given as columns. A value that its type cannot
+ * hold would fail the others too, so each must have been checked.
+ */
 export function batched<const Ask extends Fields, Answer>(
   db: Db,
   name: string,

@@ -19,6 +19,8 @@ const TIMED: pg.PoolConfig = {
   idle_in_transaction_session_timeout: 10_000,
   // This one only stops waiting, which is all that can be done when the network is silent.
   query_timeout: 5500,
+  // On a large table the planner overrates some searches, and compiling one takes longer than running it.
+  options: '-c jit=off',
 };
 
 /** A dump keeps none of these, and a restore in place makes the table anew. */
