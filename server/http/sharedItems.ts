@@ -7,7 +7,8 @@ import { LRUCache } from 'lru-cache';
 import type { z } from 'zod';
 import type { Page } from '../../contract/shared';
 
-const MAX_CHARACTERS = 16_000_000;
+/** Room for the first page of each of 2,000 companies. */
+const MAX_CHARACTERS = 40_000_000;
 /** What an entry costs besides its text. */
 const ENTRY_CHARACTERS = 200;
 
