@@ -12,6 +12,11 @@ const MAX_CHARACTERS = 40_000_000;
 /** What an entry costs besides its text. */
 const ENTRY_CHARACTERS = 200;
 
+interface Wanted {
+  id: string;
+  key: string;
+}
+
 /** The function that it returns gives each item's JSON, or nothing for one that went a moment ago. */
 export function createSharedItems<Item extends { id: string }>(
   schema: z.ZodType<Item>,
@@ -22,16 +27,32 @@ export function createSharedItems<Item extends { id: string }>(
     sizeCalculation: json => json.length + ENTRY_CHARACTERS,
   });
 
-  return async (wanted: { id: string; key: string }[]): Promise<(string | undefined)[]> => {
+  /** Colleagues who miss together share one query. */
+  const awaited = new Map<string, Promise<string | undefined>>();
+
+  function startReading(missing: Wanted[]): void {
+    const found = read(missing.map(({ id }) => id)).then(
+      items => new Map(items.map(item => [item.id, JSON.stringify(schema.parse(item))])),
+    );
+    for (const { id, key } of missing) {
+      const json = found.then(fresh => {
+        kept.set(key, fresh.get(id));
+        return fresh.get(id);
+      });
+      awaited.set(
+        key,
+        json.finally(() => awaited.delete(key)),
+      );
+    }
+  }
+
+  return async (wanted: Wanted[]): Promise<(string | undefined)[]> => {
     // `peek` leaves the order of use alone, which costs more to keep up than an item does to read again.
     const known = wanted.map(({ key }) => kept.peek(key));
     if (!known.includes(undefined)) return known;
-    const found = await read(wanted.flatMap(({ id }, at) => (known[at] ? [] : id)));
-    const fresh = new Map(found.map(item => [item.id, JSON.stringify(schema.parse(item))]));
-    return wanted.map(({ id, key }, at) => {
-      if (fresh.has(id)) kept.set(key, fresh.get(id));
-      return known[at] ?? fresh.get(id);
-    });
+    const missing = wanted.filter(({ key }, at) => !known[at] && !awaited.has(key));
+    if (missing.length > 0) startReading(missing);
+    return Promise.all(wanted.map(async ({ key }, at) => known[at] ?? awaited.get(key)));
   };
 }
 
