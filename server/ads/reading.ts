@@ -94,7 +94,7 @@ export function createAdList({ database, keys }: Context) {
 
   async function find(reader: Identity, query: AdsQuery) {
     const { cursor, limit, ...filters } = query;
-    if (Object.values(filters).some(value => value !== undefined && value !== ''))
+    if (Object.values<unknown>(filters).some(value => value !== undefined && value !== ''))
       return listFiltered(database, reader, query);
     const { userId, companyId } = reader;
     const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;

@@ -7,8 +7,9 @@ import type { Db } from './types';
 /** Enough to spread that cost, and few enough that the server writes one batch's replies while the database reads the next. */
 export const MOST_AT_ONCE = 8;
 
-const TYPES = { uuid: '', text: '', date: '', timestamptz: '', int: 0, bigint: 0 };
-type Fields = Record<string, keyof typeof TYPES>;
+type Types = Record<'uuid' | 'text' | 'date' | 'timestamptz', string> &
+  Record<'int' | 'bigint', number>;
+type Fields = Record<string, keyof Types>;
 
 export const READER = { userId: 'uuid', companyId: 'uuid' } as const;
 
@@ -25,7 +26,7 @@ export function batched<const Ask extends Fields, Answer>(
   fields: Ask,
   answer: (ask: Record<keyof Ask, SQL>) => SQL<Answer>,
 ) {
-  type Values = { [Name in keyof Ask]: (typeof TYPES)[Ask[Name]] | undefined };
+  type Values = { [Name in keyof Ask]: Types[Ask[Name]] | undefined };
   const entries = Object.entries(fields);
   const columns = Object.fromEntries(entries.map(([field]) => [field, sql.raw(`ask."${field}"`)]));
   const record = sql.raw(entries.map(([field, type]) => `"${field}" ${type}`).join());
