@@ -1,6 +1,7 @@
 import DataLoader from 'dataloader';
 import { eq, sql } from 'drizzle-orm';
 import { createVerifier } from 'fast-jwt';
+import { LRUCache } from 'lru-cache';
 import { isConsoleAccess, mayUse, type AppAccess } from '../../contract/access';
 import { daysFromToday, type Day } from '../../contract/calendar';
 import type { Actor } from '../audit/log';
@@ -49,15 +50,21 @@ declare module 'fastify' {
   }
 }
 
+/** fast-jwt's own cache hashes each token to look it up, which costs about as much as verifying it. */
+function createTokenCheck(key: Context['keys']['accessTokenKey']) {
+  const verify = createVerifier({ key, algorithms: ['HS256'] });
+  const verified = new LRUCache<string, Verified>({ max: VERIFIED_TOKENS_KEPT });
+  return (token: string): Verified => {
+    const known = verified.peek(token);
+    if (known && Date.now() < known.exp * 1000) return known;
+    const claims = verify(token) as Verified;
+    verified.set(token, claims);
+    return claims;
+  };
+}
+
 export function createAuthenticate({ database: { db }, keys, report }: Context) {
-  const key = keys.accessTokenKey;
-  const verify = createVerifier({
-    key,
-    algorithms: ['HS256'],
-    cache: VERIFIED_TOKENS_KEPT,
-    // By default it hashes each token to look it up, which costs as much as verifying it.
-    cacheKeyBuilder: token => token,
-  });
+  const verify = createTokenCheck(keys.accessTokenKey);
 
   // With its values out of the planner's sight, the statement is planned once and not for each request.
   const wanted = sql`(select ${sql.placeholder('ids')}::uuid[])::uuid[]`;
@@ -108,7 +115,7 @@ export function createAuthenticate({ database: { db }, keys, report }: Context) 
   return async (accessToken: string, access: AppAccess): Promise<Caller> => {
     let claims: Verified;
     try {
-      claims = verify(accessToken) as Verified;
+      claims = verify(accessToken);
     } catch {
       throw signInAgain();
     }

@@ -59,7 +59,7 @@ test('the balance agrees with the rows after a change of filter', async () => {
   await backend.load('orders', [{ ...order, status: 'confirmed' }]);
   await tap('Confirmed', 'radio');
   await screen.findByLabelText(/1,000 points, Confirmed$/);
-  await screen.findByLabelText(/^Available points, 1,000, .* 0 points pending$/);
+  await screen.findByLabelText(/^Available points, 1,000, .* 0 points pending, ₹100 saved so far$/);
 });
 
 test('each type of entry has its own row, and points that are owed are explained', async () => {
