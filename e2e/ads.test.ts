@@ -112,7 +112,7 @@ test('two people haggle to a sale, and an admin removes another ad', async () =>
   await arjun.button('chat.accept').click();
   await ravi.text('chat.accepted').waitFor();
   await arjun.page.getByRole('button', { name: 'Reserved · Cricket kit' }).click();
-  await arjun.button('ad.markSold').scrollIntoViewIfNeeded();
+  await arjun.button('ad.markSold').click({ trial: true });
   await look('own');
   await arjun.button('ad.markSold').click();
   await ravi.text('bid.sold').waitFor();
