@@ -91,6 +91,18 @@ test('a layout with no status, month-first dates, lines and a bonus row', async 
   expect(changed.body).toMatchObject({ error: 'invalid_file', column: 'SKU' });
 });
 
+test.each([
+  ['new', 'pending'],
+  ['extended', 'pending'],
+  ['approved_but_stalled', 'pending'],
+  ['locked', 'confirmed'],
+  ['closed', 'confirmed'],
+])('the status %s is %s, with no source', async (word, status) => {
+  const { ref, employee } = await shopperAt(backend);
+  await backend.load('orders', `order_id,click_ref,amount,status\nA,${ref},2000,${word}\n`);
+  expect(await employee.all('/points/ledger')).toMatchObject([{ status, points: 1000 }]);
+});
+
 test('a bonus row is skipped with no source too', async () => {
   const { ref } = await shopperAt(backend);
   const outcome = await backend.load(
