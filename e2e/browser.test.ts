@@ -221,6 +221,18 @@ test('a scrolled list keeps its place, and a page that fails says so in view', a
   expect((await row.boundingBox()).y).toBeCloseTo(y, -1);
 });
 
+test('a list draws its rows in a browser that is never idle', async () => {
+  const { page, signIn } = await openPhone();
+  await page.addInitScript(() => {
+    window.requestIdleCallback = (work, { timeout } = {}) => timeout && setTimeout(work, timeout);
+  });
+  await page.goto(demo.url);
+  await signIn(demo, 'busy@acme.example');
+  await expect
+    .poll(() => page.getByRole('button', { name: /Ends / }).count(), { timeout: 15_000 })
+    .toBeGreaterThan(15);
+});
+
 test('the audit notices what it is meant to', async () => {
   const { page } = await openPhone();
   await page.setContent(`
