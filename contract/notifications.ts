@@ -5,7 +5,7 @@ import { instant, ok, pageOf, pageQuery, type RouteTable } from './shared';
 
 const notificationId = z.string().regex(/^\d{1,15}$/, "Not a notification's id");
 
-const notification = z.object({
+export const notification = z.object({
   id: z.string(),
   type: z.enum(NOTIFICATION_TYPES),
   title: z.string().describe("In the reader's current language"),

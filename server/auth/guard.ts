@@ -1,12 +1,14 @@
 import DataLoader from 'dataloader';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { createVerifier } from 'fast-jwt';
 import { LRUCache } from 'lru-cache';
 import { isConsoleAccess, mayUse, type AppAccess } from '../../contract/access';
 import { daysFromToday, type Day } from '../../contract/calendar';
+import { iso } from '../admin/table';
 import type { Actor } from '../audit/log';
 import type { App, Context } from '../context';
-import { MOST_AT_ONCE } from '../db/batched';
+import { MOST_AT_ONCE, nested, rowsOf } from '../db/batched';
+import { only } from '../db/helpers';
 import { instance } from '../db/tables';
 import { ApiError, forbidden, signInAgain } from '../errors';
 import { noteActive } from '../people/activity';
@@ -71,31 +73,33 @@ export function createAuthenticate({ database: { db }, keys, report }: Context) 
   const now = sql`(select ${sql.placeholder('now')}::timestamptz)`;
   const findLive = db
     .select({
-      id: sessions.id,
-      catalogVersion: sql<number>`(select catalog_version from ${instance})`,
-      namesVersion: sql<string>`(select names_version from ${instance})`,
-      lastExpiry:
-        sql`(select coalesce(max(expires_at), 'epoch') from offers where expires_at <= ${now})`.mapWith(
-          value => new Date(value as string).toISOString(),
+      catalogVersion: instance.catalogVersion,
+      namesVersion: instance.namesVersion,
+      lastExpiry: iso(
+        sql`(select coalesce(max(expires_at), 'epoch') from offers where expires_at <= ${now})`,
+      ),
+      live: nested(
+        rowsOf(
+          {
+            id: sessions.id,
+            status: users.status,
+            assignedRole: users.assignedRole,
+            userId: users.id,
+            lastActiveOn: users.lastActiveOn,
+          },
+          sql`from ${sessions} join ${users} on ${users.id} = ${sessions.userId}
+          where ${sessions.id} = any(${wanted}) and ${sessions.expiresAt} > ${now} and ${sessions.endedAt} is null`,
         ),
-      status: users.status,
-      assignedRole: users.assignedRole,
-      userId: users.id,
-      lastActiveOn: users.lastActiveOn,
+      ),
     })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      sql`${sessions.id} = any(${wanted})
-        and ${sessions.expiresAt} > ${now} and ${sessions.endedAt} is null`,
-    )
+    .from(instance)
     .prepare('live_sessions');
 
   // Every request checks its session, so a sign-out or a new role holds at once.
   // Those that arrive together share a query.
   const liveSessions = new DataLoader(
     async (ids: readonly string[]) => {
-      const rows = await findLive.execute({ ids, now: new Date() });
+      const { live: rows, ...versions } = only(await findLive.execute({ ids, now: new Date() }));
       const today = daysFromToday(0);
       const unseen = rows.flatMap(row => ((row.lastActiveOn ?? '') < today ? row.userId : []));
       if (unseen.length > 0)
@@ -103,7 +107,7 @@ export function createAuthenticate({ database: { db }, keys, report }: Context) 
           report('activity was not noted', error),
         );
       const byId = new Map(rows.map(row => [row.id, row]));
-      return ids.map(id => ({ session: byId.get(id), today }));
+      return ids.map(id => ({ session: byId.get(id), versions, today }));
     },
     {
       cache: false,
@@ -119,10 +123,10 @@ export function createAuthenticate({ database: { db }, keys, report }: Context) 
     } catch {
       throw signInAgain();
     }
-    const { session, today } = await liveSessions.load(claims.sessionId);
+    const { session, versions, today } = await liveSessions.load(claims.sessionId);
     if (!session) throw signInAgain();
-    const { catalogVersion, lastExpiry, namesVersion, status, assignedRole } = session;
-    const [hasLeft, isAdmin] = [status === 'left', assignedRole === 'admin'];
+    const { catalogVersion, lastExpiry, namesVersion } = versions;
+    const [hasLeft, isAdmin] = [session.status === 'left', session.assignedRole === 'admin'];
     const { userId, companyId, walletId, sessionId, exp } = claims;
     // Named one by one, since a spread here took a twentieth of a cached request.
     const caller = {

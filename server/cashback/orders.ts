@@ -1,6 +1,6 @@
 /** Orders as the ledger holds them, and the one way to write them: for a report, a curator and a claim alike. */
 import { and, eq, getTableColumns, isNotNull, sql, type SQL } from 'drizzle-orm';
-import { daysFromToday, type Day } from '../../contract/calendar';
+import type { Day } from '../../contract/calendar';
 import { LARGE_ORDER_POINTS } from '../../contract/cashback.rules';
 import { cashbackPoints, pointsInPaise } from '../../contract/points';
 import { upsertMany } from '../db/helpers';
@@ -49,7 +49,11 @@ function partOf(entry: Entry, lines: Part['lines'], all: Correction[] | null): S
     amountPaise: firstPaise,
   };
   return {
-    ...{ entry, lines, status, amountPaise, firstPaise },
+    entry,
+    lines,
+    status,
+    amountPaise,
+    firstPaise,
     isFinal: entry.status !== 'pending',
     paidPoints: accepted.reduce(
       (paid, { points }) => paid + points,
@@ -134,7 +138,7 @@ interface Wish extends Standing {
 
 /** The entry that gives a part this standing, and what that changes. It counts the money that it moves. */
 export function planEntry(
-  { count }: Change,
+  { count, today }: Change,
   { click, orderKey, orderId, orderedOn, parts }: Order,
   part: number,
   wish: Wish,
@@ -148,19 +152,17 @@ export function planEntry(
   const points = orderPoints - cashbackPoints(earlierPaise, rateBasisPoints);
   const isHeld = wish.status === 'confirmed' && orderPoints > LARGE_ORDER_POINTS && !wish.isVouched;
   const status = isHeld ? 'pending' : wish.status;
-  const today = daysFromToday(0);
   const entry = {
-    ...{
-      type: 'earn' as const,
-      status,
-      points,
-      orderKey,
-      part,
-      amountPaise,
-      rateBasisPoints,
-      isHeld,
-    },
-    ...{ walletId: click.walletId, merchantId: click.merchantId },
+    type: 'earn' as const,
+    status,
+    points,
+    orderKey,
+    part,
+    amountPaise,
+    rateBasisPoints,
+    isHeld,
+    walletId: click.walletId,
+    merchantId: click.merchantId,
     clickRef: first?.clickRef ?? click.ref,
     orderId: first?.orderId ?? orderId,
     orderedOn: orderedOn && orderedOn < today ? orderedOn : before ? before.orderedOn : today,

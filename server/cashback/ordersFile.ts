@@ -6,6 +6,7 @@ import { mayBeEmpty, optional, required } from '../imports/columns';
 import { defineKind } from '../imports/kind';
 import { ledgerEntries } from '../ledger/tables';
 import { saveReport } from './saveReport';
+import { corrections, orderLines, unmatchedOrders } from './tables';
 
 /** The networks' own words that mean the same at all of them. */
 const status = oneOf({
@@ -26,7 +27,7 @@ const status = oneOf({
 } as const);
 
 export const ordersFile = defineKind(
-  ledgerEntries,
+  [ledgerEntries, orderLines, corrections, unmatchedOrders],
   {
     orderId: {
       ...required(code(MAX_ORDER_ID_LENGTH)),

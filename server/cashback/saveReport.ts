@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import type { Day } from '../../contract/calendar';
 import { nameKey } from '../../contract/names';
 import type { LedgerStatus } from '../../contract/rewards.rules';
-import { inBatches } from '../db/helpers';
+import { drained, inBatches } from '../db/helpers';
 import type { Change, Input } from '../records/change';
 import { codeKey } from '../text';
 import { clicksByRef } from './clicks';
@@ -60,11 +60,10 @@ async function digestOf(linesById: ClickedLine[][]): Promise<string> {
   return hash.digest('base64url');
 }
 
-/** The lines that share an order id, in the order of the ids. It empties `given`, which a large report needs. */
+/** The lines that share an order id, in the order of the ids. It empties `given`. */
 async function groupById(given: Line[]): Promise<ClickedLine[][]> {
   const lines: ClickedLine[] = [];
-  for await (const batch of inBatches(given)) lines.push(...batch.map(asReported));
-  given.length = 0;
+  for await (const batch of drained(given)) lines.push(...batch.map(asReported));
   lines.sort((a, b) => Number(a.orderKey > b.orderKey) - Number(a.orderKey < b.orderKey));
   const groups: ClickedLine[][] = [];
   for (const line of lines) {
@@ -112,7 +111,7 @@ export async function saveReport(change: Change, lines: Line[]): Promise<void> {
   const wasApplied = (await db.$count(appliedReports, eq(appliedReports.digest, digest))) > 0;
 
   const news = gatherNews();
-  for await (const batch of inBatches(linesById)) {
+  for await (const batch of drained(linesById)) {
     await settleOrders(change, news, await ordersOf(change, batch.flat(), wasApplied), wasApplied);
   }
   change.write(tx => news.tell(tx));

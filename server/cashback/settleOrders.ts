@@ -163,7 +163,8 @@ function planOrder(
     if (!wish) continue;
 
     const { entry, gained, isNews } = planEntry(change, order, part, {
-      ...wish,
+      status: wish.status,
+      amountPaise: wish.amountPaise,
       reason: lines.find(each => each.reason)?.reason,
     });
     writes.entries.push(entry);

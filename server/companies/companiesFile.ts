@@ -12,4 +12,4 @@ export const companyColumns = {
   logoUrl: optional(picture),
 };
 
-export const companiesFile = defineKind(companies, companyColumns, saveCompanies);
+export const companiesFile = defineKind([companies], companyColumns, saveCompanies);

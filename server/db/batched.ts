@@ -14,7 +14,7 @@ type Fields = Record<string, keyof Types>;
 export const READER = { userId: 'uuid', companyId: 'uuid' } as const;
 
 /** Drizzle leaves the table off a column's name, unless it lies in SQL within SQL. */
-const nested = <Value>(value: SQL<Value>) => sql<Value>`${value}`;
+export const nested = <Value>(value: SQL<Value>) => sql<Value>`${value}`;
 
 /**
  * `answer` is one value for one request, whose fields it is given as columns. A value that its type cannot

@@ -19,6 +19,14 @@ export async function* inBatches<Item>(items: readonly Item[]): AsyncGenerator<I
   }
 }
 
+/** The same, emptying `items` as it goes, so that a large file is not held in two forms at once. */
+export async function* drained<Item>(items: Item[]): AsyncGenerator<Item[]> {
+  while (items.length > 0) {
+    yield items.splice(0, BATCH_SIZE);
+    await nextTurn();
+  }
+}
+
 /** `column in (…)` with one parameter, however many values there are. */
 export function isAnyOf(column: Column, values: readonly unknown[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;

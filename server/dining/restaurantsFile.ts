@@ -61,4 +61,4 @@ export const restaurantColumns = {
   status: optional(status),
 };
 
-export const restaurantsFile = defineKind(restaurants, restaurantColumns, saveRestaurants);
+export const restaurantsFile = defineKind([restaurants], restaurantColumns, saveRestaurants);

@@ -34,4 +34,4 @@ export const brandFileColumns = {
   terms: optional(prose(paragraphs(4000))),
 };
 
-export const brandsFile = defineKind(giftCardProducts, brandFileColumns, saveBrands);
+export const brandsFile = defineKind([giftCardProducts], brandFileColumns, saveBrands);

@@ -28,7 +28,7 @@ function refuseRoundedCodes({ fault }: Change, rows: CardInput[]): void {
 }
 
 export const cardsFile = defineKind(
-  giftCards,
+  [giftCards],
   {
     brand: required(text(120)),
     category: required(text(MAX_CATEGORY_LENGTH)),

@@ -56,7 +56,7 @@ export function createSharedItems<Item extends { id: string }>(
   };
 }
 
-export const pageJson = ({ items, ...rest }: Page<string | undefined>) =>
+export const pageJson = <Shown extends Page<string | undefined>>({ items, ...rest }: Shown) =>
   `{"items":[${items.filter(Boolean).join()}],${JSON.stringify(rest).slice(1)}`;
 
 /** Fastify sends text or bytes of this type as they are, so to the client they are the route's reply. */

@@ -1,7 +1,7 @@
 /** An import declares its columns, and gets typed rows or a refusal that names line and column. */
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { DateOrder, ImportOutcome, Progress } from '../../contract/imports';
-import { BATCH_SIZE, inBatches } from '../db/helpers';
+import { BATCH_SIZE, drained } from '../db/helpers';
 import { collectFaults, quote, RecordFault } from '../records/change';
 import { dateOrderShownBy, readDate, readExpiry } from './cells/dates';
 import { readCsv, type CsvRow } from './csv';
@@ -117,8 +117,9 @@ export async function readRows<Of extends Columns>(
   const notes: ImportOutcome['skipped'] = [];
   const skipped = totals.map(line => ({ line, reason: 'this row is a total' }));
   const faults = collectFaults();
-  for await (const batch of inBatches(csvRows)) {
-    given.onProgress?.({ phase: 'reading', share: rows.length / csvRows.length });
+  const count = csvRows.length;
+  for await (const batch of drained(csvRows)) {
+    given.onProgress?.({ phase: 'reading', share: rows.length / count });
     for (const { line, cells } of batch) {
       const reason = columns.find(
         ({ skipIfEmpty }, index) => skipIfEmpty && !cells[index],

@@ -29,7 +29,7 @@ export async function importFile(
 ): Promise<ImportOutcome> {
   const { database, allowLoopbackLinks } = context;
   const mapping = source ? await findSource(database.db, kind, source) : undefined;
-  const { table, read, headerOf } = mapping ? ours.through(mapping) : ours;
+  const { tables, read, headerOf } = mapping ? ours.through(mapping) : ours;
   try {
     const save = await read(bytes, {
       dateOrder: dates ?? mapping?.dates ?? undefined,
@@ -56,8 +56,8 @@ export async function importFile(
         });
       },
     );
-    if (!dryRun && outcome.added >= LARGE_IMPORT_ROWS) {
-      await database.exclusively(tx => tx.execute(sql`analyze ${table}`));
+    if (!dryRun && outcome.added + (outcome.waiting ?? 0) >= LARGE_IMPORT_ROWS) {
+      await database.exclusively(tx => tx.execute(sql`analyze ${sql.join(tables, sql`, `)}`));
     }
     return outcome;
   } catch (error) {

@@ -5,8 +5,8 @@ import { headerOf, readRows, type Columns, type FileSettings, type Row } from '.
 import { mapped } from './mapping';
 
 export interface Kind {
-  /** The table that grows, whose statistics a large import outdates. */
-  table: PgTable;
+  /** The tables that grow, whose statistics a large import outdates. */
+  tables: PgTable[];
   headerOf: (field: string) => string;
   columns: { name: string; isNeeded: boolean }[];
   through: (mapping: Mapping) => Kind;
@@ -16,18 +16,18 @@ export interface Kind {
 
 /** A kind of file is a way into a record's rules: a column for each field of their input. */
 export function defineKind<Of extends Columns>(
-  table: PgTable,
+  tables: PgTable[],
   columns: Of,
   save: (change: Change, inputs: Row<Of>[]) => Promise<void>,
 ): Kind {
   return {
-    table,
+    tables,
     headerOf: field => headerOf(columns, field),
     columns: Object.entries(columns).map(([field, { mustExist }]) => ({
       name: headerOf(columns, field),
       isNeeded: mustExist,
     })),
-    through: mapping => defineKind(table, mapped(columns, mapping), save),
+    through: mapping => defineKind(tables, mapped(columns, mapping), save),
     async read(bytes, settings) {
       const { rows, skipped, notes } = await readRows(bytes, columns, settings);
       return change => {

@@ -1,22 +1,25 @@
 import { and, eq, isNull, lte, sql } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { DAY_MS } from '../../contract/calendar';
+import { notification } from '../../contract/notifications';
 import { INBOX_DAYS, LEAVER_TYPE } from '../../contract/notifications.rules';
-import type { Reply } from '../../contract/routes';
+import type { Locale } from '../../contract/rules';
 import type { PageQuery } from '../../contract/shared';
 import { iso } from '../admin/table';
-import { batched, rowsOf, versionOf } from '../db/batched';
+import { batched, linesOf, rowsOf } from '../db/batched';
 import { isAnyOf } from '../db/helpers';
 import type { Db } from '../db/types';
 import { signInAgain } from '../errors';
 import { readCursor, rowsToFetch, toPage } from '../http/paging';
+import { pageJson } from '../http/sharedItems';
 import { users } from '../people/tables';
 import { notifications } from './tables';
 import { titleOf } from './wording';
 
 const DROPPED_AT_ONCE = 10_000;
-const TITLES_KEPT = 50_000;
+const CHARACTERS_KEPT = 30_000_000;
 
 /** Of a notification and its user's row. */
 export const isStillTheirs = sql`(users.status = 'active' or notifications.type = ${sql.raw(`'${LEAVER_TYPE}'`)})`;
@@ -27,7 +30,6 @@ export const actorName = sql<
 
 const COLUMNS = {
   id: notifications.id,
-  version: versionOf(notifications),
   type: notifications.type,
   wording: notifications.wording,
   facts: notifications.facts,
@@ -37,26 +39,44 @@ const COLUMNS = {
   createdAt: iso(notifications.createdAt),
 };
 
+const rowIn = (line: string) => JSON.parse(line) as SelectResultFields<typeof COLUMNS>;
+
+function itemJson(line: string, locale: Locale): string {
+  const row = rowIn(line);
+  const item = { ...row, id: String(row.id), title: titleOf(row, locale) };
+  return JSON.stringify(notification.parse(item));
+}
+
 export function createInbox(db: Db) {
   const theirs = sql`from notifications where user_id = users.id and ${isStillTheirs}`;
   const unread = sql<number>`(select count(*)::int ${theirs} and read_at is null)`;
 
   const page = batched(db, 'inbox', { userId: 'uuid', before: 'bigint', rows: 'int' }, ask => {
-    const rows = rowsOf(
+    const lines = linesOf(
       COLUMNS,
       sql`${theirs} and notifications.id < ${ask.before} order by notifications.id desc limit ${ask.rows}`,
     );
-    return rowsOf({ locale: users.locale, unread, rows }, sql`from users where id = ${ask.userId}`);
+    return rowsOf(
+      { locale: users.locale, unread, lines },
+      sql`from users where id = ${ask.userId}`,
+    );
   });
   const count = batched(db, 'inbox_unread', { userId: 'uuid' }, ask =>
     rowsOf({ unread }, sql`from users where id = ${ask.userId}`),
   );
 
-  // The app reads the inbox again each time that it comes into view, and Intl's numbers are most of its cost.
-  const titles = new LRUCache<string, string, () => string>({
-    max: TITLES_KEPT,
-    memoMethod: (_key, _stale, { context: word }) => word(),
+  // The app reads the inbox again each time that it comes into view, and wording an item is most of its cost.
+  const worded = new LRUCache<string, string>({
+    maxSize: CHARACTERS_KEPT,
+    sizeCalculation: (json, key) => json.length + key.length,
   });
+
+  function wordedOnce(line: string, locale: Locale): string {
+    const key = locale + line;
+    let json = worded.peek(key);
+    if (!json) worded.set(key, (json = itemJson(line, locale)));
+    return json;
+  }
 
   async function countUnread(userId: string) {
     const [found] = await count({ userId });
@@ -67,18 +87,17 @@ export function createInbox(db: Db) {
   return {
     countUnread,
 
-    async list(userId: string, { cursor, limit }: PageQuery): Promise<Reply<'GET /notifications'>> {
+    async pageJson(userId: string, { cursor, limit }: PageQuery): Promise<string> {
       const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
       const [inbox] = await page({ userId, before, rows: rowsToFetch(limit) });
       if (!inbox) throw signInAgain();
-      const toItem = (row: (typeof inbox.rows)[number]) => {
-        const { id, type, targetRoute, readAt, createdAt } = row;
-        const key = `${id} ${row.version} ${inbox.locale} ${row.actor ?? ''}`;
-        const title =
-          titles.peek(key) ?? titles.memo(key, { context: () => titleOf(row, inbox.locale) });
-        return { id: String(id), type, title, targetRoute, readAt, createdAt };
-      };
-      return { ...toPage(inbox.rows, limit, row => row.id, toItem), unread: inbox.unread };
+      const { items, nextCursor } = toPage(
+        inbox.lines?.split('\n') ?? [],
+        limit,
+        line => rowIn(line).id,
+        line => wordedOnce(line, inbox.locale),
+      );
+      return pageJson({ items, nextCursor, unread: inbox.unread });
     },
 
     async markRead(userId: string, { ids, upTo }: { ids?: string[]; upTo?: string }) {

@@ -42,4 +42,4 @@ export const merchantColumns = {
   priceFeedUrl: optional(feedUrl),
 };
 
-export const merchantsFile = defineKind(merchants, merchantColumns, saveMerchants);
+export const merchantsFile = defineKind([merchants], merchantColumns, saveMerchants);

@@ -40,4 +40,4 @@ export const offerColumns = {
   lng: optional(longitude),
 };
 
-export const offersFile = defineKind(offers, offerColumns, saveOffers);
+export const offersFile = defineKind([offers], offerColumns, saveOffers);

@@ -14,4 +14,4 @@ export const personColumns = {
   status: optional(personStatus),
 };
 
-export const peopleFile = defineKind(users, personColumns, savePeople);
+export const peopleFile = defineKind([users], personColumns, savePeople);

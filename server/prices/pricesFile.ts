@@ -68,4 +68,4 @@ async function savePrices(change: Change, inputs: Row<typeof columns>[]): Promis
   }
 }
 
-export const pricesFile = defineKind(quotes, columns, savePrices);
+export const pricesFile = defineKind([quotes], columns, savePrices);

@@ -4,6 +4,7 @@
  * So a refusal changes nothing, a dry run writes nothing, and no row is locked while rules are weighed.
  */
 import { isDeepStrictEqual } from 'node:util';
+import { daysFromToday, type Day } from '../../contract/calendar';
 import type { ImportOutcome, Progress } from '../../contract/imports';
 import type { ImportTotal } from '../../contract/imports.rules';
 import { pointsInPaise } from '../../contract/points';
@@ -24,6 +25,8 @@ export interface Change extends Pick<Context, 'keys' | 'jobs'> {
   db: Db;
   actor: Actor;
   source: Source;
+  /** The Indian day on which it began. */
+  today: Day;
   outcome: Required<Omit<ImportOutcome, 'rupees' | 'points'>>;
   /** The saved layout that a file is read through. Empty for none. */
   sourceName: string;
@@ -109,6 +112,7 @@ export async function applyChange(
     onProgress?.({ phase: 'checking' });
     await save({
       ...{ db, keys, jobs, actor, source, sourceName, outcome, rupees },
+      today: daysFromToday(0),
       fault: faults.add,
       write: step => void steps.push(step),
       log: deed => void deeds.push(deed),

@@ -12,4 +12,4 @@ export const staffColumns = {
   status: optional(personStatus),
 };
 
-export const staffFile = defineKind(staff, staffColumns, saveStaff);
+export const staffFile = defineKind([staff], staffColumns, saveStaff);
