@@ -20,8 +20,9 @@ function price(cell: string): Money {
 
 /** A number that is no barcode is left out, and the item is matched by its other fields. */
 function gtin(cell: string): string | null {
-  const [first = ''] = cell.replace(/^="(.+)"$|^'/, '$1').split(/[,;](?!\d+E)/i);
-  // A spreadsheet drops leading zeros.
+  const [listed = ''] = cell.replace(/^="(.+)"$|^'/, '$1').split(/[,;](?!\d+E)/i);
+  // Taking it for a number, a spreadsheet drops leading zeros and may add decimals.
+  const first = listed.replace(/\.0+$/, '');
   const barcode = readBarcode(/^\d{9,11}$/.test(first) ? gtinOf(first) : first);
   if (barcode) return gtinOf(barcode);
   if (/^[0\s]*$/.test(first)) return null;

@@ -30,13 +30,14 @@ test('a barcode is one product in any length, a wrong one is refused, and zeros 
     { merchant: C, title: `${word} soap`, gtin: '0000000000000' },
     { merchant: D, title: `${word} comb`, gtin: '0000000000000' },
     { merchant: D, title: `${word} brush`, gtin: '036000291453' },
+    { merchant: C, title: 'Soft tissues', gtin: '36000291452.0' },
   );
   expect(outcome).toMatchObject({
-    added: 5,
+    added: 6,
     notes: [{ line: 6, reason: expect.stringContaining('check digit') }],
   });
   const [product, ...others] = await asha.all('/prices?gtin=0036000291452');
-  expect([product.productKey, product.quotes.length, others]).toEqual(['00036000291452', 2, []]);
+  expect([product.productKey, product.quotes.length, others]).toEqual(['00036000291452', 3, []]);
   expect(await search('facial sheets')).toEqual([product]);
   expect(await search(word)).toHaveLength(4);
   expect((await asha.get('/barcodes/036000291452')).productKey).toBe(product.productKey);

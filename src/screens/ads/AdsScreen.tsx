@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { PagedList } from '../../components/List';
-import { PillButton, Pills } from '../../components/PillButton';
+import { PillButton } from '../../components/PillButton';
 import { Screen, Title } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
+import { SearchAndFilter } from '../../components/SearchAndFilter';
 import { Freshness } from '../../components/states';
 import { useWords } from '../../components/useWords';
 import { useAds, useUnreadThreads } from '../../redux/ads/endpoints';
@@ -37,30 +36,26 @@ export function AdsScreen() {
     <>
       <Title detail={t('ads.hint')}>{t('ads.title')}</Title>
       <Freshness queries={[ads]} />
-      <View>
-        <SearchField label={t('ads.search')} onSearch={setQuery} />
-        <Pills>
+      <SearchAndFilter
+        label={t('ads.search')}
+        onSearch={setQuery}
+        applied={applied}
+        onFilter={() => setFiltering(true)}
+      >
+        {!isReadOnly && (
           <PillButton
-            icon="sliders"
-            text={t('filter.title')}
-            count={applied}
-            onPress={() => setFiltering(true)}
+            icon="tag"
+            text={t('ads.mine')}
+            onPress={() => navigation.navigate('MyAds')}
           />
-          {!isReadOnly && (
-            <PillButton
-              icon="tag"
-              text={t('ads.mine')}
-              onPress={() => navigation.navigate('MyAds')}
-            />
-          )}
-          <PillButton
-            icon="message-circle"
-            text={t('chat.title')}
-            count={unread}
-            onPress={() => navigation.navigate('Threads')}
-          />
-        </Pills>
-      </View>
+        )}
+        <PillButton
+          icon="message-circle"
+          text={t('chat.title')}
+          count={unread}
+          onPress={() => navigation.navigate('Threads')}
+        />
+      </SearchAndFilter>
     </>
   );
 

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import type { Position } from '../../../contract/places.rules';
 import { PagedList } from '../../components/List';
 import { LocationNotice } from '../../components/LocationNotice';
-import { PillButton, Pills } from '../../components/PillButton';
+import { PillButton } from '../../components/PillButton';
 import { Screen, Title } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
+import { SearchAndFilter } from '../../components/SearchAndFilter';
 import { Freshness } from '../../components/states';
 import { useWords } from '../../components/useWords';
 import { useCuisines, useRestaurants } from '../../redux/dining/endpoints';
@@ -34,24 +33,20 @@ export function DiningScreen({ navigation }: ScreenProps<'Dining'>) {
     <>
       <Title detail={t('dining.hint')}>{t('dining.title')}</Title>
       <Freshness queries={[restaurants]} />
-      <View>
-        <SearchField label={t('dining.search')} onSearch={setQuery} />
-        <Pills>
+      <SearchAndFilter
+        label={t('dining.search')}
+        onSearch={setQuery}
+        applied={applied}
+        onFilter={() => setFiltering(true)}
+      >
+        {!isReadOnly && (
           <PillButton
-            icon="sliders"
-            text={t('filter.title')}
-            count={applied}
-            onPress={() => setFiltering(true)}
+            icon="calendar"
+            text={t('booking.mine')}
+            onPress={() => navigation.navigate('Bookings')}
           />
-          {!isReadOnly && (
-            <PillButton
-              icon="calendar"
-              text={t('booking.mine')}
-              onPress={() => navigation.navigate('Bookings')}
-            />
-          )}
-        </Pills>
-      </View>
+        )}
+      </SearchAndFilter>
       <LocationNotice hint={t('dining.byName')} />
     </>
   );
