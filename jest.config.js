@@ -18,5 +18,6 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/testing/app/setup.ts'],
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join('|')})`],
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };

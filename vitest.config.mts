@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { QUICK_WASM } from './testing/storage';
 
 const shared = { testTimeout: 60_000, hookTimeout: 60_000 };
 const SLOW = 'server/**/*.slow.*';
@@ -8,6 +9,8 @@ const server = (engine, only, not) => ({
     name: engine,
     include: process.env.TEST_SLOW ? [SLOW] : ['server/**/*.test.ts', ...only],
     exclude: [`server/**/*.${not}.test.ts`, ...(process.env.TEST_SLOW ? [] : [SLOW])],
+    execArgv: [QUICK_WASM],
+    maxWorkers: '100%',
     env: { TEST_ENGINE: engine, TZ: 'UTC' },
   },
 });

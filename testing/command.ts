@@ -1,14 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { resolve } from 'node:path';
-import { OPERATOR_TOKEN, SECRET } from './storage';
+import { OPERATOR_TOKEN, QUICK_WASM, SECRET } from './storage';
 
 const COMMAND = resolve('dist/perks.mjs');
 const IN_SERVER = resolve('testing/inServer.cjs');
 
 /** Runs the built `perks` command with only the given variables. */
 export function perks(args, env = {}, command = COMMAND) {
-  const child = spawn(process.execPath, ['--require', IN_SERVER, command, ...args], {
+  const child = spawn(process.execPath, [QUICK_WASM, '--require', IN_SERVER, command, ...args], {
     env: { PATH: process.env.PATH, ...env },
     stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
   });
