@@ -6,13 +6,17 @@ function layoutFaults() {
   const name = element => (element.ariaLabel ?? element.textContent).slice(0, 40);
   const isShown = element =>
     element.checkVisibility() && !element.closest('[aria-hidden=true], #announcer');
+  const scrolls = element =>
+    element && (getComputedStyle(element).overflowY === 'auto' || scrolls(element.parentElement));
 
   const controls = document.querySelectorAll(
-    'input, [role=button], [role=tab], [role=radio], [role=switch], button',
+    'input, textarea, [role=button], [role=tab], [role=radio], [role=switch], button',
   );
   for (const control of [...controls].filter(isShown)) {
-    const { width, height } = control.getBoundingClientRect();
+    const { width, height, bottom } = control.getBoundingClientRect();
     if (width < 43.9 || height < 43.9) faults.push(`small target: ${name(control)}`);
+    if (bottom > innerHeight + 1 && !scrolls(control.parentElement))
+      faults.push(`out of reach: ${name(control)}`);
   }
 
   const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
@@ -59,7 +63,7 @@ export async function axeFaults(page) {
   );
 }
 
-/** Axe's violations, targets under 44 px, and text that is cut off or broken mid-word. */
+/** Axe's violations, targets under 44 px or below the screen, and text that is cut off or broken mid-word. */
 export const audit = async page => [
   ...(await axeFaults(page)),
   ...new Set(await page.evaluate(layoutFaults)),

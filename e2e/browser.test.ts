@@ -238,8 +238,15 @@ test('the audit notices what it is meant to', async () => {
   await page.setContent(`
     <button style="width: 20px; height: 20px"></button>
     <p style="width: 40px; overflow: hidden; white-space: nowrap">Far too long</p>
-    <p style="width: 40px; overflow-wrap: anywhere">Récompenses</p>`);
+    <p style="width: 40px; overflow-wrap: anywhere">Récompenses</p>
+    <button style="position: fixed; bottom: -10px; width: 44px; height: 44px">Send</button>`);
   expect((await audit(page)).map(fault => fault.split(':')[0])).toEqual(
-    expect.arrayContaining(['button-name', 'small target', 'cut off', 'broken word']),
+    expect.arrayContaining([
+      'button-name',
+      'small target',
+      'out of reach',
+      'cut off',
+      'broken word',
+    ]),
   );
 });

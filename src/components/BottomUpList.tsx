@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import type { ListQuery } from '../redux/reads/define';
 import type { ListHandle } from './List';
 import { More } from './More';
+import { pageStyles } from './Page';
 import { Placeholder } from './states';
 import { space } from './theme';
 
@@ -49,6 +50,7 @@ export function BottomUpList<Item>({
       onEndReached={more && !more.isLoading && !more.failure ? more.load : undefined}
       maintainVisibleContentPosition={KEEP_PLACE}
       keyboardShouldPersistTaps="handled"
+      style={pageStyles.list}
       contentContainerStyle={styles.content}
     />
   );

@@ -113,6 +113,7 @@ export function List<Item extends { id: string }>(props: ListProps<Item>) {
         onRefresh={() => void refresh()}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
+        style={pageStyles.list}
         contentContainerStyle={pageStyles.content}
       />
       {pinned}

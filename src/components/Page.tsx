@@ -5,6 +5,8 @@ import { space } from './theme';
 import { useColors } from './useTheme';
 
 export const pageStyles = StyleSheet.create({
+  /** A list takes what room is left, so that a long one does not squeeze the field below it. */
+  list: { flex: 1 },
   content: { paddingHorizontal: space.l, paddingTop: space.xs, paddingBottom: space.xl },
   stack: { gap: space.l },
   actions: { gap: space.s },

@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 import { spoken } from '../utils/format';
 import { BrandMark } from './BrandMark';
 import { Row, RowText } from './Row';
+import { useLargeText } from './Text';
 
 interface Props extends Pick<ComponentProps<typeof Row>, 'onPress' | 'cue' | 'disabled'> {
   /** An email tells namesakes apart. */
@@ -11,10 +12,11 @@ interface Props extends Pick<ComponentProps<typeof Row>, 'onPress' | 'cue' | 'di
 }
 
 export function PersonRow({ person: { name, email }, deed, ...rest }: Props) {
+  const isLarge = useLargeText();
   return (
     <Row
       label={spoken(name, email, deed)}
-      leading={<BrandMark brand={{ name }} person />}
+      leading={!isLarge && <BrandMark brand={{ name }} person />}
       cue={null}
       {...rest}
     >
