@@ -1,5 +1,4 @@
 import { defineConfig } from 'vitest/config';
-import { QUICK_WASM } from './testing/storage';
 
 const shared = { testTimeout: 60_000, hookTimeout: 60_000 };
 const SLOW = 'server/**/*.slow.*';
@@ -9,7 +8,8 @@ const server = (engine, only, not) => ({
     name: engine,
     include: process.env.TEST_SLOW ? [SLOW] : ['server/**/*.test.ts', ...only],
     exclude: [`server/**/*.${not}.test.ts`, ...(process.env.TEST_SLOW ? [] : [SLOW])],
-    execArgv: [QUICK_WASM],
+    // As in testing/command.ts.
+    execArgv: ['--liftoff-only'],
     maxWorkers: '100%',
     env: { TEST_ENGINE: engine, TZ: 'UTC' },
   },

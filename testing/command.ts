@@ -1,10 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { resolve } from 'node:path';
-import { OPERATOR_TOKEN, QUICK_WASM, SECRET } from './storage';
+import { OPERATOR_TOKEN, SECRET } from './storage';
 
 const COMMAND = resolve('dist/perks.mjs');
 const IN_SERVER = resolve('testing/inServer.cjs');
+/** A test's embedded database is gone before optimising its WebAssembly would pay. */
+const QUICK_WASM = '--liftoff-only';
 
 /** Runs the built `perks` command with only the given variables. */
 export function perks(args, env = {}, command = COMMAND) {

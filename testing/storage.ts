@@ -9,9 +9,6 @@ import pg from 'pg';
 export const SECRET = 'a secret that only the tests ever use';
 export const OPERATOR_TOKEN = 'an-operator-token-that-only-the-tests-use';
 
-/** A test's embedded database is gone before optimising its WebAssembly would pay. */
-export const QUICK_WASM = '--liftoff-only';
-
 export const scratchFolder = () =>
   fs.mkdtempSync(join(process.env.TEST_SCRATCH ?? tmpdir(), 'perks-test-'));
 

@@ -149,7 +149,7 @@ export function setOnline(isOnline) {
   act(() => device.emit('network', { isConnected: isOnline }));
 }
 
-export const returnToApp = () => act(() => device.emit('appState', 'active'));
+export const returnToApp = () => void act(() => device.emit('appState', 'active'));
 export const pause = ms => act(() => new Promise(resolve => setTimeout(resolve, ms)));
 
 export function moveClock(ms) {
