@@ -33,6 +33,10 @@ test.each(Object.keys(PHONES))('the whole loop, with every screen audited: %s', 
 
   await text('home.topBrands').waitFor();
   await look('home');
+  await page.getByText('Laptops at the corporate price').first().click();
+  await text('offer.terms').waitFor();
+  await look('featured-offer');
+  await button('common.back').click();
   await page.getByRole('searchbox').fill('zzz');
   await text('home.noMatch').waitFor();
   await look('no-match');

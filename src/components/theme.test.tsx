@@ -37,6 +37,13 @@ test.each(['light', 'dark'])('in %s, all text has a contrast of 4.5 on its groun
   ).toEqual([]);
 });
 
+test.each(['light', 'dark'])('in %s, a card whose artwork is white can be read', scheme => {
+  const { inverse, shade, sheen } = PALETTES[scheme];
+  const opacity = color => parseInt(color.slice(7), 16) / 255;
+  const grey = 255 * (1 - opacity(shade) * (1 - opacity(sheen)));
+  expect(contrast(inverse, Math.ceil(grey).toString(16).repeat(3))).toBeGreaterThanOrEqual(4.5);
+});
+
 test.each([
   ['light', 'dark-content'],
   ['dark', 'light-content'],

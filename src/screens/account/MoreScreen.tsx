@@ -45,7 +45,7 @@ export function MoreScreen() {
               onPress={() => navigation.navigate('Dining')}
             />
             <TextRow
-              icon="bar-chart"
+              icon="tag"
               title={t('prices.title')}
               onPress={() => navigation.navigate('Prices')}
             />

@@ -24,7 +24,7 @@ export function CardFace({
 }: Props) {
   const { t, rupees } = useWords();
   return (
-    <Panel color={brandColor(brand)} style={style}>
+    <Panel color={brandColor(brand)} tintUrl={logoUrl} style={style}>
       <View style={styles.top}>
         <Text variant="section" color="inverse" heading={isTitle ? 1 : 2}>
           {brand}

@@ -11,7 +11,7 @@ import { useTextScale } from '../../services/accessibility';
 
 const PARTS = [
   ['GiftCards', 'gift', 'home.giftCards'],
-  ['Prices', 'bar-chart', 'prices.title'],
+  ['Prices', 'tag', 'prices.title'],
   ['Dining', 'coffee', 'dining.title'],
   ['Ads', 'package', 'ads.title'],
   ['Work', 'briefcase', 'work.title'],

@@ -78,7 +78,7 @@ function Search({ navigation, route: { params } }: ScreenProps<'Prices'>) {
         empty={
           isFiltered
             ? { icon: 'search', title: t('prices.noMatch'), hint: t('prices.noMatchHint') }
-            : { icon: 'bar-chart', title: t('prices.empty'), hint: t('prices.emptyHint') }
+            : { icon: 'tag', title: t('prices.empty'), hint: t('prices.emptyHint') }
         }
       />
     </Screen>
