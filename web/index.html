@@ -45,6 +45,10 @@
       input {
         scroll-margin-bottom: 7rem;
       }
+      /* It grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       #announcer {
         position: absolute;
         top: 0;
