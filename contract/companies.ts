@@ -15,7 +15,6 @@ const company = z.object({
   country: z.string().nullable(),
   logoUrl: z.string().nullable(),
   admins: z.int(),
-  outstanding,
 });
 
 const companyForm = z.object({
@@ -30,7 +29,7 @@ export const companyRoutes = {
     access: 'operator',
     summary: 'Companies, with the points that their people hold',
     query: tableQuery('name'),
-    reply: pageOf(company),
+    reply: pageOf(company.extend({ outstanding })),
   },
   'GET /admin/companies/:id': {
     access: 'operator',

@@ -31,17 +31,14 @@ const outstanding = (people: SQL) =>
   }));
 
 const { id, name, country, logoUrl } = companies;
-const OWN = {
+const COMPANY = {
   ...{ id, name, country, logoUrl },
   emailDomains: sql<
     string[]
   >`array(select domain from company_domains where company_id = companies.id order by domain collate "C")`,
-};
-const COMPANY = {
-  ...OWN,
   admins: sql<number>`(select count(*)::int from users where company_id = companies.id and assigned_role = 'admin' and status = 'active')`,
-  outstanding: outstanding(sql`users.company_id = companies.id`),
 };
+const LISTED = { ...COMPANY, outstanding: outstanding(sql`users.company_id = companies.id`) };
 
 async function findCompany(db: Db, companyId: string) {
   const [company] = await db.select(COMPANY).from(companies).where(eq(id, companyId));
@@ -57,7 +54,7 @@ export function serveCompanies(app: App, context: Context): void {
     'GET /admin/companies': ({ query }) =>
       readTable(
         database,
-        { table: companies, id, columns: COMPANY, sorts: { name: { by: companies.nameKey } } },
+        { table: companies, id, columns: LISTED, sorts: { name: { by: companies.nameKey } } },
         query,
       ),
 

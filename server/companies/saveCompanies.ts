@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { nameKey } from '../../contract/names';
 import { isAnyOf, updateMany, upsertMany } from '../db/helpers';
@@ -26,28 +26,39 @@ export interface CompanyInput extends Input {
   country?: string | null;
 }
 
-async function storedCompanies(db: Db) {
-  const rows = await db.select().from(companies);
-  const byId = new Map(rows.map(row => [row.id, { ...row, domains: [] as string[] }]));
-  for (const { domain, companyId } of await db.select().from(companyDomains)) {
-    byId.get(companyId)?.domains.push(domain);
-  }
-  for (const company of byId.values()) company.domains.sort();
-  return new Map([...byId.values()].map(company => [company.nameKey, company]));
+async function storedCompanies(db: Db, which?: SQL) {
+  const domains = sql<
+    string[]
+  >`array(select domain from company_domains where company_id = companies.id)`;
+  const rows = await db
+    .select({ ...getTableColumns(companies), domains })
+    .from(companies)
+    .where(which);
+  return new Map(rows.map(row => [row.nameKey, { ...row, domains: row.domains.sort() }]));
+}
+
+/** The companies that these name, or whose domains they claim. */
+function concernedBy(given: Map<string, CompanyInput>): SQL {
+  const inputs = [...given.values()];
+  return sql`${companies.id} in (
+    select unnest(${sql.param(inputs.flatMap(({ id }) => id ?? []))}::uuid[])
+    union all select id from companies named where name_key = any(${sql.param([...given.keys()])})
+    union all select company_id from company_domains where domain = any(${sql.param(inputs.flatMap(input => input.emailDomains))}))`;
 }
 
 /** Someone whose domain has left their company may no longer see that company's offers. */
-const endStraySessions = sql`
+const endStraySessions = (companyIds: string[]) => sql`
   delete from sessions using users
-  where users.id = sessions.user_id and users.status = 'active' and not exists (
-    select from company_domains
-    where domain = split_part(users.email, '@', 2) and company_id = users.company_id)`;
+  where users.id = sessions.user_id and users.status = 'active' and users.company_id = any(${sql.param(companyIds)})
+    and not exists (
+      select from company_domains
+      where domain = split_part(users.email, '@', 2) and company_id = users.company_id)`;
 
 export async function saveCompanies(change: Change, inputs: CompanyInput[]): Promise<void> {
   const given = await distinctInputs(change, inputs, input => nameKey(input.name), {
     name: nameKey,
   });
-  const stored = await storedCompanies(change.db);
+  const stored = await storedCompanies(change.db, concernedBy(given));
 
   const byId = new Map([...stored.values()].map(company => [company.id, company]));
   const storedAs = (key: string, { id }: CompanyInput) => (id ? byId.get(id) : stored.get(key));
@@ -61,6 +72,7 @@ export async function saveCompanies(change: Change, inputs: CompanyInput[]): Pro
 
   const changed: (typeof companies.$inferSelect)[] = [];
   const claims: (typeof companyDomains.$inferSelect)[] = [];
+  const narrowed: string[] = [];
   for (const [key, input] of given) {
     const { line, name, emailDomains } = input;
     const before = storedAs(key, input);
@@ -87,6 +99,7 @@ export async function saveCompanies(change: Change, inputs: CompanyInput[]): Pro
     if (!tally<typeof record>(change, record, before)) continue;
     changed.push({ ...company, ...searchValues(name, ...emailDomains) });
     for (const domain of emailDomains) claims.push({ domain, companyId: id });
+    if (before?.domains.some(domain => !emailDomains.includes(domain))) narrowed.push(id);
   }
 
   change.write(async tx => {
@@ -99,7 +112,7 @@ export async function saveCompanies(change: Change, inputs: CompanyInput[]): Pro
     );
     await upsertMany(tx, companyDomains, claims, { columns: [companyDomains.domain] });
     await mergeQueuedEntries(tx, 'companies_search');
-    if (change.outcome.updated > 0) await tx.execute(endStraySessions);
+    if (narrowed.length > 0) await tx.execute(endStraySessions(narrowed));
   });
 }
 

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { PersonStatus } from '../../contract/access';
-import { upsertMany } from '../db/helpers';
+import { isAnyOf, lookUp, upsertMany } from '../db/helpers';
 import { distinctInputs, tally, type Change, type Input } from '../records/change';
 import { searchValues } from '../search/columns';
 import { staff } from './tables';
@@ -17,8 +17,10 @@ export interface StaffInput extends Input {
 
 export async function saveStaff(change: Change, inputs: StaffInput[]): Promise<void> {
   const given = await distinctInputs(change, inputs, input => input.email, {});
-  const stored = new Map(
-    (await change.db.select().from(staff)).map(member => [member.email, member]),
+  const stored = await lookUp(
+    given.keys(),
+    emails => change.db.select().from(staff).where(isAnyOf(staff.email, emails)),
+    member => member.email,
   );
 
   const changed: (typeof staff.$inferInsert)[] = [];

@@ -1,14 +1,14 @@
+import type { Reply } from '../../../contract/routes';
 import { call } from '../../api/client';
 import { useWords } from '../../i18n/useWords';
 import type { Close } from '../../parts/Dialog';
 import { FormDialog } from '../../parts/FormDialog';
-import type { RowOf } from '../../parts/Table';
 
 export function CompanyForm({
   company,
   onClose,
 }: {
-  company?: RowOf<'GET /admin/companies'>;
+  company?: Reply<'GET /admin/companies/:id'>;
   onClose: Close;
 }) {
   const { t } = useWords();
