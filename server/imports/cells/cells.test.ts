@@ -98,3 +98,16 @@ test('only the demo takes http, and only on loopback', () => {
   expect(() => link('http://127.0.0.1:3000/shop', {})).toThrow('https');
   expect(link('HTTPS://shop.example/a b', {})).toBe('https://shop.example/a%20b');
 });
+
+test('an id that was formatted as a number is refused, unless it is written as text', () => {
+  const id = code(20);
+  for (const cell of ['123.0', '123,00', '1,234', '12,34,567.00'])
+    expect(() => id(cell), cell).toThrow('decimals or commas');
+  expect(['="123.0"', '1.10', '12.5', 'A.0', '1.0.0'].map(id)).toEqual([
+    '123.0',
+    '1.10',
+    '12.5',
+    'A.0',
+    '1.0.0',
+  ]);
+});

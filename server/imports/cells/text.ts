@@ -34,6 +34,9 @@ export const prose = (read: (cell: string) => string) => (cell: string) => {
   return read(cell);
 };
 
+/** Taken as text, 123.0 would be another order than 123, and be paid again. */
+const AS_A_NUMBER = /^\d+([.,]00?|(,\d{2,3})+(\.00?)?)$/;
+
 /** A code, PIN or reference. It is never quoted in a message, since it may be a secret. */
 export function code(maxLength: number) {
   const read = text(maxLength);
@@ -45,6 +48,10 @@ export function code(maxLength: number) {
         'a spreadsheet has damaged this value by turning it into a number such as 8.09092E+15. Use the original file, or format the column as text before opening it',
       );
     }
+    if (AS_A_NUMBER.test(cell))
+      throw new BadCell(
+        'a spreadsheet seems to have given this value decimals or commas, as in 123.0. Use the original file, or write ="123.0" if that is meant',
+      );
     return value;
   };
 }
