@@ -56,8 +56,8 @@ export function createSharedItems<Item extends { id: string }>(
   };
 }
 
-export const pageJson = <Shown extends Page<string | undefined>>({ items, ...rest }: Shown) =>
-  `{"items":[${items.filter(Boolean).join()}],${JSON.stringify(rest).slice(1)}`;
+export const pageJson = ({ items, ...rest }: Page<string | undefined>, more?: object) =>
+  `{"items":[${items.filter(Boolean).join()}],${JSON.stringify({ ...rest, ...more }).slice(1)}`;
 
 /** Fastify sends text or bytes of this type as they are, so to the client they are the route's reply. */
 export function asReply(reply: FastifyReply, json: string | Buffer): never {

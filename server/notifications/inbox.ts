@@ -91,13 +91,13 @@ export function createInbox(db: Db) {
       const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
       const [inbox] = await page({ userId, before, rows: rowsToFetch(limit) });
       if (!inbox) throw signInAgain();
-      const { items, nextCursor } = toPage(
+      const found = toPage(
         inbox.lines?.split('\n') ?? [],
         limit,
         line => rowIn(line).id,
         line => wordedOnce(line, inbox.locale),
       );
-      return pageJson({ items, nextCursor, unread: inbox.unread });
+      return pageJson(found, { unread: inbox.unread });
     },
 
     async markRead(userId: string, { ids, upTo }: { ids?: string[]; upTo?: string }) {
