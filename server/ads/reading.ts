@@ -53,7 +53,8 @@ const LISTED = { id: ads.id, seq: ads.seq, version: versionOf(ads) };
 
 function listFiltered(database: Database, reader: Identity, query: AdsQuery) {
   const { category, minPrice, maxPrice, mine } = query;
-  const paise = sql`${ads.pricePaise}::bigint`;
+  // A bound may be too large for the column. Casting the column instead would hide its statistics.
+  const paise = (rupees: number) => sql`${toPaise(rupees)}::bigint`;
   return readTable(
     database,
     {
@@ -69,8 +70,8 @@ function listFiltered(database: Database, reader: Identity, query: AdsQuery) {
       where: and(
         isVisibleAd(reader),
         category && inArray(ads.category, category),
-        minPrice === undefined ? undefined : gte(paise, toPaise(minPrice)),
-        maxPrice === undefined ? undefined : lte(paise, toPaise(maxPrice)),
+        minPrice === undefined ? undefined : gte(ads.pricePaise, paise(minPrice)),
+        maxPrice === undefined ? undefined : lte(ads.pricePaise, paise(maxPrice)),
       ),
     },
     { ...query, sort: 'newest' },
