@@ -182,7 +182,7 @@ export async function answerClaim(change: Change, id: string, verdict: Verdict):
     return orderId;
   }
   const { amountPaise = claim.amountPaise } = verdict;
-  const isReturnable = addDays(orderedOn, windowDays ?? RETURN_WINDOW_DAYS) > daysFromToday(0);
+  const isReturnable = addDays(orderedOn, windowDays ?? RETURN_WINDOW_DAYS) > change.today;
   const order = { click, orderKey: codeKey(orderId), orderId, orderedOn, parts: [] };
   const { entry } = planEntry(change, order, 0, {
     status: isReturnable ? 'pending' : 'confirmed',

@@ -13,7 +13,7 @@ import { notFound } from '../errors';
 import { addRoutes } from '../http/routes';
 import { logoColumn } from '../logos/logos';
 import { companyColumns } from './companiesFile';
-import { saveCompanies, type CompanyInput } from './saveCompanies';
+import { domainsOfCompany, saveCompanies, type CompanyInput } from './saveCompanies';
 import { companies } from './tables';
 
 /** The points of people who match, in rupees. An erased person's wallet is nobody's, and is left out. */
@@ -33,9 +33,7 @@ const outstanding = (people: SQL) =>
 const { id, name, country, logoUrl } = companies;
 const COMPANY = {
   ...{ id, name, country, logoUrl },
-  emailDomains: sql<
-    string[]
-  >`array(select domain from company_domains where company_id = companies.id order by domain collate "C")`,
+  emailDomains: domainsOfCompany,
   admins: sql<number>`(select count(*)::int from users where company_id = companies.id and assigned_role = 'admin' and status = 'active')`,
 };
 const LISTED = { ...COMPANY, outstanding: outstanding(sql`users.company_id = companies.id`) };

@@ -26,15 +26,16 @@ export interface CompanyInput extends Input {
   country?: string | null;
 }
 
+export const domainsOfCompany = sql<
+  string[]
+>`array(select domain from company_domains where company_id = companies.id order by domain collate "C")`;
+
 async function storedCompanies(db: Db, which?: SQL) {
-  const domains = sql<
-    string[]
-  >`array(select domain from company_domains where company_id = companies.id)`;
   const rows = await db
-    .select({ ...getTableColumns(companies), domains })
+    .select({ ...getTableColumns(companies), domains: domainsOfCompany })
     .from(companies)
     .where(which);
-  return new Map(rows.map(row => [row.nameKey, { ...row, domains: row.domains.sort() }]));
+  return new Map(rows.map(row => [row.nameKey, row]));
 }
 
 /** The companies that these name, or whose domains they claim. */

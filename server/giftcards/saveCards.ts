@@ -148,7 +148,7 @@ async function writeCards(tx: Db, { outcome, count }: Change, planned: Planned[]
 /** A code is one card, whatever its brand and however it is punctuated. */
 export async function saveCards(change: Change, inputs: CardInput[]): Promise<void> {
   const { db, keys, outcome } = change;
-  const days = { today: daysFromToday(0), soonest: daysFromToday(MIN_CARD_DAYS) };
+  const days = { today: change.today, soonest: daysFromToday(MIN_CARD_DAYS) };
   const brands = await planBrands(change, inputs);
   const given = await distinctInputs(
     change,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, daysFromToday, type Day } from '../../contract/calendar';
+import { addDays, type Day } from '../../contract/calendar';
 import { nameKey } from '../../contract/names';
 import { VERIFIED_FOR_DAYS } from '../../contract/offers.rules';
 import { companyDomains } from '../companies/tables';
@@ -91,7 +91,7 @@ function verificationOf(
 
 export async function saveOffers(change: Change, inputs: OfferInput[]): Promise<void> {
   const { db, outcome } = change;
-  const today = daysFromToday(0);
+  const { today } = change;
   const given = await distinctInputs(change, inputs, input => codeKey(input.ref), {
     ref: codeKey,
     merchant: nameKey,
