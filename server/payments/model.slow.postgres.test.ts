@@ -79,6 +79,9 @@ test.each([1, 2])(
       () => age(pick([1, 6])),
     ];
 
+    // Once the stock has run out, every order that can be picked gets paid. This buyer walks away.
+    await buy();
+    const abandoned = placed.pop();
     await buy();
     pay();
     for (let step = 0; step < STEPS; step += 4) {
@@ -151,6 +154,7 @@ test.each([1, 2])(
     expect(new Set(orders.map(order => order.status))).toEqual(
       new Set(['issued', 'failed', 'refunded']),
     );
+    expect(orders.find(({ id }) => id === abandoned.id).cause).toBe('lapsed');
     expect(orders.map(order => order.cause)).toEqual(
       expect.arrayContaining(['voided', 'unfilled']),
     );
