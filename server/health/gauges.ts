@@ -12,16 +12,15 @@ interface QueueRow {
   oldestDueSeconds: number;
 }
 
+/** The counts are the queue's own, which it makes each minute. The age is live, so a queue that has stopped still shows. */
 const QUEUES = sql`
-  select queue.name,
-    count(*) filter (where state < 'active' and start_after <= now())::int as due,
-    count(*) filter (where state < 'active' and start_after > now())::int as waiting,
-    count(*) filter (where state = 'active')::int as running,
-    count(*) filter (where state = 'failed')::int as failed,
-    coalesce(extract(epoch from now() - min(job.created_on) filter (
-      where state in ('retry', 'active') or (state = 'created' and start_after <= now()))), 0)::float8 as "oldestDueSeconds"
-  from pgboss.queue left join pgboss.job on job.name = queue.name and state <> 'completed'
-  where queue.name not like '\\_\\_%' group by 1`;
+  select name, ready_count as due, deferred_count as waiting, active_count as running, failed_count as failed,
+    extract(epoch from now() - least(now(),
+      (select min(start_after) from pgboss.job where name = queue.name and state = 'created' and not blocked),
+      (select min(created_on) from (
+        select created_on from pgboss.job where name = queue.name and state in ('retry', 'active') offset 0) begun)
+    ))::float8 as "oldestDueSeconds"
+  from pgboss.queue where name not like '\\_\\_%'`;
 
 export function createGauges({ database, mailer, metrics: { registry } }: Context) {
   const gauge = <Label extends string>(name: string, help: string, ...labelNames: Label[]) =>

@@ -1,3 +1,4 @@
+import { PgBoss } from 'pg-boss';
 import { expect, test } from 'vitest';
 import { onPostgres, OPERATOR_TOKEN } from '../../testing/storage';
 import { advanceClock, startBackend } from '../testing/backend';
@@ -10,6 +11,14 @@ async function metrics() {
   expect(headers.get('content-type')).toMatch(/^text\/plain; version=0.0.4/);
   const lines = body.split('\n').filter(line => line.startsWith('perks_'));
   return Object.fromEntries(lines.map(line => line.split(/ (?=\S+$)/)).map(([k, v]) => [k, +v]));
+}
+
+/** The queue counts its jobs by the database's clock, which a test cannot move. */
+async function aMinutePasses() {
+  await backend.query('update pgboss.queue set monitor_on = null, monitor_claim_on = null');
+  const boss = await new PgBoss({ ...backend.database.queue, registerInstance: false }).start();
+  await boss.supervise();
+  await boss.stop();
 }
 
 test('metrics time requests by route, and hold no id or address', async () => {
@@ -42,6 +51,7 @@ test('a dead relay shows before anyone tries to sign in, with the mail that wait
   await asha.do('POST', '/me/deletion-request');
   await backend.catchUp();
   await backend.query("update pgboss.job set created_on = now() - interval '90s'");
+  await aMinutePasses();
   const all = await metrics();
   expect(all).toMatchObject({
     perks_mail_up: 0,
@@ -67,4 +77,11 @@ test('a relay that answers and refuses all mail is down, and one that lacks a ma
   backend.mailbox.relay.refusal = undefined;
   await backend.start(`asha@${domain}`);
   expect(await health()).toEqual({ ok: true });
+});
+
+test('a job that was held for the night is as late as the time since morning', async () => {
+  await backend.query(`update pgboss.queue set paused_on = now() where name = 'push'`);
+  await backend.query(`insert into pgboss.job (name, created_on, start_after)
+    values ('push', now() - interval '9 hours', now() - interval '200s'), ('push', now() - interval '9 hours', now() + interval '1 hour')`);
+  expect((await metrics())['perks_job_age_seconds{queue="push"}']).toBeCloseTo(200, -2);
 });

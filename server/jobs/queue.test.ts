@@ -1,8 +1,11 @@
+import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { DAY_MS } from '../../contract/calendar';
+import { pushJob } from '../notifications/jobs';
 import { deletionMail } from '../people/deletionMail';
 import { startBackend } from '../testing/backend';
 import { deployment } from '../testing/processes';
+import { insertJobs } from './queue';
 
 const backend = await startBackend();
 
@@ -24,6 +27,17 @@ test('housekeeping is on the Indian hour', async () => {
   expect(
     await backend.query("select name, cron from pgboss.schedule where name = 'housekeeping'"),
   ).toEqual([{ name: 'housekeeping', cron: '30 * * * *' }]);
+});
+
+test('the planner learns of a rush of jobs as it begins', async () => {
+  await backend.database.db.execute(
+    insertJobs(pushJob, sql`select '{}'::jsonb from generate_series(1, 150)`),
+  );
+  await backend.catchUp('push');
+  const [{ names }] = await backend.query(
+    "select most_common_vals::text as names from pg_stats where tablename = 'job' and attname = 'name'",
+  );
+  expect(names).toMatch(/^{push\b/);
 });
 
 test('a job outlives kill -9, and a start does the housekeeping that is due', async () => {

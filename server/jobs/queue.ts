@@ -15,6 +15,8 @@ const MINUTE_S = 60;
 const HOUR_S = 60 * MINUTE_S;
 export const DAY_S = 24 * HOUR_S;
 const STOP_TIMEOUT_MS = 3000;
+/** A batch of this many has a backlog behind it. */
+const RUSH = 100;
 
 /** A failed job is tried again for about a day. A dead server's job is noticed by its silence. */
 const DEFAULTS: QueueOptions = {
@@ -75,7 +77,16 @@ export function createJobs(database: Database) {
     maintenanceIntervalSeconds: HOUR_S,
   });
 
+  // A planner that has not seen a rush coming reads all of it for each job that it takes.
+  let analyzedAt = -Infinity;
+  async function showPlannerTheRush() {
+    if (performance.now() - analyzedAt < MINUTE_S * 1000) return;
+    analyzedAt = performance.now();
+    await boss.getDb().executeSql('analyze (skip_locked) pgboss.job');
+  }
+
   async function runBatch({ name, run }: Worker, jobs: JobWithMetadata[], report: Report) {
+    if (jobs.length >= RUSH) await showPlannerTheRush();
     const later: JobInsert[] = [];
     const failures: unknown[] = [];
     const results = await Promise.all(
