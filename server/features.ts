@@ -55,6 +55,7 @@ import { servePhotos } from './photos/routes';
 import { fetchFeeds } from './prices/feeds';
 import { pricesFile } from './prices/pricesFile';
 import { servePrices } from './prices/routes';
+import { doRecount } from './recount';
 import { serveRestore } from './restore/routes';
 import { serveRewards } from './rewards/routes';
 import { serveStaff } from './staff/routes';
@@ -114,6 +115,7 @@ export const SERVICES: ((app: App, context: Context) => void)[] = [
 
 export const WORKERS: ((context: Context) => Worker)[] = [
   doHousekeeping,
+  doRecount,
   mailAboutDeletion,
   mailAboutNewEmail,
   sendPushes,

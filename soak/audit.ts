@@ -89,6 +89,12 @@ export async function audit({ query, servers: [server], razorpay, mailbox }, wor
     assert.deepEqual([balance - owed, pending], [person.points - spent, 0], 'points');
     orders.push(...theirs);
   }
+  const outstanding = (await server.asOperator('GET', '/admin/outstanding')).body;
+  assert.deepEqual(
+    await column("select sum(points) from ledger_entries where status = 'confirmed'"),
+    [String(Math.round((outstanding.balance - outstanding.owed) * 10))],
+    'points outstanding',
+  );
   const cards = new Map(orders.flatMap(({ id, code }) => (code ? [[id, code]] : [])));
   for (const [id, code] of world.codes) assert.equal(cards.get(id), code, 'an acknowledged card');
   assert.equal(new Set(cards.values()).size, cards.size, 'a code was issued twice');

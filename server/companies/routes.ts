@@ -1,34 +1,17 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { companyRoutes } from '../../contract/companies';
-import { pointsInRupees } from '../../contract/points';
-import type { Points } from '../../contract/rewards';
 import { readForm, renamed, saveForm } from '../admin/form';
 import { readTable } from '../admin/table';
 import type { App, Context } from '../context';
-import { only } from '../db/helpers';
-import { instance } from '../db/tables';
 import type { Db } from '../db/types';
 import { notFound } from '../errors';
 import { addRoutes } from '../http/routes';
 import { logoColumn } from '../logos/logos';
 import { companyColumns } from './companiesFile';
+import { allOutstanding, withOutstanding } from './outstanding';
 import { domainsOfCompany, saveCompanies, type CompanyInput } from './saveCompanies';
 import { companies } from './tables';
-
-/** The points of people who match, in rupees. An erased person's wallet is nobody's, and is left out. */
-const outstanding = (people: SQL) =>
-  sql`(select json_build_object(
-      'balance', coalesce(sum(greatest(net, 0)), 0),
-      'pending', coalesce(sum(pending_points), 0),
-      'owed', coalesce(sum(greatest(-net, 0)), 0))
-    from users join wallets on wallets.id = users.wallet_id left join earnings on earnings.wallet_id = wallets.id,
-      lateral (select moved_points + coalesce(confirmed_points, 0) as net) total
-    where ${people})`.mapWith(({ balance, pending, owed }: Points) => ({
-    balance: pointsInRupees(balance),
-    pending: pointsInRupees(pending),
-    owed: pointsInRupees(owed),
-  }));
 
 const { id, name, country, logoUrl } = companies;
 const COMPANY = {
@@ -36,7 +19,6 @@ const COMPANY = {
   emailDomains: domainsOfCompany,
   admins: sql<number>`(select count(*)::int from users where company_id = companies.id and assigned_role = 'admin' and status = 'active')`,
 };
-const LISTED = { ...COMPANY, outstanding: outstanding(sql`users.company_id = companies.id`) };
 
 async function findCompany(db: Db, companyId: string) {
   const [company] = await db.select(COMPANY).from(companies).where(eq(id, companyId));
@@ -49,12 +31,14 @@ export function serveCompanies(app: App, context: Context): void {
   const columns = { ...companyColumns, logoUrl: logoColumn };
 
   addRoutes(app, companyRoutes, {
-    'GET /admin/companies': ({ query }) =>
-      readTable(
+    async 'GET /admin/companies'({ query }) {
+      const page = await readTable(
         database,
-        { table: companies, id, columns: LISTED, sorts: { name: { by: companies.nameKey } } },
+        { table: companies, id, columns: COMPANY, sorts: { name: { by: companies.nameKey } } },
         query,
-      ),
+      );
+      return { ...page, items: await withOutstanding(database.searches, page.items) };
+    },
 
     'GET /admin/companies/:id': ({ params }) => findCompany(database.searches, params.id),
 
@@ -81,7 +65,6 @@ export function serveCompanies(app: App, context: Context): void {
         };
       }),
 
-    'GET /admin/outstanding': async () =>
-      only(await database.searches.select({ total: outstanding(sql`true`) }).from(instance)).total,
+    'GET /admin/outstanding': () => allOutstanding(database.searches),
   });
 }

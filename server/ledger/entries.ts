@@ -7,17 +7,16 @@ import type { Db } from '../db/types';
 import { ledgerEntries as entries, netPoints, wallets } from './tables';
 
 /** Points that were taken back after they were spent are owed, and later credits pay that off first. */
-export const selectTotals = (db: Db) =>
-  db
-    .select({
-      balance: sql`greatest(${netPoints}, 0)`.mapWith(Number),
-      pending:
-        sql`coalesce((select pending_points from earnings where wallet_id = wallets.id), 0)`.mapWith(
-          Number,
-        ),
-      owed: sql`greatest(-${netPoints}, 0)`.mapWith(Number),
-    } satisfies Record<keyof Points, unknown>)
-    .from(wallets);
+export const walletTotals = {
+  balance: sql`greatest(${netPoints}, 0)`.mapWith(Number),
+  pending:
+    sql`coalesce((select pending_points from earnings where wallet_id = wallets.id), 0)`.mapWith(
+      Number,
+    ),
+  owed: sql`greatest(-${netPoints}, 0)`.mapWith(Number),
+} satisfies Record<keyof Points, unknown>;
+
+export const selectTotals = (db: Db) => db.select(walletTotals).from(wallets);
 
 /** The day on which an earning's return window closes. */
 export const confirmsOn =

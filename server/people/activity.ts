@@ -1,8 +1,8 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { daysFromToday, mondayOf, type Day } from '../../contract/calendar';
 import { only } from '../db/helpers';
 import type { Db } from '../db/types';
-import { users, weeklyUse } from './tables';
+import { headcounts, users, weeklyUse } from './tables';
 
 const WEEKS_SHOWN = 12;
 const ACTIVE_WITHIN_DAYS = 30;
@@ -23,19 +23,33 @@ export async function noteActive(db: Db, userIds: string[], today: Day): Promise
     on conflict (company_id, monday) do update set people = weekly_use.people + excluded.people`);
 }
 
+/** Leaves one row for each company and day. */
+export async function mergeHeadcounts(tx: Db): Promise<void> {
+  await tx.execute(sql`
+    with parts as (
+      delete from ${headcounts} part
+      using (select distinct company_id, last_active_on from ${headcounts} where not is_merged) changed
+      where part.company_id = changed.company_id and part.last_active_on is not distinct from changed.last_active_on
+      returning part.*
+    )
+    insert into ${headcounts} (company_id, last_active_on, people, joined, is_merged)
+    select company_id, last_active_on, sum(people), sum(joined), true from parts
+    group by 1, 2 having sum(people) <> 0 or sum(joined) <> 0`);
+}
+
 export async function findAdoption(db: Db, companyId: string) {
   const today = daysFromToday(0);
+  const total = (sum: SQL) => sql`coalesce(${sum}, 0)`.mapWith(Number);
   const counts = await db
     .select({
-      people: sql`count(*)`.mapWith(Number),
-      joined: sql`count(${users.joinedOn})`.mapWith(Number),
-      active:
-        sql`count(*) filter (where ${users.lastActiveOn} > ${daysFromToday(-ACTIVE_WITHIN_DAYS)})`.mapWith(
-          Number,
-        ),
+      people: total(sql`sum(people)`),
+      joined: total(sql`sum(joined)`),
+      active: total(
+        sql`sum(people) filter (where last_active_on > ${daysFromToday(-ACTIVE_WITHIN_DAYS)})`,
+      ),
     })
-    .from(users)
-    .where(and(eq(users.companyId, companyId), eq(users.status, 'active')));
+    .from(headcounts)
+    .where(eq(headcounts.companyId, companyId));
   const used = await db
     .select()
     .from(weeklyUse)

@@ -93,6 +93,27 @@ export const weeklyUse = pgTable(
   t => [primaryKey({ columns: [t.companyId, t.monday] })],
 );
 
+/**
+ * A company's rows add up to its people who have not left. Triggers on `users` only ever add rows, so a
+ * sign-in never waits for a roster's import, and `mergeHeadcounts` keeps them few.
+ */
+export const headcounts = pgTable(
+  'headcounts',
+  {
+    companyId: companyId(),
+    lastActiveOn: date('last_active_on'),
+    people: integer('people').notNull(),
+    joined: integer('joined').notNull(),
+    isMerged: boolean('is_merged').notNull().default(false),
+  },
+  t => [
+    index('headcounts_by_company').on(t.companyId),
+    index('headcounts_to_merge')
+      .on(t.companyId)
+      .where(sql`not ${t.isMerged}`),
+  ],
+);
+
 /** A column whose row is erased with that person. */
 export const personId = (name: string) =>
   uuid(name)

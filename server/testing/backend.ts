@@ -4,6 +4,7 @@ import { clientOf } from '../../testing/client';
 import { startMailbox } from '../../testing/mailbox';
 import { newStorage, OPERATOR_TOKEN, SECRET } from '../../testing/storage';
 import { smtpMailer } from '../mail/smtp';
+import { recount } from '../recount';
 import { startServer } from '../server';
 
 /** The real server for one test file. It runs in this process, so that tests can move its clock. */
@@ -57,6 +58,7 @@ export async function startBackend(given, options) {
     async dump() {
       await catchUp('deal-news');
       await catchUp('announcement');
+      await recount(database);
       const tables = await query("select tablename from pg_tables where schemaname = 'public'");
       const rows = tables.map(({ tablename }) => `select t::text as row from ${tablename} t`);
       return (await query(`${rows.join(' union all ')} order by 1`))

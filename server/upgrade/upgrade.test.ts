@@ -35,6 +35,17 @@ onTheDay('the console finds all that 0.1.0 stored, and everyone has a name', asy
   expect(await operator.all(`/admin/people?companyId=${acme.id}&q=mira`)).toMatchObject([
     { name: 'Mira', role: 'employee', joinedOn: expect.any(String) },
   ]);
+  const everyone = await operator.all(`/admin/people?companyId=${acme.id}`);
+  expect(await operator.get(`/admin/adoption?companyId=${acme.id}`)).toMatchObject({
+    people: everyone.length,
+    joined: everyone.length,
+  });
+  const sum = total => people.reduce((all, { answers }) => all + answers['/points'][total], 0) / 10;
+  expect(await operator.get('/admin/outstanding')).toEqual({
+    balance: sum('balance'),
+    pending: sum('pending'),
+    owed: 0,
+  });
   expect(await operator.all('/admin/stock?q=fuelo')).not.toEqual([]);
   const [{ name }] = await operator.all('/admin/merchants');
   expect(await operator.all(`/admin/merchants?q=${encodeURIComponent(name)}`)).toMatchObject([

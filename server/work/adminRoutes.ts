@@ -1,6 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { startOfDay } from '../../contract/calendar';
 import { workAdminRoutes } from '../../contract/work.admin';
 import { financialYear } from '../../contract/work.rules';
 import { readForm, saveForm } from '../admin/form';
@@ -12,14 +11,13 @@ import { invalidField, notFound } from '../errors';
 import { addRoutes } from '../http/routes';
 import { email, paragraphs, text } from '../imports/cells/text';
 import { required } from '../imports/columns';
-import { users } from '../people/tables';
 import type { Change } from '../records/change';
 import { searchText } from '../search/words';
 import { announce, announcementJob } from './announce';
 import { findRecipients, readAwardList } from './awards';
 import { movePool, nameOfCompany, poolOf } from './pool';
 import { ANNOUNCEMENT, pointsAwarded } from './routes';
-import { announcements, fundings } from './tables';
+import { announcements, awardees, fundings } from './tables';
 
 const WORDS = { title: required(text(120)), body: required(paragraphs(5000)) };
 
@@ -122,22 +120,15 @@ export function serveWorkAdmin(app: App, context: Context): void {
 
     'GET /admin/awards'({ actor, query }) {
       const year = query.year ?? financialYear(Date.now());
-      const inYear = sql`from awards where company_id = ${companyFor(actor, query.companyId)}
-        and created_at >= ${startOfDay(`${year}-04-01`)} and created_at < ${startOfDay(`${year + 1}-04-01`)}`;
-      const { id, name, employeeId } = users;
+      const { userId: id, companyId, name, employeeId, awards, points } = awardees;
       return readTable(
         database,
         {
-          table: users,
+          table: awardees,
           id,
           sorts: { name: { by: sql`lower(${name})` } },
-          scope: sql`${id} in (select user_id ${inYear})`,
-          searchIn: sql`${users.searchText}`,
-          columns: {
-            ...{ id, name, employeeId, email: users.email },
-            awards: sql<number>`(select count(*)::int ${inYear} and user_id = users.id)`,
-            points: sql<number>`(select sum(points)::float8 ${inYear} and user_id = users.id)`,
-          },
+          scope: and(eq(companyId, companyFor(actor, query.companyId)), eq(awardees.year, year)),
+          columns: { id, name, employeeId, email: awardees.email, awards, points },
         },
         query,
       );

@@ -6,6 +6,7 @@ import { defineJob, type Jobs, type Worker } from '../jobs/queue';
 import { addEntries } from '../ledger/entries';
 import { broadcast, reword } from '../notifications/broadcast';
 import { notify } from '../notifications/notify';
+import { mergeQueuedEntries } from '../search/columns';
 import type { Recipient } from './awards';
 import { movePool } from './pool';
 import { announcements, awards } from './tables';
@@ -40,6 +41,7 @@ export async function announce(
       paid.map(({ walletId, points }) => ({ walletId, points, type: 'award', reason: title })),
     );
   }
+  await mergeQueuedEntries(tx, 'awardees_search');
   // Under the same key as everyone else's, so that a recipient is told once.
   const notices = recipients.map(({ userId, points }) => ({
     userId,

@@ -1,9 +1,20 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { ANNOUNCEMENT_KINDS } from '../../contract/work.rules';
 import { companyId } from '../companies/tables';
 import { count, createdAt, id } from '../db/columns';
-import { users } from '../people/tables';
+import { personId, users } from '../people/tables';
+import { searchColumns, searchIndex } from '../search/columns';
 
 export const announcements = pgTable(
   'announcements',
@@ -41,7 +52,30 @@ export const awards = pgTable(
   t => [
     unique('awards_once').on(t.announcementId, t.userId),
     index('awards_by_user').on(t.userId, t.createdAt),
-    index('awards_by_company').on(t.companyId, t.createdAt),
+  ],
+);
+
+/**
+ * Each person's awards from one company in one financial year, kept by triggers. Who they are follows
+ * their own row only while they are in that company, so it never learns what another says of them.
+ */
+export const awardees = pgTable(
+  'awardees',
+  {
+    userId: personId('user_id'),
+    companyId: companyId(),
+    year: integer('year').notNull(),
+    awards: integer('awards').notNull(),
+    points: count('points').notNull(),
+    name: text('name').notNull(),
+    email: text('email').notNull(),
+    employeeId: text('employee_id'),
+    ...searchColumns(),
+  },
+  t => [
+    primaryKey({ columns: [t.userId, t.companyId, t.year] }),
+    index('awardees_by_name').on(t.companyId, t.year, sql`lower(${t.name})`, t.userId),
+    searchIndex('awardees_search', t),
   ],
 );
 

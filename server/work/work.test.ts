@@ -160,10 +160,10 @@ test('awards are totalled by person and financial year, and outlive their announ
     [ravi, 800],
   ])
     ids.push((await award(person, points)).body.id);
-  const dated = (id, instant) =>
-    backend.query(`update awards set created_at = '${instant}' where announcement_id = '${id}'`);
-  await dated(ids[0], '2021-03-31T23:59:59+05:30');
-  for (const id of ids.slice(1, 3)) await dated(id, '2021-04-01T00:00:00+05:30');
+  await backend.query(`insert into awards (company_id, user_id, points, created_at)
+    select company_id, id, points, at::timestamptz from users,
+      (values (10, '2021-03-31T23:59:59+05:30'), (20, '2021-04-01T00:00:00+05:30'), (40, '2022-03-31T23:59:59+05:30')) earlier (points, at)
+    where id = '${asha.user.id}'`);
   await admin.do('DELETE', `/admin/announcements/${ids[1]}`);
 
   const totals = async query =>
@@ -173,10 +173,14 @@ test('awards are totalled by person and financial year, and outlive their announ
       points,
     ]);
   expect([await totals('year=2020'), await totals('year=2021'), await totals('q=')]).toEqual([
-    [['Asha Rao', 1, 100]],
-    [['Asha Rao', 2, 600]],
-    [['Ravi', 1, 800]],
+    [['Asha Rao', 1, 10]],
+    [['Asha Rao', 2, 60]],
+    [
+      ['Asha Rao', 3, 700],
+      ['Ravi', 1, 800],
+    ],
   ]);
+  expect(await totals('q=rav')).toEqual([['Ravi', 1, 800]]);
   expect(
     ['2021-03-31T18:29:59Z', '2021-03-31T18:30:00Z'].map(Date.parse).map(financialYear),
   ).toEqual([2020, 2021]);
@@ -191,4 +195,27 @@ test('awards are totalled by person and financial year, and outlive their announ
   expect(
     await backend.query(`select points, user_id from awards where announcement_id = '${ids[3]}'`),
   ).toEqual([{ points: 800, user_id: null }]);
+});
+
+test('an awarded person is listed as their company knows them, and not as their next one does', async () => {
+  const { asha, domain, admin, award } = await company();
+  await award(asha, 100);
+  const { email, company: first } = asha.user;
+  const listed = (q = '') =>
+    backend
+      .asOperator('GET', `/admin/awards?companyId=${first.id}&q=${q}`)
+      .then(({ body }) => body.items);
+
+  await admin.do('PATCH', `/admin/people/${asha.user.id}`, { name: 'Asha Iyer', employeeId: 'A7' });
+  expect(await listed('iyer')).toMatchObject([
+    { name: 'Asha Iyer', employeeId: 'A7', points: 100 },
+  ]);
+
+  await backend.load('companies', [
+    { name: domain, email_domains: `old.${domain}` },
+    { name: `Buyer of ${domain}`, email_domains: domain },
+  ]);
+  await backend.load('people', [{ email, name: 'Asha Menon', employee_id: 'B9' }]);
+  expect(await listed()).toMatchObject([{ name: 'Asha Iyer', employeeId: null, points: 100 }]);
+  expect(await listed('menon')).toEqual([]);
 });
