@@ -56,6 +56,10 @@ const named = (columns: Columns) =>
 /** It changes with every change of the row. */
 export const versionOf = (table: Table) => sql<string>`${table}.xmin::text`;
 
+/** Columns as one value, which the driver reads in much less time than many. Instants must be given as text. */
+export const rowOf = <Wanted extends Columns>(columns: Wanted) =>
+  sql<SelectResultFields<Wanted>>`(select to_json(one) from (select ${named(columns)}) one)`;
+
 /** A query's rows as one value. `rest` is the query from its `from` on. Instants must be given as text. */
 export const rowsOf = <Wanted extends Columns>(columns: Wanted, rest: SQL) =>
   sql<

@@ -2,7 +2,9 @@ import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { GiftCardOrder, OrdersQuery } from '../../contract/payments';
 import type { Page } from '../../contract/shared';
+import { iso } from '../admin/table';
 import type { Context } from '../context';
+import { rowOf } from '../db/batched';
 import type { Db } from '../db/types';
 import { ApiError, notFound } from '../errors';
 import { readCursor, rowsToFetch, toPage } from '../http/paging';
@@ -27,15 +29,19 @@ const money = sql<Money | null>`case when gift_card_orders.price_paise > 0 then 
 /** Selects orders with their cards. `with` clauses of the same names may stand in for the tables. */
 export function selectOrders(source: Pick<ReturnType<Db['with']>, 'select'>) {
   const { id, seq, revision, status, productId, denomination, pointsUsed, pricePaise } = orders;
-  const { usedAt, createdAt, holdsUntil, razorpayOrderId, cause, reason } = orders;
+  const { razorpayOrderId, cause, reason } = orders;
+  const order = rowOf({
+    ...{ id, seq, revision, status, productId, denomination, pointsUsed, pricePaise },
+    ...{ razorpayOrderId, cause, reason, money },
+    ...brandColumns,
+    createdAt: iso(orders.createdAt),
+    usedAt: sql<string | null>`${iso(orders.usedAt)}`,
+    holdsUntil: sql<string | null>`${iso(orders.holdsUntil)}`,
+    expiresOn: giftCards.expiresOn,
+    sealed: sql<string | null>`${giftCards.sealed}`,
+  });
   return source
-    .select({
-      ...{ id, seq, revision, status, productId, denomination, pointsUsed, pricePaise },
-      ...{ usedAt, createdAt, holdsUntil, razorpayOrderId, cause, reason, money },
-      ...brandColumns,
-      expiresOn: giftCards.expiresOn,
-      sealed: giftCards.sealed,
-    })
+    .select({ order })
     .from(orders)
     .leftJoin(giftCards, and(eq(giftCards.id, orders.cardId), sql`${status} = 'issued'`))
     .innerJoin(giftCardProducts, eq(giftCardProducts.id, productId));
@@ -60,7 +66,7 @@ export function createOrders({ database: { db }, keys, razorpay }: Context) {
   const byKey = own(eq(orders.idempotencyKey, sql.placeholder('key'))).prepare('gift_card_order');
   const byId = own(eq(orders.id, sql.placeholder('id'))).prepare('gift_card_order_by_id');
 
-  function toOrder(row: OrderRow): GiftCardOrder {
+  function toOrder({ order: row }: OrderRow): GiftCardOrder {
     const { pricePaise, razorpayOrderId: orderId, money: paid, sealed } = row;
     const isPending = row.status === 'pending';
     return {
@@ -68,9 +74,7 @@ export function createOrders({ database: { db }, keys, razorpay }: Context) {
       ...(sealed ? unsealCard(keys, sealed) : { code: null, pin: null }),
       payMethod: pricePaise > 0 ? 'card' : 'points',
       amountPaid: pricePaise / 100,
-      usedAt: row.usedAt?.toISOString() ?? null,
-      createdAt: row.createdAt.toISOString(),
-      holdsUntil: isPending ? (row.holdsUntil?.toISOString() ?? null) : null,
+      holdsUntil: isPending ? row.holdsUntil : null,
       razorpay:
         isPending && razorpay && orderId
           ? {
@@ -103,7 +107,7 @@ export function createOrders({ database: { db }, keys, razorpay }: Context) {
     ): Promise<Page<GiftCardOrder>> {
       const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
       const rows = await pages[status].execute({ walletId, before, rows: rowsToFetch(limit) });
-      return toPage(rows, limit, row => row.seq, toOrder);
+      return toPage(rows, limit, ({ order }) => order.seq, toOrder);
     },
 
     async findByKey(walletId: string, key: string): Promise<GiftCardOrder | undefined> {
