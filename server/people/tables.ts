@@ -100,7 +100,7 @@ export const weeklyUse = pgTable(
 export const headcounts = pgTable(
   'headcounts',
   {
-    companyId: companyId(),
+    companyId: uuid('company_id').notNull(),
     lastActiveOn: date('last_active_on'),
     people: integer('people').notNull(),
     joined: integer('joined').notNull(),

@@ -41,7 +41,6 @@ CREATE TABLE "awardees" (
 --> statement-breakpoint
 DROP INDEX "awards_by_company";--> statement-breakpoint
 ALTER TABLE "company_points" ADD CONSTRAINT "company_points_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "headcounts" ADD CONSTRAINT "headcounts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "awardees" ADD CONSTRAINT "awardees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "awardees" ADD CONSTRAINT "awardees_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "headcounts_by_company" ON "headcounts" USING btree ("company_id");--> statement-breakpoint
