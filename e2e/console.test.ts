@@ -49,10 +49,11 @@ test('a curator takes a new offer to its verified date in the app, through a los
   })
     .png()
     .toBuffer();
-  await page
-    .locator('input[type=file]')
-    .setInputFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
+  const picker = page.locator('input[type=file]');
+  await picker.setInputFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
   await page.getByRole('img', { name: 'Logo' }).waitFor();
+  // A browser ignores a second choice of the file that it still holds.
+  expect(await picker.inputValue()).toBe('');
   await look('merchant-form');
   await press('common.save');
   await row('Basket').locator('img').waitFor();

@@ -85,8 +85,8 @@ export const offers = {
   'merchant.rate': { en: 'Cashback (%)', fr: 'Cashback (%)', frCA: 'Remise (%)' },
   'merchant.tracking': { en: 'Tracking link', fr: 'Lien de suivi' },
   'merchant.trackingHint': {
-    en: 'A rate needs one. It holds {clickRef}, and may hold {url}.',
-    fr: 'Obligatoire avec un taux. Il contient {clickRef}, et peut contenir {url}.',
+    en: 'A rate needs one. It holds {clickRef}, and may hold {url}. Any other placeholder is left for the network to fill.',
+    fr: 'Obligatoire avec un taux. Il contient {clickRef}, et peut contenir {url}. Tout autre paramètre est laissé au réseau.',
   },
   'merchant.retired': { en: 'Retired', fr: 'Archivé' },
   'merchant.retireHint': {

@@ -1,7 +1,8 @@
-import { Button, FileButton, Group, Image, Input } from '@mantine/core';
+import { Button, Group, Image, Input } from '@mantine/core';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
-import { call } from '../api/client';
+import { call, refusalOf } from '../api/client';
 import { useWords } from '../i18n/useWords';
+import { FileChooser, PICTURE_TYPES } from './FileChooser';
 
 /** A form is not sent while one of these is under way. */
 export const UPLOAD = { mutationKey: ['upload'] };
@@ -15,7 +16,7 @@ interface Props {
 }
 
 export function LogoField({ label, url, onChange }: Props) {
-  const { t } = useWords();
+  const { t, failure } = useWords();
   const upload = useMutation({
     mutationKey: UPLOAD.mutationKey,
     mutationFn: (file: File) => call('POST /admin/logos', { file }),
@@ -26,20 +27,16 @@ export function LogoField({ label, url, onChange }: Props) {
       label={label}
       labelElement="div"
       description={t('logo.hint')}
-      error={upload.isError && t('logo.failed')}
+      error={upload.error && (refusalOf(upload.error) ? t('logo.failed') : failure(upload.error))}
     >
       <Group gap="xs" my={4}>
         {url && <Image src={url} alt={label} w={48} h={48} fit="contain" bg="white" radius="md" />}
-        <FileButton
-          accept="image/png,image/jpeg,image/webp"
-          onChange={file => file && upload.mutate(file)}
-        >
-          {props => (
-            <Button {...props} variant="default" loading={upload.isPending}>
-              {t('logo.choose')}
-            </Button>
-          )}
-        </FileButton>
+        <FileChooser
+          label={t('logo.choose')}
+          accept={PICTURE_TYPES}
+          loading={upload.isPending}
+          onChoose={file => upload.mutate(file)}
+        />
         {url && (
           <Button variant="default" onClick={() => onChange('')}>
             {t('logo.remove')}

@@ -1,9 +1,10 @@
-import { Button, CloseButton, FileButton, Group, Image, Input } from '@mantine/core';
+import { CloseButton, Group, Image, Input } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { MAX_MENU_PAGES } from '../../../contract/dining.rules';
 import { call, refusalOf } from '../../api/client';
 import { useWords } from '../../i18n/useWords';
+import { FileChooser, PICTURE_TYPES } from '../../parts/FileChooser';
 import { UPLOAD } from '../../parts/LogoField';
 
 interface Props {
@@ -50,18 +51,14 @@ export function MenuField({ value, error, onChange }: Props) {
             />
           </Group>
         ))}
-        <FileButton multiple accept="image/png,image/jpeg,image/webp" onChange={upload.mutate}>
-          {props => (
-            <Button
-              {...props}
-              variant="default"
-              loading={upload.isPending}
-              disabled={urls.length >= MAX_MENU_PAGES}
-            >
-              {t('menu.add')}
-            </Button>
-          )}
-        </FileButton>
+        <FileChooser
+          multiple
+          label={t('menu.add')}
+          accept={PICTURE_TYPES}
+          loading={upload.isPending}
+          disabled={urls.length >= MAX_MENU_PAGES}
+          onChoose={(...files) => upload.mutate(files)}
+        />
       </Group>
     </Input.Wrapper>
   );

@@ -1,15 +1,15 @@
-import { Button, FileButton, Group, NativeSelect, Paper, Stack, Text, Title } from '@mantine/core';
+import { Group, NativeSelect, Paper, Stack, Text, Title } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { IMPORT_TOTALS, kindsFor } from '../../../contract/imports.rules';
 import { useRead } from '../../api/hooks';
 import { useSession } from '../../api/session';
 import { useWords } from '../../i18n/useWords';
+import { FileChooser, TABLE_TYPES } from '../../parts/FileChooser';
 import { Failure } from '../../parts/Notice';
 import { Heading } from '../../parts/Page';
 import { Table, type RowOf } from '../../parts/Table';
 import { useFilters } from '../../parts/useFilters';
-import { copyOf, FILE_TYPES } from './copyOf';
+import { copyOf } from './copyOf';
 import { Run } from './Run';
 import { SourceChoice, useSources } from './SourceChoice';
 
@@ -30,12 +30,9 @@ export function ImportsPage() {
     .join(', ');
   const { chosen: source } = useSources(kind, role !== 'admin');
   const chosen = useMutation({ mutationFn: copyOf });
-  const clearPicker = useRef<() => void>(null);
 
-  function choose(file: File | null | undefined) {
+  function choose(file: File | undefined) {
     if (file) chosen.mutate(file);
-    // So that the same file can be chosen again once it is mended.
-    clearPicker.current?.();
   }
 
   return (
@@ -69,13 +66,7 @@ export function ImportsPage() {
       >
         <Stack align="center" ta="center" gap="xs">
           <Text>{t('import.drop')}</Text>
-          <FileButton onChange={choose} resetRef={clearPicker} accept={FILE_TYPES}>
-            {props => (
-              <Button {...props} variant="default">
-                {t('import.choose')}
-              </Button>
-            )}
-          </FileButton>
+          <FileChooser label={t('import.choose')} accept={TABLE_TYPES} onChoose={choose} />
           {columns && !source && (
             <Text size="sm" c="dimmed">
               {t('import.columns', { columns })}

@@ -1,13 +1,13 @@
-import { Button, FileButton, NativeSelect } from '@mantine/core';
+import { Button, NativeSelect } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
 import type { ImportKind } from '../../../contract/imports.rules';
 import { call } from '../../api/client';
 import { useRead } from '../../api/hooks';
 import { useWords } from '../../i18n/useWords';
 import { Confirm, useDialog } from '../../parts/Dialog';
+import { FileChooser, TABLE_TYPES } from '../../parts/FileChooser';
 import { useFilters } from '../../parts/useFilters';
-import { copyOf, FILE_TYPES } from './copyOf';
+import { copyOf } from './copyOf';
 import { Refused } from './Run';
 import { SourceForm } from './SourceForm';
 
@@ -29,7 +29,6 @@ export function SourceChoice({ kind }: { kind: ImportKind }) {
   const ours = useRead('GET /admin/file-kinds', {}).data?.items.find(
     each => each.kind === kind,
   )?.columns;
-  const clearPicker = useRef<() => void>(null);
   const sampling = useMutation({
     mutationFn: async (file: File) => call('POST /admin/samples', { file: await copyOf(file) }),
     onSuccess: ({ columns }) =>
@@ -43,7 +42,6 @@ export function SourceChoice({ kind }: { kind: ImportKind }) {
           onClose={close}
         />
       )),
-    onSettled: () => clearPicker.current?.(),
   });
   const forget = ({ id, name }: (typeof all)[number]) =>
     open(close => (
@@ -65,18 +63,14 @@ export function SourceChoice({ kind }: { kind: ImportKind }) {
         value={chosen?.name ?? ''}
         onChange={({ target }) => filters.set({ source: target.value })}
       />
-      <FileButton
+      <FileChooser
         name="sample"
-        onChange={file => file && sampling.mutate(file)}
-        resetRef={clearPicker}
-        accept={FILE_TYPES}
-      >
-        {props => (
-          <Button {...props} variant="default" disabled={!ours} loading={sampling.isPending}>
-            {t('source.map')}
-          </Button>
-        )}
-      </FileButton>
+        label={t('source.map')}
+        accept={TABLE_TYPES}
+        disabled={!ours}
+        loading={sampling.isPending}
+        onChoose={file => sampling.mutate(file)}
+      />
       {chosen && (
         <Button variant="default" onClick={() => forget(chosen)}>
           {t('source.forget')}

@@ -1,7 +1,5 @@
 import {
-  Button,
   CloseButton,
-  FileButton,
   Group,
   Input,
   NumberInput,
@@ -19,6 +17,7 @@ import { MAX_AWARD_POINTS } from '../../../contract/work.rules';
 import { call, refusalOf } from '../../api/client';
 import { useRead } from '../../api/hooks';
 import { useWords } from '../../i18n/useWords';
+import { FileChooser, TABLE_TYPES } from '../../parts/FileChooser';
 import { Failure, Notice } from '../../parts/Notice';
 
 type Award = Reply<'POST /admin/award-lists'>['awards'][number];
@@ -78,17 +77,12 @@ export function AwardsField({ value, error, onChange }: Props) {
           filter={({ options }) => options}
           comboboxProps={{ withinPortal: false }}
         />
-        <FileButton
-          accept=".csv,.tsv,.txt,.xlsx"
-          onChange={file => file && reading.mutate(file)}
-          key={reading.submittedAt}
-        >
-          {props => (
-            <Button {...props} variant="default" loading={reading.isPending}>
-              {t('award.file')}
-            </Button>
-          )}
-        </FileButton>
+        <FileChooser
+          label={t('award.file')}
+          accept={TABLE_TYPES}
+          loading={reading.isPending}
+          onChoose={file => reading.mutate(file)}
+        />
       </Group>
       <Input.Description>{t('award.fileHint')}</Input.Description>
       {refusal?.faults ? (
