@@ -16,6 +16,8 @@ const UPLOAD_TIMEOUT_MS = 300_000;
 export async function buildApp(context: Context, trustProxy: string[]): Promise<App> {
   const app = Fastify({
     logger: { level: 'warn' },
+    // A request logs one line at most, so it needs no logger of its own to tie lines together.
+    childLoggerFactory: logger => logger,
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: UPLOAD_TIMEOUT_MS,
     trustProxy: trustProxy.length > 0 && trustProxy,

@@ -17,9 +17,7 @@ test('bad requests get the one error shape', async () => {
 });
 
 test('a failed query is a 500 that hides its cause, and its parameters stay out of the log', async () => {
-  const logged = vi
-    .spyOn(Object.getPrototypeOf(backend.app.log.child({})), 'error')
-    .mockReturnValue();
+  const logged = vi.spyOn(backend.app.log, 'error').mockReturnValue();
   await backend.query("alter table users add constraint sabotage check (locale <> 'fr-CA')");
   const answer = await asha.call('PATCH', '/me', { locale: 'fr-CA' });
   expect(answer).toMatchObject({
