@@ -67,6 +67,7 @@ export function Shell({ session: { user, accessToken } }: { session: Session }) 
                   label={t(name)}
                   variant="filled"
                   bdrs="md"
+                  py={{ base: 8, md: 5 }}
                   onClick={menu.close}
                   aria-current={pathname.startsWith(path) ? 'page' : undefined}
                 />

@@ -1,5 +1,6 @@
 import {
   Button,
+  Flex,
   Table as Grid,
   Group,
   Paper,
@@ -215,9 +216,9 @@ export function Table<
                   ))}
                   {actions && (
                     <Grid.Td>
-                      <Group gap={4} justify="end" wrap="nowrap">
+                      <Flex gap={4} justify="end" wrap={{ base: 'wrap', md: 'nowrap' }}>
                         {actions(row)}
-                      </Group>
+                      </Flex>
                     </Grid.Td>
                   )}
                 </Grid.Tr>
