@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { backend, device, launchAs, openTab, see, tap } from './phone';
 
 export const ORDER = 'POST /giftcard-orders';
@@ -24,6 +24,14 @@ export async function reachCheckout(points = 20_000, count = 3) {
   await see('Balance after');
   return opened;
 }
+
+/** The app also checks by itself, on each minute. So the fault is mended in the same step as the tap. */
+export const checkAgain = mend =>
+  waitFor(() => {
+    const check = screen.getByRole('button', { name: 'Check again', disabled: false });
+    mend();
+    fireEvent.press(check);
+  });
 
 export async function expectOneCardAndOneDebit({ asha, card }) {
   await see(card.code);

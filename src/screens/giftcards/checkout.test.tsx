@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
+  checkAgain,
   CONFIRM,
   expectOneCardAndOneDebit,
   openCard,
@@ -112,8 +113,7 @@ test('while every reply is lost, the order stays open and no second one can star
   await button('Check again');
   await see(/^We are still confirming your ₹500/);
   expect(screen.queryByRole('button', { name: CONFIRM })).toBeNull();
-  device.intercept = undefined;
-  await tap('Check again');
+  await checkAgain(() => (device.intercept = undefined));
   await expectOneCardAndOneDebit(opened);
 });
 

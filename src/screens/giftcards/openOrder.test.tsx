@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
+  checkAgain,
   CONFIRM,
   expectOneCardAndOneDebit,
   ORDER,
@@ -65,7 +66,11 @@ test('an order that hangs shows in Rewards throughout, and its refusal stays unt
     expect(screen.getByText(OPEN)).toBeOnTheScreen();
     letThrough(true);
   }
-  await tap('Check again');
+  // The turn of a minute may check first.
+  await waitFor(() => {
+    if (device.count(ORDER) < 4)
+      fireEvent.press(screen.getByRole('button', { name: 'Check again' }));
+  });
   await see('Checking…');
   expect(screen.getByText(OPEN)).toBeOnTheScreen();
 
@@ -115,9 +120,7 @@ test('a rate limit on a retry does not pass for a refusal of the order', async (
       : failWith(429, 'slow_down');
   };
   await tap(CONFIRM);
-  await button('Check again');
-  device.intercept = undefined;
-  await tap('Check again');
+  await checkAgain(() => (device.intercept = undefined));
   await expectOneCardAndOneDebit(opened);
 });
 
@@ -137,7 +140,6 @@ test('while the keychain will not say whether an order is open, no other can sta
   await see('Your device cannot tell whether an order is still open.');
   expect(screen.queryByRole('button', { name: CONFIRM })).toBeNull();
 
-  device.unreadable = [];
-  await tap('Check again');
+  await checkAgain(() => (device.unreadable = []));
   await expectOneCardAndOneDebit(opened);
 });
