@@ -240,7 +240,7 @@ test('a page costs the same number of queries whatever it holds', async () => {
   const first = await asha.post();
   await asha.comment(first, 'Alone');
   await ravi.get('/me');
-  const pages = async () => [
+  const countOnce = async () => [
     // A new name outdates what the server keeps of each post.
     await backend
       .load('people', [{ email: asha.user.email, name: unique('Asha ') }])
@@ -248,6 +248,11 @@ test('a page costs the same number of queries whatever it holds', async () => {
     await queriesFor('/posts'),
     await queriesFor(`/posts/${first.id}/comments`),
   ];
+  // A scheduled job shares the connection, and can add a query of its own to one count.
+  async function pages() {
+    const [once, again] = [await countOnce(), await countOnce()];
+    return once.map((count, at) => Math.min(count, again[at]));
+  }
   const few = await pages();
   for (let n = 0; n < 20; n++) {
     const post = await asha.post('Rich', {
