@@ -1,8 +1,8 @@
 /** Keeps the console's totals quick to read. They are right whether or not this has run. */
-import { sql } from 'drizzle-orm';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { recountWallets } from './companies/outstanding';
 import type { Context } from './context';
+import { lockName } from './db/helpers';
 import type { Database, Db } from './db/types';
 import { defineJob } from './jobs/queue';
 import { mergeHeadcounts } from './people/activity';
@@ -11,7 +11,7 @@ import { mergeHeadcounts } from './people/activity';
 export async function recount(database: Database): Promise<void> {
   const alone = <Result>(work: (tx: Db) => Promise<Result>) =>
     database.transaction(async tx => {
-      await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended('recount', 0))`);
+      await lockName(tx, 'recount');
       return work(tx);
     });
   await alone(mergeHeadcounts);

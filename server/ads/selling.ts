@@ -4,6 +4,7 @@ import type { AdChange, NewAd } from '../../contract/ads';
 import { isListed, MAX_LISTED_ADS } from '../../contract/ads.rules';
 import { toPaise } from '../../contract/amounts';
 import type { Context } from '../context';
+import { lockName } from '../db/helpers';
 import type { Db } from '../db/types';
 import { ApiError, forbidden, notFound } from '../errors';
 import type { Identity } from '../people/users';
@@ -14,8 +15,7 @@ import { declineOffers, lockThreads, tellBuyers } from './news';
 import { findAd, isOnSale, isVisibleAd } from './reading';
 import { ads } from './tables';
 
-const lockSeller = (tx: Db, { userId }: Identity) =>
-  tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`ads ${userId}`}, 0))`);
+const lockSeller = (tx: Db, { userId }: Identity) => lockName(tx, `ads ${userId}`);
 
 async function needRoom(tx: Db, { userId, companyId }: Identity): Promise<void> {
   const listed = await tx.$count(

@@ -6,7 +6,7 @@ import type { Claim, NewClaim } from '../../contract/cashback';
 import { bareOrderId, claimFault, RETURN_WINDOW_DAYS } from '../../contract/cashback.rules';
 import { iso } from '../admin/table';
 import type { Context } from '../context';
-import { only } from '../db/helpers';
+import { lockName, only } from '../db/helpers';
 import type { Db } from '../db/types';
 import { ApiError, invalidField, keyReused, notFound } from '../errors';
 import { ledgerEntries as entries } from '../ledger/tables';
@@ -76,9 +76,7 @@ export const makeClaim = (
   database.transaction(async tx => {
     const { clickRef, orderId, orderedOn } = request;
     // A person's claims take turns.
-    await tx.execute(
-      sql`select pg_advisory_xact_lock(hashtextextended(${`claims ${walletId}`}, 0))`,
-    );
+    await lockName(tx, `claims ${walletId}`);
     const [click] = await tx
       .select()
       .from(clicks)

@@ -101,6 +101,10 @@ export async function upsertMany<Table extends PgTable>(
   }
 }
 
+/** Transactions that lock one name take turns, on all servers. */
+export const lockName = (tx: Db, name: string) =>
+  tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+
 /** Returns a function that runs tasks one after another. */
 export function inTurn() {
   let last: Promise<unknown> = Promise.resolve();
